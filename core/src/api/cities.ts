@@ -1,0 +1,29 @@
+import { z } from 'zod';
+import { endpoint } from './endpoint';
+import { country, currency, pageOf, pageQuery, text } from './fields';
+
+const city = z.object({
+  id: z.string(),
+  code: z.string(),
+  name: z.string(),
+  nameEn: z.string().nullable(),
+  region: z.string().nullable(),
+  regionEn: z.string().nullable(),
+  country,
+  currency,
+  lat: z.number(),
+  lng: z.number(),
+  timezone: z.string(),
+  collectionFee: z.string().nullable(),
+  homeVisitFee: z.string().nullable(),
+});
+export type City = z.infer<typeof city>;
+
+export const listCities = endpoint({
+  method: 'GET',
+  path: '/cities',
+  summary: 'Cities, best match first, then largest first',
+  access: 'public',
+  query: pageQuery.extend({ q: text(200).optional() }),
+  response: pageOf(city),
+});
