@@ -1,0 +1,97 @@
+import { timingSafeEqual } from 'node:crypto';
+import type * as api from '@lab/core/api/auth';
+import type { InputOf, ResponseOf } from '@lab/core/api/endpoint';
+import { ApiError } from '../../http/api-error';
+import type { Transaction } from '../../infra/database';
+import type { Deps } from '../../infra/deps';
+import { readUser, type UserRow } from '../account/read-user';
+import { LIFETIME, shifted } from './lifetimes';
+import { normalisePhone } from './phone-number';
+import { keyedHash, newToken, tokenHash } from './secrets';
+import { refuseIfLocked, type SignInAttempt } from './sign-in-attempt';
+
+type Answers = InputOf<typeof api.verifyCode>['body'];
+type SignedIn = ResponseOf<typeof api.verifyCode>;
+
+const MAX_MISSES = 5;
+
+const codeIncorrect = (): ApiError => new ApiError(401, 'code_incorrect', 'Code incorrect');
+
+async function countMiss(
+  trx: Transaction,
+  { phone, misses }: SignInAttempt,
+  now: Date,
+  refusal: ApiError,
+): Promise<ApiError> {
+  const attempt = trx('signInAttempts').where({ phone });
+  if (misses + 1 < MAX_MISSES) {
+    await attempt.update({ misses: misses + 1 });
+  } else {
+    await attempt.update({ misses: 0, codeHash: null, lockedUntil: shifted(now, LIFETIME.lock) });
+    refusal.details.retryAfterSeconds = LIFETIME.lock / 1000;
+  }
+  return refusal;
+}
+
+/** The birth dates that prove an idle account to be the caller's; none if it needs no proof. */
+async function proofsOfOwnership(trx: Transaction, user: UserRow, now: Date): Promise<string[]> {
+  if (user.lastUsedAt > shifted(now, -LIFETIME.trustInNumber)) return [];
+  const ofPatients = await trx('orders')
+    .where({ userId: user.id })
+    .distinct()
+    .pluck<string[]>('patientBirthDate');
+  // An account that only ever ordered for dependants may have no birth date of its own.
+  return user.birthDate && ofPatients.length > 0 ? [user.birthDate] : ofPatients;
+}
+
+/** Returns a refusal instead of throwing it, so that the counted miss is committed. */
+async function tryAnswers(
+  deps: Deps,
+  trx: Transaction,
+  { phone, code, birthDate, notMine, locale }: Answers,
+): Promise<SignedIn | ApiError> {
+  const attempt = await trx<SignInAttempt>('signInAttempts').where({ phone }).forUpdate().first();
+  if (!attempt) return codeIncorrect();
+  const now = deps.now();
+  refuseIfLocked(attempt, now);
+  const { codeHash, expiresAt } = attempt;
+  const live = codeHash && expiresAt && expiresAt > now;
+  if (!live || !timingSafeEqual(codeHash, keyedHash(deps.settings, phone, code))) {
+    return countMiss(trx, attempt, now, codeIncorrect());
+  }
+
+  const holder = await trx<UserRow>('users').where({ phone }).forUpdate().first();
+  const proofs = holder ? await proofsOfOwnership(trx, holder, now) : [];
+  if (proofs.length > 0) {
+    if (notMine) {
+      await trx('users').where({ phone }).update({ phone: null });
+    } else if (!birthDate) {
+      return new ApiError(401, 'birth_date_required', 'Enter your birth date to open this account');
+    } else if (!proofs.includes(birthDate)) {
+      const refusal = new ApiError(401, 'birth_date_incorrect', 'Birth date incorrect');
+      return countMiss(trx, attempt, now, refusal);
+    }
+  }
+
+  const [{ id }] = (await trx('users')
+    .insert({ phone, locale, createdAt: now, lastUsedAt: now })
+    .onConflict('phone')
+    .merge(['lastUsedAt'])
+    .returning('id')) as [{ id: string }];
+  const token = newToken();
+  await trx('sessions').insert({
+    tokenHash: tokenHash(token),
+    userId: id,
+    createdAt: now,
+    lastUsedAt: now,
+  });
+  await trx('signInAttempts').where({ phone }).delete();
+  return { token, user: await readUser(trx, id) };
+}
+
+export async function verifyCode(deps: Deps, answers: Answers): Promise<SignedIn> {
+  const phone = normalisePhone(answers.phone);
+  const outcome = await deps.db.transaction((trx) => tryAnswers(deps, trx, { ...answers, phone }));
+  if (outcome instanceof ApiError) throw outcome;
+  return outcome;
+}

@@ -1,0 +1,34 @@
+import type { Currency, Sex } from '@lab/core/api/fields';
+import type { OrderStatus } from '@lab/core/rules/order-status';
+
+export interface OrderRow {
+  id: string;
+  number: string;
+  userId: string | null;
+  dependantId: string | null;
+  patientName: string;
+  patientSex: Sex;
+  patientBirthDate: string;
+  cityId: string;
+  officeId: string;
+  mode: 'office' | 'home';
+  homeAddress: string | null;
+  slotDate: string | null;
+  slotWindow: string | null;
+  total: string;
+  currency: Currency;
+  collectionFee: string | null;
+  homeVisitFee: string | null;
+  status: OrderStatus;
+  cancelReason: string | null;
+  createdAt: Date;
+  confirmedAt: Date | null;
+  takenAt: Date | null;
+  inProgressAt: Date | null;
+  completedAt: Date | null;
+  cancelledAt: Date | null;
+  updatedAt: Date;
+  reportVersion: number;
+  seenReportVersion: number;
+  revision: number;
+}

@@ -1,0 +1,65 @@
+import type { Access } from '@lab/core/api/endpoint';
+import { errorBody } from '@lab/core/api/fields';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
+import { z } from 'zod';
+import type { Actor } from '../features/access/actor';
+import { authenticate } from '../features/auth/authenticate';
+import type { Deps } from '../infra/deps';
+import { ApiError } from './api-error';
+import type { FileAnswer, Route } from './route';
+
+declare module 'fastify' {
+  interface FastifyRequest {
+    actor: Actor | null;
+  }
+}
+
+async function admit(deps: Deps, access: Access, request: FastifyRequest): Promise<void> {
+  if (access === 'public' || access === 'lab-system') return;
+  request.actor = await authenticate(deps, request.headers.authorization);
+  if (access !== 'signed-in' && access !== request.actor.role) {
+    throw new ApiError(403, 'forbidden', `Only for ${access}s`);
+  }
+}
+
+export function registerRoute(app: FastifyInstance, deps: Deps, route: Route): void {
+  const { method, path, summary, access, query, response, file, ...inputs } = route.endpoint;
+  const success = response
+    ? { 200: response }
+    : file
+      ? { 200: { content: { [file]: { schema: z.string().meta({ format: 'binary' }) } } } }
+      : { 204: z.undefined() };
+  app.route({
+    method,
+    url: path,
+    schema: {
+      summary,
+      security: access === 'public' ? [] : [{ bearer: [] }],
+      ...inputs,
+      ...(query && { querystring: query }),
+      response: { ...success, '4xx': errorBody },
+    },
+    // After the rate limit's hook, and before any of the body is read.
+    preParsing: async (request, reply) => {
+      reply.header('cache-control', 'no-store');
+      await admit(deps, access, request);
+    },
+    // A call whose fields are all optional may come with no body.
+    preValidation: (request, _reply, done) => {
+      if (inputs.body) request.body ??= {};
+      done();
+    },
+    async handler(request, reply) {
+      const { params, query, headers, body, actor } = request;
+      const call = { params, query, headers, body, actor, request, reply };
+      const answer = await route.handle(deps, call as never);
+      if (response) return answer ?? reply;
+      if (!file) return reply.code(204).send();
+      const { filename, content } = answer as FileAnswer;
+      return reply
+        .type(file)
+        .header('content-disposition', `attachment; filename="${filename}"`)
+        .send(content);
+    },
+  });
+}

@@ -1,0 +1,100 @@
+import { createHash } from 'node:crypto';
+import { userInfo } from 'node:os';
+import knex, { type Knex } from 'knex';
+import pg from 'pg';
+import { ExplainedError } from './explained-error';
+
+/** The pool or a transaction. Names are camelCase in the query builder and in every row. */
+export type Database = Knex;
+export type Transaction = Knex.Transaction;
+
+const { builtins, getTypeParser, setTypeParser } = pg.types;
+const ARRAY_OF: Record<'text' | 'date' | 'numeric', number> = {
+  text: 1009,
+  date: 1182,
+  numeric: 1231,
+};
+// By default a date becomes a local midnight and a numeric array becomes binary fractions.
+setTypeParser(builtins.DATE, (date) => date);
+for (const type of [ARRAY_OF.date, ARRAY_OF.numeric]) {
+  setTypeParser(type, getTypeParser(ARRAY_OF.text) as (array: string) => string[]);
+}
+
+const toSnakeCase = (name: string): string =>
+  name.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`);
+
+const camelCaseNames = new Map<string, string>();
+function toCamelCase(name: string): string {
+  let camelCase = camelCaseNames.get(name);
+  if (camelCase === undefined) {
+    camelCase = name.replace(/_([a-z])/g, (_, letter: string) => letter.toUpperCase());
+    camelCaseNames.set(name, camelCase);
+  }
+  return camelCase;
+}
+
+type Row = Record<string, unknown>;
+
+function camelCaseRows(answer: unknown): unknown {
+  if (typeof answer !== 'object' || answer === null) return answer;
+  if (Array.isArray(answer)) return answer.map(camelCaseRows);
+  if ('rows' in answer && 'command' in answer) {
+    answer.rows = camelCaseRows(answer.rows);
+    return answer;
+  }
+  if (answer instanceof Date || ArrayBuffer.isView(answer)) return answer;
+  const row: Row = {};
+  for (const name in answer) row[toCamelCase(name)] = (answer as Row)[name];
+  return row;
+}
+
+export function openDatabase(url: string, poolSize = 10): Database {
+  // As psql does; pg alone looks no further than $USER.
+  pg.defaults.user ??= process.env.PGUSER ?? (new URL(url).username || userInfo().username);
+  return knex({
+    client: 'pg',
+    connection: { connectionString: url, connectionTimeoutMillis: 5000 },
+    pool: { min: 0, max: poolSize },
+    acquireConnectionTimeout: 8000,
+    // Otherwise an error's message holds the query's values, and knex prints its own warnings.
+    compileSqlOnError: false,
+    log: { warn: () => undefined, error: () => undefined },
+    wrapIdentifier: (name, quote) => quote(toSnakeCase(name)),
+    postProcessResponse: camelCaseRows,
+  });
+}
+
+/** Opens the database, or says which address failed and how to give another. */
+export async function connectDatabase(url: string, poolSize?: number): Promise<Database> {
+  const db = openDatabase(url, poolSize);
+  try {
+    await db.raw('select 1');
+    return db;
+  } catch (cause) {
+    await db.destroy();
+    const address = new URL(url);
+    if (address.password) address.password = '***';
+    address.searchParams.delete('password');
+    const { message, code } = cause as NodeJS.ErrnoException;
+    throw new ExplainedError(
+      `Could not use PostgreSQL at ${address.href}: ${message || code}\n` +
+        'Start it, or give another address, such as\n' +
+        '  export DATABASE_URL=postgres://user:password@localhost:5432/medical_lab',
+      { cause },
+    );
+  }
+}
+
+/**
+ * SQL that each connection parses and plans once, for the busiest paths.
+ * Its parameters are written `:name`.
+ */
+export function preparedQuery<Result>(
+  sql: string,
+): (db: Database, parameters: Record<string, unknown>) => Promise<Result[]> {
+  const name = createHash('sha1').update(sql).digest('hex');
+  return async (db, parameters) => {
+    const query = db.raw<{ rows: Result[] }>(sql, parameters as Knex.ValueDict);
+    return (await query.options({ name })).rows;
+  };
+}
