@@ -1,0 +1,2 @@
+export const SAMPLE_PATIENT = '+79000000001';
+export const SAMPLE_OPERATOR = '+79000000002';

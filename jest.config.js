@@ -1,0 +1,14 @@
+import { nodeProject } from './test/support/node-project.js';
+import { phoneProjects } from './test/support/phone-projects.js';
+
+export default {
+  testTimeout: 120_000,
+  globalSetup: './test/support/begin-run.js',
+  globalTeardown: './test/support/end-run.js',
+  projects: [
+    nodeProject('unit', ['{core,server,app,dev}/**/*.test.ts']),
+    nodeProject('api', ['test/api/**/*.test.ts']),
+    nodeProject('e2e', ['test/e2e/**/*.test.ts']),
+    ...phoneProjects,
+  ],
+};
