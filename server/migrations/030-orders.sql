@@ -20,6 +20,7 @@ create table orders (
   status text not null default 'preliminary' check (
     status in ('preliminary', 'confirmed', 'sample_taken', 'in_progress', 'completed', 'cancelled')
   ),
+  cancelled_by_lab boolean not null default false,
   cancel_reason text,
   created_at timestamptz not null,
   confirmed_at timestamptz,
@@ -38,6 +39,14 @@ create table orders (
 );
 create index on orders (user_id, created_at, id);
 create index on orders (dependant_id) where dependant_id is not null;
+-- The queue under each pair of filters. Most orders are completed, so those need no index apart.
+create index on orders (created_at, id);
+create index on orders (office_id, created_at, id);
+create index on orders (status, created_at, id) where status <> 'completed';
+create index on orders (office_id, status, created_at, id) where status <> 'completed';
+-- A day's home visits, and the places that they take.
+create index on orders (slot_date, slot_window, id) where slot_date is not null;
+create index on orders (office_id, slot_date, slot_window, id) where slot_date is not null;
 
 create function next_order_revision() returns trigger language plpgsql as $$
 begin
@@ -63,3 +72,59 @@ create table order_lines (
   closed boolean not null default false,
   primary key (order_id, test_id)
 );
+
+-- Tests that staff added or dropped, for the patient to see.
+create table order_changes (
+  id bigint generated always as identity primary key,
+  order_id uuid not null references orders,
+  kind text not null check (kind in ('added', 'dropped')),
+  test_id bigint not null references tests,
+  name text not null,
+  name_en text,
+  amount numeric(12, 2) not null,
+  at timestamptz not null
+);
+create index on order_changes (order_id);
+
+-- The Idempotency-Key under which an order was placed.
+create table order_keys (
+  user_id uuid not null references users on delete cascade,
+  key text not null,
+  request_hash bytea not null,
+  order_id uuid not null references orders,
+  primary key (user_id, key)
+);
+
+-- The letters are spelt out because lower() folds only ASCII in a database with the C locale.
+create function name_words(name text) returns text[] language sql immutable strict parallel safe as $$
+  select array_remove(regexp_split_to_array(translate(
+    lower(name collate "C"),
+    'ЁёАБВГДЕЖЗИЙКЛМНОПРСТУФХЦЧШЩЪЫЬЭЮЯӘҒҚҢӨҰҮҺІЎЇЄҐÁÄÇÉĞÍÑÓÖŞÚÜŪԱԲԳԴԵԶԷԸԹԺԻԼԽԾԿՀՁՂՃՄՅՆՇՈՉՊՋՌՍՎՏՐՑՒՓՔՕՖ',
+    'ееабвгдежзийклмнопрстуфхцчшщъыьэюяәғқңөұүһіўїєґáäçéğíñóöşúüūաբգդեզէըթժիլխծկհձղճմյնշոչպջռսվտրցւփքօֆ'
+  ), '[ .,-]+'), '')
+$$;
+
+-- Each word of each patient's name, since people write the surname first or last.
+create table order_name_words (
+  order_id uuid not null references orders,
+  word text collate "C" not null,
+  office_id bigint not null,
+  created_at timestamptz not null,
+  primary key (word, created_at, order_id)
+);
+create index on order_name_words (office_id, word, created_at, order_id);
+
+create function index_order_name() returns trigger language plpgsql as $$
+begin
+  if tg_op = 'UPDATE' then
+    delete from order_name_words
+    where word = any (name_words(old.patient_name))
+      and created_at = old.created_at and order_id = old.id;
+  end if;
+  insert into order_name_words (order_id, word, office_id, created_at)
+  select distinct new.id, word, new.office_id, new.created_at
+  from unnest(name_words(new.patient_name)) as word;
+  return null;
+end $$;
+create trigger index_name after insert or update of patient_name, office_id, created_at on orders
+  for each row execute function index_order_name();

@@ -20,6 +20,7 @@ export interface OrderRow {
   collectionFee: string | null;
   homeVisitFee: string | null;
   status: OrderStatus;
+  cancelledByLab: boolean;
   cancelReason: string | null;
   createdAt: Date;
   confirmedAt: Date | null;
@@ -32,3 +33,13 @@ export interface OrderRow {
   seenReportVersion: number;
   revision: number;
 }
+
+/** The column that holds when an order reached each status. */
+export const REACHED_AT = {
+  preliminary: 'createdAt',
+  confirmed: 'confirmedAt',
+  sample_taken: 'takenAt',
+  in_progress: 'inProgressAt',
+  completed: 'completedAt',
+  cancelled: 'cancelledAt',
+} as const satisfies Record<OrderStatus, keyof OrderRow>;

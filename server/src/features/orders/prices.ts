@@ -1,0 +1,55 @@
+// The one place where a test's price and discount are chosen.
+import { discounted } from '@lab/core/rules/money';
+import { preparedQuery, type Database } from '../../infra/database';
+
+export interface TestPrice {
+  price: string;
+  /** 0 without a promotion. */
+  discountPercent: number;
+  /** What the patient pays. */
+  amount: string;
+}
+
+const pricesWhere = (testFilter: string) =>
+  preparedQuery<Omit<TestPrice, 'amount'> & { testId: string }>(
+    `with recursive lists as (
+       select id, prices_from, currency, array[id] as path from cities where id = :cityId
+       union all
+       select lender.id, lender.prices_from, lender.currency, path || lender.id
+       from lists join cities lender on lender.id = lists.prices_from
+       where lender.currency = lists.currency and lender.id <> all (path)
+     ), chosen as (
+       select distinct on (test_id) test_id, amount as price
+       from lists join prices on prices.city_id = lists.id
+       where valid_from <= :date and ${testFilter}
+       order by test_id, cardinality(path), valid_from desc
+     ), discounts as (
+       select test_id, max(discount_percent) as percent
+       from promotions join promotion_tests on promotion_id = promotions.id
+       where :date between starts_at and ends_at and ${testFilter}
+       group by test_id
+     )
+     select test_id, price, coalesce(percent, 0) as discount_percent
+     from chosen left join discounts using (test_id) join tests on tests.id = test_id
+     where price is not null and not retired`,
+  );
+
+const allPrices = pricesWhere('true');
+const somePrices = pricesWhere('test_id = any (:testIds::bigint[])');
+
+/**
+ * What is on sale in a city on one of its dates, by test id; without `testIds`, everything.
+ * A city's own price comes before a borrowed one, and so does its own end of a sale.
+ */
+export async function pricesOn(
+  db: Database,
+  wanted: { cityId: string; date: string; testIds?: readonly string[] },
+): Promise<Map<string, TestPrice>> {
+  const rows = await (wanted.testIds ? somePrices : allPrices)(db, wanted);
+  return new Map(
+    rows.map(({ testId, price, discountPercent }) => [
+      testId,
+      { price, discountPercent, amount: discounted(price, discountPercent) },
+    ]),
+  );
+}
