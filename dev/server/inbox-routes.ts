@@ -1,13 +1,12 @@
 import { notFound } from '@lab/server/http/api-error';
+import { isLoopback } from '@lab/server/infra/loopback';
 import type { FastifyPluginCallback, FastifyRequest } from 'fastify';
 import type { Inbox } from './inbox';
 import { inboxPage } from './inbox-page';
 
 /** The inbox signs anyone in: neither the Wi-Fi nor a site open in the browser may read it. */
 const isLocal = ({ socket, hostname, headers }: FastifyRequest): boolean =>
-  /^(::1|(::ffff:)?127\..*)$/.test(socket.remoteAddress ?? '') &&
-  /^(localhost|\[::1\]|127(\.\d+){3})$/.test(hostname) &&
-  headers.origin === undefined;
+  isLoopback(socket.remoteAddress ?? '') && isLoopback(hostname) && headers.origin === undefined;
 
 export const inboxRoutes =
   (inbox: Inbox): FastifyPluginCallback =>

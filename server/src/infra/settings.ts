@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { labFeedSettings } from '../features/lab-feed/settings';
 import { ExplainedError } from './explained-error';
 
-const required = z.string('is required');
+export const required = z.string('is required');
 const port = z.coerce.number('must be a number').int().min(0).max(65535);
 const count = z.coerce.number('must be a number').int().min(1);
 
