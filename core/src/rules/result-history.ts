@@ -1,0 +1,96 @@
+// Each function takes all of an account's reports, and keeps to one person itself.
+import type { Report, ReportItem, Result } from '../api/results';
+import { resultsOf } from './derive-report';
+import { isSameUnit } from './unit';
+
+type Measured = Pick<ReportItem, 'key' | 'analyteId'>;
+
+/** What the results of one trend share. The lab's own key stands in for an unknown analyte. */
+export const seriesOf = ({ analyteId, key }: Measured): string => analyteId ?? key;
+
+const oldestFirst = (reports: readonly Report[], dependantId: string | null): Report[] =>
+  reports
+    .filter((report) => report.dependantId === dependantId)
+    .sort((a, b) => Date.parse(a.takenAt) - Date.parse(b.takenAt));
+
+/**
+ * Finds the person's last result before `report` with the same analyte and unit. A veiled value
+ * is never given. Nor is one of several that share an analyte in a report, as a culture's do.
+ */
+export function previousFinder(
+  reports: readonly Report[],
+  report: Report,
+): (of: Measured & { unit: string }) => Result | null {
+  const bySeries = new Map<string, Result[]>();
+  for (const earlier of oldestFirst(reports, report.dependantId).reverse()) {
+    if (earlier.takenAt >= report.takenAt) continue;
+    for (const result of resultsOf(earlier)) {
+      if (result.sensitive) continue;
+      const series = bySeries.get(seriesOf(result));
+      if (series) series.push(result);
+      else bySeries.set(seriesOf(result), [result]);
+    }
+  }
+  const ownSeries = resultsOf(report).map(seriesOf);
+  return (measured) => {
+    const series = seriesOf(measured);
+    if (ownSeries.indexOf(series) !== ownSeries.lastIndexOf(series)) return null;
+    const [last, beforeLast] =
+      bySeries.get(series)?.filter(({ unit }) => isSameUnit(unit, measured.unit)) ?? [];
+    return last && last.orderId !== beforeLast?.orderId ? last : null;
+  };
+}
+
+export interface Trend {
+  /** The results in one unit, oldest first. Those with a `value` can be charted. */
+  results: Result[];
+  /** Units that are never plotted with these, with how many results each has. */
+  otherUnits: { unit: string; unitEn: string | null; count: number }[];
+  /** How many veiled results were left out. */
+  veiled: number;
+}
+
+interface TrendChoice {
+  dependantId: string | null;
+  series: string;
+  /** The latest result's by default. */
+  unit?: string;
+  withVeiled?: boolean;
+}
+
+export function trendOf(reports: readonly Report[], choice: TrendChoice): Trend {
+  const all = oldestFirst(reports, choice.dependantId)
+    .flatMap(resultsOf)
+    .filter((result) => seriesOf(result) === choice.series);
+  const shown = all.filter(({ sensitive }) => choice.withVeiled || !sensitive);
+  const chosenUnit = choice.unit ?? shown.at(-1)?.unit ?? '';
+  const trend: Trend = { results: [], otherUnits: [], veiled: all.length - shown.length };
+  for (const result of shown) {
+    const { unit, unitEn } = result;
+    const other = trend.otherUnits.find((each) => isSameUnit(each.unit, unit));
+    if (isSameUnit(unit, chosenUnit)) trend.results.push(result);
+    else if (other) other.count += 1;
+    else trend.otherUnits.push({ unit, unitEn, count: 1 });
+  }
+  return trend;
+}
+
+export interface LatestResult {
+  result: Result;
+  /** How many times the analyte was measured. */
+  count: number;
+}
+
+/** Every analyte ever measured for the person, the most recently measured first. */
+export function latestResults(
+  reports: readonly Report[],
+  dependantId: string | null,
+): LatestResult[] {
+  const bySeries = new Map<string, LatestResult>();
+  for (const result of oldestFirst(reports, dependantId).reverse().flatMap(resultsOf)) {
+    const latest = bySeries.get(seriesOf(result));
+    if (latest) latest.count += 1;
+    else bySeries.set(seriesOf(result), { result, count: 1 });
+  }
+  return [...bySeries.values()];
+}
