@@ -1,5 +1,6 @@
 // The one place where a test's price and discount are chosen.
 import { discounted } from '@lab/core/rules/money';
+import { discountOn, type Offer } from '@lab/core/rules/promotions';
 import { preparedQuery, type Database } from '../../infra/database';
 
 export interface TestPrice {
@@ -11,7 +12,7 @@ export interface TestPrice {
 }
 
 const pricesWhere = (testFilter: string) =>
-  preparedQuery<Omit<TestPrice, 'amount'> & { testId: string }>(
+  preparedQuery<{ testId: string; price: string; offers: Offer[] | null }>(
     `with recursive lists as (
        select id, prices_from, currency, array[id] as path from cities where id = :cityId
        union all
@@ -23,14 +24,15 @@ const pricesWhere = (testFilter: string) =>
        from lists join prices on prices.city_id = lists.id
        where valid_from <= :date and ${testFilter}
        order by test_id, cardinality(path), valid_from desc
-     ), discounts as (
-       select test_id, max(discount_percent) as percent
+     ), promoted as (
+       select test_id, json_agg(json_build_object(
+         'startsAt', starts_at, 'endsAt', ends_at, 'discountPercent', discount_percent)) as offers
        from promotions join promotion_tests on promotion_id = promotions.id
-       where :date between starts_at and ends_at and ${testFilter}
+       where ends_at >= :date and ${testFilter}
        group by test_id
      )
-     select test_id, price, coalesce(percent, 0) as discount_percent
-     from chosen left join discounts using (test_id) join tests on tests.id = test_id
+     select test_id, price, offers
+     from chosen left join promoted using (test_id) join tests on tests.id = test_id
      where price is not null and not retired`,
   );
 
@@ -47,9 +49,9 @@ export async function pricesOn(
 ): Promise<Map<string, TestPrice>> {
   const rows = await (wanted.testIds ? somePrices : allPrices)(db, wanted);
   return new Map(
-    rows.map(({ testId, price, discountPercent }) => [
-      testId,
-      { price, discountPercent, amount: discounted(price, discountPercent) },
-    ]),
+    rows.map(({ testId, price, offers }) => {
+      const discountPercent = discountOn(offers ?? [], wanted.date);
+      return [testId, { price, discountPercent, amount: discounted(price, discountPercent) }];
+    }),
   );
 }

@@ -1,0 +1,72 @@
+// A lab writes a test's preparation as free text: sentences, lines or a list.
+
+const BULLET = /^(?:[•·*]\s*|[-–—]\s+|\d{1,2}[.)]\s+)/;
+
+// A full stop ends a sentence only before a capital, and not after "т. е." or "e.g.".
+const SENTENCE_END = /([.!?]["»)]?)\s+(?=["«]?\p{Lu})/gu;
+const ABBREVIATION =
+  /(?:^|[\s(])(?:т\.\s?[екч]|напр|вит|см|им|ул|e\.g|i\.e|incl|vit|vs|dr|\p{Lu})\.$/u;
+
+// Such a sentence means nothing, or something else, apart from the one before it.
+const CONTINUATION =
+  /^(?:эт(?:о|от|а|и|у|ого)|иначе|затем|потом|исключение|при этом|после этого|если это|в этом случае|this|it|they|then|otherwise|except|after that|if (?:this|that|not|so))(?!\p{L})/iu;
+
+function sentencesOf(line: string): string[] {
+  const sentences: string[] = [];
+  for (const part of line.replace(SENTENCE_END, '$1\n').split('\n')) {
+    const previous = sentences.at(-1);
+    const joins = previous && (ABBREVIATION.test(previous) || CONTINUATION.test(part));
+    sentences.push(joins ? `${sentences.pop()} ${part}` : part);
+  }
+  return sentences;
+}
+
+/** Each instruction of a text. The items of a list keep its heading ("Do not:"). */
+export function instructionsOf(text: string | null | undefined): string[] {
+  const instructions: string[] = [];
+  let list: 'opened' | 'bulleted' | 'plain' | null = null;
+  for (const rawLine of (text ?? '').split(/\r\n?|\n/)) {
+    const line = rawLine.replace(/\s+/g, ' ').trim();
+    const item = line.replace(BULLET, '');
+    const kind = item === line ? 'plain' : 'bulleted';
+    if (!item) {
+      if (list === 'plain') list = null;
+    } else if (list === 'opened' || list === kind) {
+      const start = instructions.pop() ?? '';
+      instructions.push(`${start}${/[:;,.]$/.test(start) ? '' : ';'} ${item}`);
+      list = item.endsWith(':') ? 'opened' : kind;
+    } else {
+      instructions.push(...sentencesOf(item));
+      list = item.endsWith(':') ? 'opened' : null;
+    }
+  }
+  return instructions;
+}
+
+const wordingOf = (instruction: string): string =>
+  instruction
+    .toLowerCase()
+    .replace(/ё/g, 'е')
+    .replace(/\s*[-–—]\s*/g, '-')
+    .replace(/[.;!\s]+$/, '');
+
+export interface Instruction<Test> {
+  text: string;
+  tests: Test[];
+}
+
+/** Each distinct instruction once, with the tests that it is for. None is dropped or reworded. */
+export function mergePreparation<Test>(
+  tests: readonly Test[],
+  preparationOf: (test: Test) => string | null | undefined,
+): Instruction<Test>[] {
+  const merged = new Map<string, Instruction<Test>>();
+  for (const test of tests) {
+    for (const text of instructionsOf(preparationOf(test))) {
+      const instruction = merged.get(wordingOf(text)) ?? { text, tests: [] };
+      if (!instruction.tests.includes(test)) instruction.tests.push(test);
+      merged.set(wordingOf(text), instruction);
+    }
+  }
+  return [...merged.values()];
+}

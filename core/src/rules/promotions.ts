@@ -1,0 +1,14 @@
+import type { Promotion } from '../api/catalogue';
+
+export type Offer = Pick<Promotion, 'startsAt' | 'endsAt' | 'discountPercent'>;
+
+/** Both end dates are inside a promotion. */
+export const isActiveOn = ({ startsAt, endsAt }: Offer, date: string): boolean =>
+  startsAt <= date && date <= endsAt;
+
+/** The largest discount among one test's promotions on a date, or 0. */
+export const discountOn = (promotions: readonly Offer[], date: string): number =>
+  Math.max(
+    0,
+    ...promotions.map((offer) => (isActiveOn(offer, date) && offer.discountPercent) || 0),
+  );
