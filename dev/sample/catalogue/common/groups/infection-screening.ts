@@ -1,0 +1,196 @@
+import type { SampleTest } from '../../sample-test';
+import { category, specimen, step } from '../../vocabulary';
+import {
+  cd4,
+  hbsAntibodies,
+  hbsAntigen,
+  hcvAntibodies,
+  hivScreen,
+  rpr,
+  treponemalAntibodies,
+} from '../analytes/infection-screening';
+import { specialStep } from '../special-vocabulary';
+
+export const infectionScreeningTests: SampleTest[] = [
+  {
+    code: '4001',
+    name: [
+      'ВИЧ-1 и ВИЧ-2: антитела и антиген p24',
+      'HIV-1 and HIV-2 antibody and p24 antigen screen',
+    ],
+    category: category.hiv,
+    synonyms: ['ВИЧ', 'СПИД', 'вирус иммунодефицита человека', 'HIV Ag/Ab'],
+    description: [
+      'Скрининговый тест четвёртого поколения: ищет и антитела к вирусу, и его белок p24. Обычно выявляет инфекцию через 18–45 дней после заражения.',
+      'A fourth-generation screen that looks for both antibodies to the virus and its p24 protein. It usually detects infection 18 to 45 days after exposure.',
+    ],
+    indications: [
+      'Незащищённый контакт, контакт с чужой кровью, беременность, подготовка к операции. Если риск был в последние 72 часа, сразу обратитесь к врачу за профилактикой.',
+      'Unprotected sex, contact with blood, pregnancy or planned surgery. If the risk was within the last 72 hours, see a doctor at once for preventive treatment.',
+    ],
+    preparation: [step.none],
+    interpretation: [
+      '«Обнаружено» в скрининге — ещё не диагноз: результат проверяют подтверждающим тестом. «Не обнаружено» вскоре после риска не исключает инфекцию, и анализ повторяют.',
+      'A reactive screen is not yet a diagnosis: it is checked with a confirmatory test. Not detected soon after a risk does not rule out infection, and the test is repeated.',
+    ],
+    specimen: specimen.serum,
+    turnaroundDays: 2,
+    popularity: 910,
+    sensitive: true,
+    roubles: 550,
+    analytes: [hivScreen],
+  },
+  {
+    code: '4002',
+    name: ['CD4-лимфоциты', 'CD4 lymphocyte count'],
+    category: category.hiv,
+    synonyms: ['Т-хелперы', 'CD4', 'T helper cells'],
+    description: [
+      'Подсчёт Т-хелперов — клеток, которые координируют иммунный ответ. Выполняется методом проточной цитометрии.',
+      'Counts T helper cells, which coordinate the immune response. It is done by flow cytometry.',
+    ],
+    indications: [
+      'Наблюдение при ВИЧ-инфекции. Обследование при других иммунодефицитах и подавляющем иммунитет лечении.',
+      'Following HIV infection. A work-up for other immune deficiencies or during immunosuppressive treatment.',
+    ],
+    preparation: [step.fast4, specialStep.morning],
+    interpretation: [
+      'Число колеблется в течение дня и при любой болезни, поэтому важна тенденция. Анализ не показывает, есть ли у человека ВИЧ.',
+      'The count varies through the day and with any illness, so the trend matters. It does not show whether someone has HIV.',
+    ],
+    specimen: specimen.wholeBlood,
+    turnaroundDays: 3,
+    popularity: 180,
+    sensitive: true,
+    roubles: 1890,
+    analytes: [cd4],
+  },
+  {
+    code: '4003',
+    name: ['Гепатит B: поверхностный антиген (HBsAg)', 'Hepatitis B surface antigen (HBsAg)'],
+    category: category.hepatitis,
+    synonyms: ['HBsAg', 'австралийский антиген', 'гепатит Б'],
+    description: [
+      'Белок оболочки вируса гепатита B. Появляется в крови в среднем через месяц после заражения, раньше симптомов.',
+      "A protein of the hepatitis B virus's coat. It appears in the blood about a month after infection, before symptoms.",
+    ],
+    indications: [
+      'Повышенные АЛТ и АСТ, контакт с носителем вируса. Обследование при беременности и перед операцией.',
+      'High ALT and AST, or contact with a carrier. Screening in pregnancy and before surgery.',
+    ],
+    preparation: [specialStep.biotin],
+    interpretation: [
+      'Обнаруженный антиген проверяют подтверждающим тестом. Его отсутствие не говорит об иммунитете: для этого измеряют anti-HBs.',
+      'A detected antigen is checked with a confirmatory test. Its absence says nothing about immunity, which anti-HBs measures.',
+    ],
+    specimen: specimen.serum,
+    turnaroundDays: 1,
+    popularity: 885,
+    sensitive: true,
+    roubles: 450,
+    analytes: [hbsAntigen],
+  },
+  {
+    code: '4004',
+    name: ['Гепатит B: антитела к HBsAg (anti-HBs)', 'Hepatitis B surface antibodies (anti-HBs)'],
+    category: category.hepatitis,
+    synonyms: ['anti-HBs', 'анти-HBs', 'иммунитет к гепатиту B'],
+    description: [
+      'Защитные антитела к вирусу гепатита B. Появляются после прививки или выздоровления.',
+      'Protective antibodies to the hepatitis B virus. They appear after vaccination or recovery.',
+    ],
+    indications: [
+      'Проверка ответа через один-два месяца после курса прививок. Работа с кровью, диализ, носитель вируса в семье.',
+      'Checking the response one to two months after a vaccine course. Work with blood, dialysis, or a carrier in the family.',
+    ],
+    preparation: [specialStep.biotin],
+    interpretation: [
+      'Защитным после полного курса считают уровень от 10 мМЕ/мл. С годами антител становится меньше, но иммунная память обычно сохраняется.',
+      'After a full course, 10 mIU/mL or more is considered protective. Antibodies wane over the years, but immune memory usually remains.',
+    ],
+    specimen: specimen.serum,
+    turnaroundDays: 1,
+    popularity: 460,
+    sensitive: true,
+    roubles: 750,
+    analytes: [hbsAntibodies],
+  },
+  {
+    code: '4005',
+    name: ['Гепатит C: суммарные антитела (anti-HCV)', 'Hepatitis C total antibodies (anti-HCV)'],
+    category: category.hepatitis,
+    synonyms: ['anti-HCV', 'анти-ВГС', 'гепатит Ц'],
+    description: [
+      'Показывает, встречался ли организм с вирусом гепатита C. Антитела обычно появляются через два-три месяца после заражения.',
+      'Shows whether the body has met the hepatitis C virus. Antibodies usually appear two to three months after infection.',
+    ],
+    indications: [
+      'Повышенные ферменты печени, переливания крови, инъекции или татуировки в прошлом. Обследование при беременности и перед операцией.',
+      'High liver enzymes, or past transfusions, injections or tattoos. Screening in pregnancy and before surgery.',
+    ],
+    preparation: [specialStep.biotin],
+    interpretation: [
+      'Антитела остаются и после излечения. Есть ли вирус сейчас, показывает только анализ на его РНК или антиген.',
+      'Antibodies remain after a cure. Only a test for viral RNA or antigen shows whether the virus is present now.',
+    ],
+    specimen: specimen.serum,
+    turnaroundDays: 1,
+    popularity: 882,
+    sensitive: true,
+    roubles: 590,
+    analytes: [hcvAntibodies],
+  },
+  {
+    code: '4006',
+    name: ['Сифилис: антикардиолипиновый тест (RPR)', 'Syphilis RPR test'],
+    category: category.infections,
+    synonyms: ['RPR', 'RW', 'реакция Вассермана', 'микрореакция'],
+    description: [
+      'Выявляет антитела к липидам, которые высвобождаются из повреждённых клеток при сифилисе. Современная замена реакции Вассермана.',
+      'Detects antibodies to lipids released from damaged cells in syphilis. It is the modern successor to the Wassermann test.',
+    ],
+    indications: [
+      'Медосмотр, беременность, госпитализация, язва или сыпь после полового контакта. Контроль после лечения.',
+      'A medical check, pregnancy, a hospital stay, or a sore or rash after sex. Follow-up after treatment.',
+    ],
+    preparation: [step.fast4],
+    interpretation: [
+      'Положительный результат подтверждают тестом на антитела к трепонеме. В первые недели после заражения и на поздней стадии тест может быть отрицательным.',
+      'A positive result is confirmed with a treponemal antibody test. It can be negative in the first weeks after infection and in late disease.',
+    ],
+    specimen: specimen.serum,
+    turnaroundDays: 1,
+    popularity: 830,
+    sensitive: true,
+    roubles: 390,
+    analytes: [rpr],
+  },
+  {
+    code: '4007',
+    name: [
+      'Сифилис: суммарные антитела к Treponema pallidum',
+      'Syphilis total antibodies (Treponema pallidum)',
+    ],
+    category: category.infections,
+    synonyms: ['сифилис ИФА', 'бледная трепонема', 'syphilis EIA'],
+    description: [
+      'Выявляет антитела классов M и G к возбудителю сифилиса. Они появляются примерно через две-четыре недели после заражения.',
+      'Detects IgM and IgG antibodies to the bacterium that causes syphilis. They appear about two to four weeks after infection.',
+    ],
+    indications: [
+      'Скрининг при беременности, перед операцией и после незащищённого контакта. Подтверждение положительного RPR.',
+      'Screening in pregnancy, before surgery and after unprotected sex. Confirming a positive RPR.',
+    ],
+    preparation: [specialStep.biotin],
+    interpretation: [
+      'Антитела обычно сохраняются всю жизнь, даже после успешного лечения. Активность инфекции оценивают по RPR и осмотру.',
+      'The antibodies usually last for life, even after successful treatment. Activity is judged by RPR and an examination.',
+    ],
+    specimen: specimen.serum,
+    turnaroundDays: 1,
+    popularity: 820,
+    sensitive: true,
+    roubles: 590,
+    analytes: [treponemalAntibodies],
+  },
+];

@@ -1,0 +1,211 @@
+import type { SampleTest } from '../../sample-test';
+import { category, specimen, step } from '../../vocabulary';
+import {
+  erythropoietin,
+  ferritin,
+  haptoglobin,
+  iron,
+  tibc,
+  transferrin,
+  transferrinSaturation,
+  uibc,
+} from '../analytes/iron';
+import { specialStep } from '../special-vocabulary';
+
+export const ironTests: SampleTest[] = [
+  {
+    code: '1045',
+    name: ['Ферритин', 'Ferritin'],
+    category: category.blood,
+    synonyms: ['запасы железа', 'депо железа', 'iron stores'],
+    description: [
+      'Белок, в котором организм хранит железо. Его уровень падает раньше гемоглобина, поэтому нехватка железа видна ещё до анемии.',
+      'The protein in which the body stores iron. It falls before haemoglobin does, so a lack of iron shows before anaemia.',
+    ],
+    indications: [
+      'Усталость, выпадение волос, обильные менструации, низкий гемоглобин. Также контроль приёма железа и подозрение на его избыток.',
+      'Tiredness, hair loss, heavy periods or low haemoglobin. It also follows iron treatment and checks for overload.',
+    ],
+    preparation: [step.fast8, specialStep.iron],
+    interpretation: [
+      'Низкий ферритин означает малые запасы железа. При воспалении он растёт независимо от запасов, поэтому его часто смотрят вместе с С-реактивным белком.',
+      'Low ferritin means small iron stores. Inflammation raises it whatever the stores, so it is often read with C-reactive protein.',
+    ],
+    specimen: specimen.serum,
+    turnaroundDays: 1,
+    popularity: 980,
+    roubles: 790,
+    analytes: [ferritin],
+  },
+  {
+    code: '1048',
+    name: ['Железо в сыворотке', 'Serum iron'],
+    category: category.blood,
+    synonyms: ['сывороточное железо', 'железо', 'Fe', 'iron'],
+    description: [
+      'Железо, которое сейчас переносится кровью к костному мозгу и тканям. Это лишь малая часть его запаса в организме.',
+      "The iron that the blood is now carrying to the marrow and tissues. It is only a small part of the body's supply.",
+    ],
+    indications: [
+      'Уточнение причины анемии. Подозрение на избыток железа или передозировку его препаратов.',
+      'Working out the cause of anaemia. Suspected iron overload or overdose.',
+    ],
+    preparation: [step.fast8, specialStep.morning, specialStep.iron],
+    interpretation: [
+      'Уровень заметно меняется в течение дня и после еды. О запасах судят по ферритину и насыщению трансферрина, а не по одному железу.',
+      'The level varies widely through the day and after meals. Stores are judged by ferritin and transferrin saturation, not by iron alone.',
+    ],
+    specimen: specimen.serum,
+    turnaroundDays: 1,
+    popularity: 850,
+    roubles: 360,
+    analytes: [iron],
+  },
+  {
+    code: '1046',
+    name: ['Трансферрин', 'Transferrin'],
+    category: category.blood,
+    synonyms: ['сидерофилин', 'переносчик железа', 'siderophilin'],
+    description: [
+      'Белок печени, который переносит железо в крови. Когда железа мало, печень вырабатывает его больше.',
+      'A liver protein that carries iron in the blood. The liver makes more of it when iron is short.',
+    ],
+    indications: [
+      'Помогает отличить нехватку железа от анемии при хронической болезни. Назначают и при высоком ферритине.',
+      'Helps to tell a lack of iron from the anaemia of chronic illness. It is also ordered when ferritin is high.',
+    ],
+    preparation: [step.fast8, specialStep.iron],
+    interpretation: [
+      'Трансферрин оценивают вместе с железом и ферритином. Воспаление снижает его, а эстрогены повышают.',
+      'Transferrin is read with iron and ferritin. Inflammation lowers it and oestrogens raise it.',
+    ],
+    specimen: specimen.serum,
+    turnaroundDays: 1,
+    popularity: 660,
+    roubles: 650,
+    analytes: [transferrin],
+  },
+  {
+    code: '1047',
+    name: ['Общая железосвязывающая способность (ОЖСС)', 'Total iron-binding capacity (TIBC)'],
+    category: category.blood,
+    synonyms: ['ОЖСС', 'TIBC'],
+    description: [
+      'Наибольшее количество железа, которое способна связать сыворотка. Косвенно отражает уровень трансферрина.',
+      'The most iron that serum can bind. It is an indirect measure of transferrin.',
+    ],
+    indications: [
+      'Низкий гемоглобин или мелкие эритроциты. Нужна для расчёта насыщения трансферрина.',
+      'Low haemoglobin or small red cells. It is needed to calculate transferrin saturation.',
+    ],
+    preparation: [step.fast8, specialStep.iron],
+    interpretation: [
+      'При истощении запасов железа ОЖСС обычно растёт, при воспалении снижается. Её сопоставляют с железом из той же пробы.',
+      'TIBC usually rises as iron stores run out and falls in inflammation. It is compared with iron from the same sample.',
+    ],
+    specimen: specimen.serum,
+    turnaroundDays: 1,
+    popularity: 560,
+    roubles: 450,
+    analytes: [tibc],
+  },
+  {
+    code: '1049',
+    name: [
+      'Латентная железосвязывающая способность (ЛЖСС)',
+      'Unsaturated iron-binding capacity (UIBC)',
+    ],
+    category: category.blood,
+    synonyms: ['ЛЖСС', 'НЖСС', 'UIBC'],
+    description: [
+      'Показывает, сколько мест на трансферрине не занято железом. В сумме с железом сыворотки даёт общую связывающую способность.',
+      'Shows how much of transferrin is not occupied by iron. Added to serum iron, it gives the total binding capacity.',
+    ],
+    indications: [
+      'Обследование при анемии. Проверка на избыток железа.',
+      'Part of an anaemia work-up. A check for iron overload.',
+    ],
+    preparation: [step.fast8, specialStep.morning, specialStep.iron],
+    interpretation: [
+      'Чем меньше железа в крови, тем выше показатель. Таблетка железа перед анализом временно снижает его.',
+      'The less iron in the blood, the higher the value. An iron tablet before the test lowers it for a time.',
+    ],
+    specimen: specimen.serum,
+    turnaroundDays: 1,
+    popularity: 440,
+    roubles: 350,
+    analytes: [uibc],
+  },
+  {
+    code: '1050',
+    name: ['Железо', 'Iron'],
+    category: category.blood,
+    synonyms: ['коэффициент насыщения трансферрина', 'НТЖ', 'TSAT'],
+    description: [
+      'Доля трансферрина, занятая железом; её рассчитывают по двум измерениям. Показывает, сколько железа доступно для кроветворения.',
+      'The share of transferrin that holds iron, calculated from two measurements. It shows how much iron is available for making blood.',
+    ],
+    indications: [
+      'Анемия на фоне воспаления, болезни почек или сердца. Гемохроматоз у родственников.',
+      'Anaemia alongside inflammation, kidney or heart disease. Haemochromatosis in the family.',
+    ],
+    preparation: [step.fast8, specialStep.morning, specialStep.iron],
+    interpretation: [
+      'Насыщение может быть низким и при обычном ферритине. Высокий результат перепроверяют утром натощак.',
+      'Saturation can be low even when ferritin is in range. A high result is repeated on a fasting morning sample.',
+    ],
+    specimen: specimen.serum,
+    turnaroundDays: 1,
+    popularity: 520,
+    roubles: 950,
+    analytes: [iron, transferrin, transferrinSaturation],
+  },
+  {
+    code: '1051',
+    name: ['Гаптоглобин', 'Haptoglobin'],
+    category: category.blood,
+    synonyms: ['Hp', 'маркер гемолиза'],
+    description: [
+      'Белок, который связывает гемоглобин из разрушенных эритроцитов. При их усиленном распаде он быстро расходуется.',
+      'A protein that binds haemoglobin from broken red cells. It is quickly used up when they break down faster.',
+    ],
+    indications: [
+      'Анемия с желтухой или тёмной мочой. Наблюдение после переливания крови и при искусственном клапане сердца.',
+      'Anaemia with jaundice or dark urine. Follow-up after a transfusion or with an artificial heart valve.',
+    ],
+    preparation: [step.fast8],
+    interpretation: [
+      'Результат читают вместе с ретикулоцитами, билирубином и ЛДГ. Воспаление повышает гаптоглобин и может скрыть его расход.',
+      'It is read with reticulocytes, bilirubin and LDH. Inflammation raises haptoglobin and can hide its consumption.',
+    ],
+    specimen: specimen.serum,
+    turnaroundDays: 2,
+    popularity: 210,
+    roubles: 790,
+    analytes: [haptoglobin],
+  },
+  {
+    code: '1052',
+    name: ['Эритропоэтин', 'Erythropoietin'],
+    category: category.hormones,
+    synonyms: ['ЭПО', 'EPO'],
+    description: [
+      'Гормон почек, который запускает образование эритроцитов. Вырабатывается в ответ на нехватку кислорода.',
+      'A kidney hormone that drives red cell production. It is released when oxygen is short.',
+    ],
+    indications: [
+      'Стойко высокий гемоглобин. Анемия без ясной причины.',
+      'Persistently high haemoglobin. Anaemia with no clear cause.',
+    ],
+    preparation: [step.fast8, specialStep.morning],
+    interpretation: [
+      'Значение имеет смысл только рядом с гемоглобином. При анемии ожидается подъём, поэтому результат в интервале может означать слабый ответ почек.',
+      'The value makes sense only beside haemoglobin. A rise is expected in anaemia, so a result in range can mean a weak kidney response.',
+    ],
+    specimen: specimen.serum,
+    turnaroundDays: 3,
+    popularity: 220,
+    roubles: 1350,
+    analytes: [erythropoietin],
+  },
+];

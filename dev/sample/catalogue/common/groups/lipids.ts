@@ -1,0 +1,182 @@
+import type { SampleTest } from '../../sample-test';
+import { category, specimen, step } from '../../vocabulary';
+import {
+  apoA1,
+  apoB,
+  cholesterol,
+  hdl,
+  ldl,
+  lipoproteinA,
+  triglycerides,
+} from '../analytes/lipids';
+
+export const lipidsTests: SampleTest[] = [
+  {
+    code: '1031',
+    name: ['Холестерин общий', 'Total cholesterol'],
+    category: category.blood,
+    synonyms: ['холестерин', 'холестерол', 'ОХС', 'cholesterol'],
+    description: [
+      'Суммарный холестерин во всех частицах крови. Он нужен клеткам и для синтеза гормонов, но его избыток откладывается в артериях.',
+      'The cholesterol in all blood particles together. Cells and hormones need it, but an excess settles in the arteries.',
+    ],
+    indications: [
+      'Оценка риска инфаркта и инсульта. Особенно важен при гипертонии, диабете, курении и ранних болезнях сердца в семье.',
+      'Estimating the risk of heart attack and stroke. It matters most with high blood pressure, diabetes, smoking or early heart disease in the family.',
+    ],
+    preparation: [step.fast8, step.calmEve],
+    interpretation: [
+      'Граница для взрослых — желательный уровень, а не среднее по населению. Для решения о лечении нужны фракции, прежде всего ЛПНП.',
+      'The adult limit is a desirable level, not a population average. Treatment decisions need the fractions, above all LDL.',
+    ],
+    specimen: specimen.serum,
+    turnaroundDays: 1,
+    popularity: 920,
+    roubles: 290,
+    analytes: [cholesterol],
+  },
+  {
+    code: '1032',
+    name: ['Холестерин ЛПВП', 'HDL cholesterol'],
+    category: category.blood,
+    synonyms: ['хороший холестерин', 'липопротеины высокой плотности', 'ЛПВП', 'HDL'],
+    description: [
+      'Холестерин в частицах, которые уносят его из тканей в печень. В быту его называют «хорошим».',
+      'Cholesterol in the particles that carry it from the tissues to the liver. It is commonly called good cholesterol.',
+    ],
+    indications: [
+      'Расчёт сердечно-сосудистого риска. Уточнение при повышенном общем холестерине.',
+      'Calculating cardiovascular risk. A closer look when total cholesterol is high.',
+    ],
+    preparation: [step.fast8, step.calmEve],
+    interpretation: [
+      'Для взрослых указана только нижняя желательная граница. Высокий ЛПВП не отменяет риск, связанный с высоким ЛПНП.',
+      'For adults only a desirable lower limit is given. High HDL does not cancel the risk from high LDL.',
+    ],
+    specimen: specimen.serum,
+    turnaroundDays: 1,
+    popularity: 760,
+    roubles: 350,
+    analytes: [hdl],
+  },
+  {
+    code: '1033',
+    name: ['Холестерин ЛПНП', 'LDL cholesterol'],
+    category: category.blood,
+    synonyms: ['плохой холестерин', 'липопротеины низкой плотности', 'ЛПНП', 'LDL'],
+    description: [
+      'Холестерин в частицах, из которых растут бляшки в артериях. Это главная цель лечения, снижающего холестерин.',
+      'Cholesterol in the particles that build plaque in arteries. It is the main target of cholesterol-lowering treatment.',
+    ],
+    indications: [
+      'Оценка риска атеросклероза. Контроль через один-три месяца после начала или смены лечения.',
+      'Estimating the risk of atherosclerosis. A check one to three months after treatment starts or changes.',
+    ],
+    preparation: [step.fast8, step.calmEve],
+    interpretation: [
+      'Указанная граница подходит людям с низким риском. После инфаркта, при диабете или болезни почек врач ставит цель заметно ниже.',
+      'The limit shown suits people at low risk. After a heart attack, or with diabetes or kidney disease, the doctor sets a much lower target.',
+    ],
+    specimen: specimen.serum,
+    turnaroundDays: 1,
+    popularity: 810,
+    roubles: 350,
+    analytes: [ldl],
+  },
+  {
+    code: '1034',
+    name: ['Триглицериды', 'Triglycerides'],
+    category: category.blood,
+    synonyms: ['нейтральные жиры', 'триацилглицерины', 'trigs'],
+    description: [
+      'Основная форма жира, в которой организм переносит и запасает энергию. Поступают с пищей и образуются в печени.',
+      'The main form of fat in which the body moves and stores energy. They come from food and from the liver.',
+    ],
+    indications: [
+      'Лишний вес, диабет, жировая болезнь печени. Также поиск причины панкреатита.',
+      'Excess weight, diabetes or fatty liver. Also looking for the cause of pancreatitis.',
+    ],
+    preparation: [step.fast8, step.calmEve],
+    interpretation: [
+      'Еда и алкоголь повышают уровень на много часов. Очень высокие значения связаны с риском панкреатита.',
+      'Food and alcohol raise the level for many hours. Very high values carry a risk of pancreatitis.',
+    ],
+    specimen: specimen.serum,
+    turnaroundDays: 1,
+    popularity: 770,
+    roubles: 320,
+    analytes: [triglycerides],
+  },
+  {
+    code: '1035',
+    name: ['Аполипопротеин A1', 'Apolipoprotein A1'],
+    category: category.blood,
+    synonyms: ['апо A1', 'ApoA1'],
+    description: [
+      'Главный белок липопротеинов высокой плотности. Помогает забирать холестерин из клеток.',
+      'The main protein of high-density lipoproteins. It helps to draw cholesterol out of cells.',
+    ],
+    indications: [
+      'Низкий холестерин ЛПВП. Ранние болезни сердца у родственников.',
+      'Low HDL cholesterol. Early heart disease in relatives.',
+    ],
+    preparation: [step.fast8, step.calmEve],
+    interpretation: [
+      'Обычно меняется в ту же сторону, что и ЛПВП. Его часто оценивают в соотношении с аполипопротеином B.',
+      'It usually moves with HDL. It is often read as a ratio with apolipoprotein B.',
+    ],
+    specimen: specimen.serum,
+    turnaroundDays: 1,
+    popularity: 260,
+    roubles: 650,
+    analytes: [apoA1],
+  },
+  {
+    code: '1036',
+    name: ['Аполипопротеин B', 'Apolipoprotein B'],
+    category: category.blood,
+    synonyms: ['апо B', 'ApoB'],
+    description: [
+      'В каждой частице, способной образовать бляшку, есть одна молекула этого белка. Поэтому анализ отражает число таких частиц.',
+      'Each particle that can form plaque holds one molecule of this protein. The test therefore reflects their number.',
+    ],
+    indications: [
+      'Уточнение риска при диабете, ожирении и высоких триглицеридах. Контроль лечения статинами.',
+      'Refining risk in diabetes, obesity or high triglycerides. Following statin treatment.',
+    ],
+    preparation: [step.fast8, step.calmEve],
+    interpretation: [
+      'Показатель может быть повышен и при обычном уровне ЛПНП. Целевое значение зависит от общего риска.',
+      'It can be high even when LDL is in range. The target depends on overall risk.',
+    ],
+    specimen: specimen.serum,
+    turnaroundDays: 1,
+    popularity: 340,
+    roubles: 590,
+    analytes: [apoB],
+  },
+  {
+    code: '1037',
+    name: ['Липопротеин (a)', 'Lipoprotein(a)'],
+    category: category.blood,
+    synonyms: ['Лп(а)', 'липопротеин а', 'Lp(a)'],
+    description: [
+      'Частица, похожая на ЛПНП, уровень которой задан в основном генами. Это самостоятельный фактор риска для артерий и аортального клапана.',
+      'An LDL-like particle whose level is set mostly by genes. It is a risk factor of its own for the arteries and the aortic valve.',
+    ],
+    indications: [
+      'Ранний инфаркт или инсульт у вас или родственников. Взрослым рекомендуют измерить его хотя бы раз.',
+      'An early heart attack or stroke in you or a relative. Adults are advised to measure it at least once.',
+    ],
+    preparation: [step.fast4],
+    interpretation: [
+      'Питание и спорт почти не меняют уровень. Результаты в г/л и нмоль/л нельзя точно пересчитать друг в друга.',
+      'Diet and exercise barely change the level. Results in g/L and nmol/L cannot be converted exactly.',
+    ],
+    specimen: specimen.serum,
+    turnaroundDays: 2,
+    popularity: 330,
+    roubles: 990,
+    analytes: [lipoproteinA],
+  },
+];

@@ -1,0 +1,48 @@
+import type { SampleAnalyte } from '../sample-test';
+
+/** Values are never converted, so an alias must give the very same number (µg/L and ng/mL). */
+export const measuredIn = {
+  percent: { unit: ['%', '%'] },
+  gPerL: { unit: ['г/л', 'g/L'] },
+  mgPerL: { unit: ['мг/л', 'mg/L'], unitAliases: ['мкг/мл', 'µg/mL', 'ug/mL'] },
+  mcgPerL: { unit: ['мкг/л', 'µg/L'], unitAliases: ['ug/L', 'нг/мл', 'ng/mL'] },
+  ngPerMl: { unit: ['нг/мл', 'ng/mL'], unitAliases: ['мкг/л', 'µg/L', 'ug/L'] },
+  pgPerMl: { unit: ['пг/мл', 'pg/mL'], unitAliases: ['нг/л', 'ng/L'] },
+  mmolPerL: { unit: ['ммоль/л', 'mmol/L'] },
+  mcmolPerL: { unit: ['мкмоль/л', 'µmol/L'], unitAliases: ['umol/L'] },
+  nmolPerL: { unit: ['нмоль/л', 'nmol/L'] },
+  pmolPerL: { unit: ['пмоль/л', 'pmol/L'] },
+  unitsPerL: { unit: ['Ед/л', 'U/L'], unitAliases: ['МЕ/л', 'IU/L', '[IU]/L'] },
+  unitsPerMl: { unit: ['Ед/мл', 'U/mL'], unitAliases: ['кЕд/л', 'kU/L'] },
+  milliUnitsPerMl: {
+    unit: ['мЕд/мл', 'mU/mL'],
+    unitAliases: ['мМЕ/мл', 'mIU/mL', 'm[IU]/mL', 'IU/L'],
+  },
+  microUnitsPerMl: {
+    unit: ['мкЕд/мл', 'µU/mL'],
+    unitAliases: ['uU/mL', 'мкМЕ/мл', 'uIU/mL', 'u[IU]/mL', 'mIU/L'],
+  },
+  iuPerL: { unit: ['МЕ/л', 'IU/L'], unitAliases: ['[IU]/L'] },
+  iuPerMl: { unit: ['МЕ/мл', 'IU/mL'], unitAliases: ['[IU]/mL', 'кМЕ/л', 'kIU/L'] },
+  milliIuPerL: {
+    unit: ['мМЕ/л', 'mIU/L'],
+    unitAliases: ['m[IU]/L', 'мЕд/л', 'mU/L', 'мкМЕ/мл', 'µIU/mL', 'uIU/mL'],
+  },
+  milliIuPerMl: { unit: ['мМЕ/мл', 'mIU/mL'], unitAliases: ['m[IU]/mL', 'мЕд/мл', 'МЕ/л', 'IU/L'] },
+  billionsPerL: {
+    unit: ['10^9/л', '10^9/L'],
+    unitAliases: ['10*9/L', '×10⁹/л', 'тыс/мкл', '10*3/uL'],
+  },
+  trillionsPerL: {
+    unit: ['10^12/л', '10^12/L'],
+    unitAliases: ['10*12/L', '×10¹²/л', 'млн/мкл', '10*6/uL'],
+  },
+  cellsPerMcl: { unit: ['кл/мкл', 'cells/µL'], unitAliases: ['cells/uL', '/uL'] },
+  femtolitres: { unit: ['фл', 'fL'] },
+  picograms: { unit: ['пг', 'pg'] },
+  mmPerHour: { unit: ['мм/ч', 'mm/h'], unitAliases: ['мм/час', 'mm/hr'] },
+  filtrationRate: {
+    unit: ['мл/мин/1,73 м2', 'mL/min/1.73 m²'],
+    unitAliases: ['мл/мин/1,73 м²', 'mL/min/1.73m2', 'mL/min/{1.73_m2}'],
+  },
+} as const satisfies Record<string, Pick<SampleAnalyte, 'unit' | 'unitAliases'>>;
