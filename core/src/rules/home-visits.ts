@@ -1,3 +1,4 @@
+import type { Order } from '../api/orders';
 import { addDays } from './calendar';
 
 export interface OfficeSlot {
@@ -25,3 +26,6 @@ export const visitDates = (today: string): string[] =>
 
 export const isVisitDate = (date: string, today: string): boolean =>
   date > today && date <= addDays(today, DAYS_AHEAD);
+
+export const canBecomeHomeVisit = ({ mode, status }: Pick<Order, 'mode' | 'status'>): boolean =>
+  mode === 'office' && status === 'preliminary';

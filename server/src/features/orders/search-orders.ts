@@ -1,0 +1,103 @@
+import { readOrderNumber } from '@lab/core/rules/order-number';
+import type { Knex } from 'knex';
+import type { Database } from '../../infra/database';
+import { normalisePhone } from '../auth/phone-number';
+
+interface Search {
+  /** The orders to look among. */
+  orders: Knex.QueryBuilder;
+  /** The id of the previous page's last order. */
+  after: string | undefined;
+  count: number;
+}
+
+// A shorter beginning fits too many names to be of use, so it must be a whole word: "Ли".
+const SHORTEST_BEGINNING = 3;
+const LAST_CHARACTER = '\u{10FFFF}';
+
+/** One page, read from an index that ends with the columns of `key`. */
+function newest({ orders, after, count }: Search, key = ['orders.createdAt', 'orders.id']) {
+  if (after) {
+    orders.whereRaw('(??, ??) < (select created_at, id from orders where id = ?)', [...key, after]);
+  }
+  return orders
+    .orderBy(key.map((column) => ({ column, order: 'desc' })))
+    .limit(count)
+    .select<{ id: string }[]>('orders.id', 'orders.createdAt');
+}
+
+function phoneOrNull(typed: string): string | null {
+  try {
+    return normalisePhone(typed);
+  } catch {
+    return null;
+  }
+}
+
+/** Ten digits may be either. */
+function byNumberOrPhone(typed: string, search: Search) {
+  search.orders.whereRaw(
+    `orders.id = any (array(
+       select id from orders where number = ?
+       union all select id from orders where user_id = (select id from users where phone = ?)))`,
+    [readOrderNumber(typed), phoneOrNull(typed)],
+  );
+  return newest(search);
+}
+
+/**
+ * Steps through the distinct words that begin as typed, and takes the newest orders of each. The
+ * work depends on how many such words there are, not on how many orders bear them.
+ */
+async function byName(db: Database, typed: string, officeId: string | undefined, search: Search) {
+  const [first, ...others] = await db
+    .from(db.raw('unnest(name_words(?)) as word', [typed]))
+    .pluck<string[]>('word');
+  if (!first) return [];
+  const indexed = db('orderNameWords as named').where(
+    officeId ? { 'named.officeId': officeId } : {},
+  );
+  const nextWord = indexed
+    .where('named.word', '<=', first.length < SHORTEST_BEGINNING ? first : first + LAST_CHARACTER)
+    .orderBy('named.word')
+    .limit(1)
+    .select('named.word');
+
+  search.orders
+    .join('orderNameWords as named', 'named.orderId', 'orders.id')
+    .whereRaw('named.word = words.word')
+    .where(officeId ? { 'named.officeId': officeId } : {});
+  for (const other of others) {
+    search.orders.whereRaw(
+      'exists (select from unnest(name_words(patient_name)) as part where starts_with(part, ?))',
+      [other],
+    );
+  }
+  const { rows } = await db.raw<{ rows: { id: string }[] }>(
+    `with recursive words (word) as (
+       select ? union all select ? from words where words.word is not null)
+     select found.id from words cross join lateral ? as found
+     order by found.created_at desc, found.id desc limit ?`,
+    [
+      nextWord.clone().where('named.word', '>=', first),
+      nextWord.clone().whereRaw('named.word > words.word'),
+      newest(search, ['named.createdAt', 'named.orderId']),
+      search.count,
+    ],
+  );
+  return rows;
+}
+
+/** The ids of the newest orders that fit what was typed: a number, a phone, a name or nothing. */
+export async function searchOrders(
+  db: Database,
+  { typed, officeId }: { typed: string | undefined; officeId: string | undefined },
+  search: Search,
+): Promise<string[]> {
+  const found = !typed
+    ? await newest(search)
+    : /\p{L}/u.test(typed)
+      ? await byName(db, typed, officeId, search)
+      : await byNumberOrPhone(typed, search);
+  return found.map(({ id }) => id);
+}
