@@ -1,0 +1,80 @@
+import type { Database } from '../../../infra/database';
+import { listOf } from '../cells/cell';
+import { code, codeOf } from '../cells/codes';
+import { date } from '../cells/dates';
+import { degrees } from '../cells/numbers';
+import { doctors, homeSlots, hoursOfDay, type Period } from '../cells/schedules';
+import { phone, text, yesOrNo } from '../cells/texts';
+import { optional, required, type RowOf } from '../columns';
+import type { Kind } from './kind';
+import { byCode, countOutcomes, mergeByCode, rowsToSave, saveByCode } from './merge';
+
+const columns = {
+  code: required('code', code),
+  cityId: required('city', codeOf('cities')),
+  name: required('name', text),
+  nameEn: optional('name_en', text),
+  address: required('address', text),
+  addressEn: optional('address_en', text),
+  lat: required('lat', degrees(90)),
+  lng: required('lng', degrees(180)),
+  phone: required('phone', phone),
+  mon: optional('mon', hoursOfDay, []),
+  tue: optional('tue', hoursOfDay, []),
+  wed: optional('wed', hoursOfDay, []),
+  thu: optional('thu', hoursOfDay, []),
+  fri: optional('fri', hoursOfDay, []),
+  sat: optional('sat', hoursOfDay, []),
+  sun: optional('sun', hoursOfDay, []),
+  closedDates: optional('closed_dates', listOf(date), []),
+  services: optional('services', listOf(text), []),
+  servicesEn: optional('services_en', listOf(text), []),
+  doctors: optional('doctors', doctors, []),
+  doctorsEn: optional('doctors_en', doctors, []),
+  homeService: optional('home_service', yesOrNo, false),
+  homeSlots: optional('home_slots', homeSlots, []),
+  retired: optional('retired', yesOrNo, false),
+};
+type Office = RowOf<typeof columns>;
+
+/** In the order of their numbers in `hours`. */
+const DAYS = ['sun', 'mon', 'tue', 'wed', 'thu', 'fri', 'sat'];
+
+async function stored(db: Database): Promise<Office[]> {
+  const fields = Object.keys(columns).filter((field) => !DAYS.includes(field));
+  const records = await db('offices')
+    .select<(Office & { hours: (Period & { day: number })[] })[]>(...fields, 'hours')
+    .orderBy('id');
+  return records.map(({ hours, ...office }) => ({
+    ...office,
+    ...Object.fromEntries(
+      DAYS.map((name, number) => [name, hours.filter(({ day }) => day === number)]),
+    ),
+  }));
+}
+
+function toRecord({ sun, mon, tue, wed, thu, fri, sat, ...office }: Office): object {
+  const hours = [sun, mon, tue, wed, thu, fri, sat].flatMap((periods, day) =>
+    periods.map(({ open, close }) => ({ day, open, close })),
+  );
+  return {
+    ...office,
+    hours: JSON.stringify(hours),
+    doctors: JSON.stringify(office.doctors),
+    doctorsEn: JSON.stringify(office.doctorsEn),
+    homeSlots: JSON.stringify(office.homeSlots),
+  };
+}
+
+export const offices: Kind<Office> = {
+  columns,
+  stored,
+  async plan(importing) {
+    const { trx } = importing;
+    const rows = await mergeByCode(importing, 'offices', byCode(await stored(trx)));
+    return {
+      ...countOutcomes(rows),
+      save: () => saveByCode(trx, 'offices', rowsToSave(rows).map(toRecord)),
+    };
+  },
+};

@@ -1,0 +1,114 @@
+import { bandsTie } from '@lab/core/rules/range-choice';
+import { Decimal } from 'decimal.js';
+import type { Database } from '../../../infra/database';
+import { codeOf } from '../cells/codes';
+import { bound, years } from '../cells/numbers';
+import { sex, text } from '../cells/texts';
+import { optional, required, type RowOf } from '../columns';
+import { describePlace, type Findings } from '../findings';
+import type { FileRow } from '../read-rows';
+import type { Importing, Kind } from './kind';
+import { countOutcomes, distinctRows, groupBy, merge, type Merged } from './merge';
+
+const columns = {
+  analyteId: required('analyte', codeOf('analytes')),
+  sex: required('sex', sex),
+  ageMinYears: required('age_min_years', years),
+  ageMaxYears: required('age_max_years', years),
+  low: optional('low', bound),
+  high: optional('high', bound),
+  condition: optional('condition', text),
+  conditionEn: optional('condition_en', text),
+  deviationCauses: optional('deviation_causes', text),
+  deviationCausesEn: optional('deviation_causes_en', text),
+};
+type Band = RowOf<typeof columns>;
+
+const stored = (db: Database): Promise<Band[]> =>
+  db('referenceRanges')
+    .select<Band[]>(Object.keys(columns))
+    .orderBy(['analyteId', 'sex', 'ageMinYears', 'ageMaxYears', 'condition']);
+
+const peopleOf = (band: Band): string =>
+  `sex ${band.sex}, ages ${Number(band.ageMinYears)}-${Number(band.ageMaxYears)}`;
+
+/** Pairs one analyte's bands with the stored ones for the same people, by condition where it can. */
+function mergeBands(importing: Importing<Band>, given: FileRow<Band>[], storedBands: Band[]) {
+  const left = [...storedBands];
+  const take = (band: Band, fits: (old: Band) => boolean) => {
+    const index = left.findIndex((old) => peopleOf(old) === peopleOf(band) && fits(old));
+    return index < 0 ? undefined : left.splice(index, 1)[0];
+  };
+  const exact = given.map(({ row }) =>
+    take(row, (old) => old.condition === (row.condition ?? null)),
+  );
+  const bands = given.map((each, index) =>
+    merge(importing, each, exact[index] ?? take(each.row, () => true)),
+  );
+  return { bands, left };
+}
+
+const withNumericAges = ({ row }: FileRow<Band>) => ({
+  ...row,
+  ageMinYears: Number(row.ageMinYears),
+  ageMaxYears: Number(row.ageMaxYears),
+});
+
+function checkBands(bands: Merged<Band>[], findings: Findings): void {
+  for (const given of bands) {
+    const band = withNumericAges(given);
+    const { low, high, ageMinYears: from, ageMaxYears: to } = band;
+    if (low !== null && high !== null && new Decimal(low).gt(high)) {
+      findings.wrong(given, 'low', `low ${low} is above high ${high}`);
+    }
+    // A whole upper age covers that whole year.
+    if (Number.isInteger(to) ? from >= to + 1 : from > to) {
+      findings.wrong(given, 'age_min_years', `${from} is above age_max_years ${to}`);
+    }
+    const first = bands.find((other) => bandsTie(band, withNumericAges(other))) ?? given;
+    if (first !== given) {
+      const both = `both are for sex ${band.sex} from age ${from}`;
+      findings.wrong(
+        given,
+        'age_min_years',
+        `this range ties with the one on ${describePlace(first)}: ${both}`,
+      );
+    }
+  }
+}
+
+export const ranges: Kind<Band> = {
+  columns,
+  stored,
+  async plan(importing) {
+    const { trx, context, findings } = importing;
+    const describe = (band: Band) =>
+      `the range of "${columns.analyteId.cell.write(band.analyteId, context)}" for ${peopleOf(band)}` +
+      (band.condition ? ` (${band.condition})` : '');
+    const given = groupBy(
+      await distinctRows(importing, JSON.stringify),
+      ({ row }) => row.analyteId,
+    );
+    const before = groupBy(await stored(trx), ({ analyteId }) => analyteId);
+    const analytes = [...given].map(([id, rows]) =>
+      mergeBands(importing, rows, before.get(id) ?? []),
+    );
+    for (const { bands } of analytes) checkBands(bands, findings);
+    const bands = analytes.flatMap((analyte) => analyte.bands);
+    return {
+      ...countOutcomes(bands),
+      removals: analytes
+        .flatMap(({ left }) => left)
+        .map((band) => `${describe(band)}: low ${band.low ?? 'none'}, high ${band.high ?? 'none'}`),
+      async save() {
+        await trx('referenceRanges')
+          .whereRaw('analyte_id = any(?)', [[...given.keys()]])
+          .delete();
+        await trx.batchInsert(
+          'referenceRanges',
+          bands.map(({ row }) => row),
+        );
+      },
+    };
+  },
+};
