@@ -1,0 +1,20 @@
+import { wordsOf } from './words';
+
+export interface TextPart {
+  text: string;
+  isMatch: boolean;
+}
+
+/** Cuts a name into the parts that a search matched and those between them. */
+export function highlight(name: string, matched: ReadonlySet<string>): TextPart[] {
+  const parts: TextPart[] = [];
+  let from = 0;
+  for (const { text, start, end } of wordsOf(name)) {
+    if (!matched.has(text)) continue;
+    parts.push({ text: name.slice(from, start), isMatch: false });
+    parts.push({ text: name.slice(start, end), isMatch: true });
+    from = end;
+  }
+  parts.push({ text: name.slice(from), isMatch: false });
+  return parts.filter((part) => part.text);
+}

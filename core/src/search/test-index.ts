@@ -1,0 +1,88 @@
+import type { IndexedTest } from '../api/catalogue-download';
+import { twinsToLatin } from './alphabets';
+import { dictionaryWords } from './dictionary/dictionary';
+import { isPreposition } from './terms';
+import { Vocabulary, type Entry } from './vocabulary';
+import { wordsOf, type Word } from './words';
+
+/** One of a test's names. */
+export interface Field {
+  kind: 'name' | 'english' | 'synonym' | 'category';
+  words: Entry[];
+  /** What each word costs a match that leaves it out. */
+  weights: number[];
+}
+
+export interface TestIndex {
+  tests: readonly IndexedTest[];
+  vocabulary: Vocabulary;
+  /** These three are by a test's position in `tests`. */
+  fields: Field[][];
+  codes: string[];
+  boosts: number[];
+  byName: Map<string, number[]>;
+}
+
+const BRACKETED_WEIGHT = 0.3;
+const POPULARITY_BOOST = 0.45;
+const TESTS_PER_STEP = 25;
+
+export const codeKey = (code: string): string => twinsToLatin(code.trim().toLowerCase());
+
+export const nameKey = (words: Word[]): string => words.map((word) => word.text).join(' ');
+
+function addField(index: TestIndex, position: number, kind: Field['kind'], text: string): Field {
+  const field: Field = { kind, words: [], weights: [] };
+  const words = wordsOf(text);
+  const hasBrackets = text.includes('(');
+  words.forEach((word, at) => {
+    const isCapitalLetter = word.text.length === 1 && text[word.start] !== word.text;
+    if (!isCapitalLetter && isPreposition(text, words, at)) return;
+    const entry = index.vocabulary.add(word.text);
+    if (entry.tests[entry.tests.length - 1] !== position) entry.tests.push(position);
+    const isAside =
+      hasBrackets && text.lastIndexOf('(', word.start) > text.lastIndexOf(')', word.start);
+    field.words.push(entry);
+    field.weights.push(entry.weight * (isAside ? BRACKETED_WEIGHT : 1));
+  });
+  if (kind === 'name' || kind === 'english') {
+    const key = nameKey(words);
+    index.byName.set(key, [...(index.byName.get(key) ?? []), position]);
+  }
+  return field;
+}
+
+/** Pauses every few tests, so that a phone can draw frames while the index is built. */
+export function* buildIndex(tests: readonly IndexedTest[]): Generator<void, TestIndex> {
+  const vocabulary = new Vocabulary();
+  const index: TestIndex = {
+    tests,
+    vocabulary,
+    fields: [],
+    codes: [],
+    boosts: [],
+    byName: new Map(),
+  };
+  const topPopularity = tests.reduce((top, test) => Math.max(top, test.popularity), 1);
+
+  for (const [position, test] of tests.entries()) {
+    const add = (kind: Field['kind'], texts: (string | null)[]): Field[] =>
+      texts.flatMap((text) => (text ? addField(index, position, kind, text) : []));
+    index.fields.push([
+      ...add('name', [test.name]),
+      ...add('english', [test.nameEn]),
+      ...add('synonym', test.synonyms),
+      ...add('category', [test.category, test.categoryEn]),
+    ]);
+    index.codes.push(codeKey(test.code));
+    const popularity = Math.sqrt(Math.max(0, test.popularity) / topPopularity);
+    // Of equal matches, the shorter name is the plainer test.
+    index.boosts.push(1 + POPULARITY_BOOST * popularity - Math.min(test.name.length, 200) / 5000);
+    if (position % TESTS_PER_STEP === 0) yield;
+  }
+  for (const words of dictionaryWords()) {
+    for (const word of words) vocabulary.add(word);
+    yield;
+  }
+  return index;
+}
