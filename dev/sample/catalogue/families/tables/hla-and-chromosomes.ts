@@ -1,0 +1,24 @@
+export const hlaAndChromosomes = `
+name|fact|when|roubles # reading
+# Аллель встречается и у здоровых людей: он меняет вероятность болезни, но не устанавливает диагноз~Healthy people also carry the allele: it changes the odds of disease but makes no diagnosis
+HLA-B27, типирование~HLA-B27 typing|Аллель связан с анкилозирующим спондилитом и увеитом~The allele is linked to ankylosing spondylitis and uveitis|Боль в спине с утренней скованностью~Back pain with morning stiffness|1890
+HLA-B51, типирование~HLA-B51 typing|Аллель связан с болезнью Бехчета~The allele is linked to Behçet disease|Повторные язвы во рту и увеит~Recurrent mouth ulcers and uveitis|2900
+HLA-C*06, типирование~HLA-C*06 typing|Аллель связан с ранним псориазом~The allele is linked to early-onset psoriasis|Уточнение формы псориаза~Defining the form of psoriasis|2900
+HLA-DQ2 и DQ8, типирование~HLA-DQ2 and DQ8 typing|Без этих вариантов целиакия крайне маловероятна~Without these variants coeliac disease is very unlikely|Неясные результаты обследования на целиакию~Unclear results of coeliac testing|5900
+# Если аллель найден, сообщите об этом врачу до начала лечения; его отсутствие не исключает других реакций~If the allele is found, tell your doctor before treatment; its absence does not rule out other reactions
+HLA-B*57:01, типирование~HLA-B*57:01 typing|Аллель связан с гиперчувствительностью к абакавиру~The allele is linked to abacavir hypersensitivity|Перед назначением абакавира~Before starting abacavir|2600
+HLA-B*58:01, типирование~HLA-B*58:01 typing|Аллель связан с тяжёлыми кожными реакциями на аллопуринол~The allele is linked to severe skin reactions to allopurinol|Перед назначением аллопуринола~Before starting allopurinol|3200
+HLA-B*15:02, типирование~HLA-B*15:02 typing|Аллель связан с тяжёлыми кожными реакциями на карбамазепин~The allele is linked to severe skin reactions to carbamazepine|Перед назначением карбамазепина~Before starting carbamazepine|3200
+# В ответе названы аллели; нормы для них нет, их сравнивают у донора и реципиента~The report names the alleles; none is the normal one, and donor and recipient are compared
+HLA I класса (A, B, C), типирование~HLA class I (A, B, C) typing|Эти молекулы тканевой совместимости есть почти на всех клетках~These tissue-type molecules are on nearly all cells|Подбор донора для трансплантации~Matching a transplant donor|14500
+HLA II класса (DRB1, DQA1, DQB1), типирование~HLA class II (DRB1, DQA1, DQB1) typing|Эти молекулы показывают антигены Т-хелперам~These molecules show antigens to helper T cells|Подбор донора для трансплантации~Matching a transplant donor|6900
+# Заключение объясняет врач-генетик; обычный результат не исключает всех наследственных болезней~A geneticist explains the report; a usual result does not rule out every inherited disease
+Кариотип~Karyotype|Под микроскопом оценивают число и строение хромосом~The number and structure of chromosomes are examined under a microscope|Бесплодие, повторные выкидыши, нарушения развития~Infertility, recurrent miscarriage or developmental problems|7400
+Хромосомный микроматричный анализ~Chromosomal microarray|Метод находит потери и удвоения участков хромосом, невидимые в микроскоп~It finds losses and gains of chromosome segments too small for a microscope|Задержка развития, аутизм, врождённые пороки~Developmental delay, autism or birth defects|19900
+Микроделеции Y-хромосомы (AZF)~Y chromosome microdeletions (AZF)|Участки AZF нужны для образования сперматозоидов~The AZF regions are needed to make sperm|Отсутствие или очень малое число сперматозоидов~No sperm or a very low count|3900
+Делеция 22q11.2~22q11.2 deletion|Она вызывает синдром Ди Джорджи~It causes DiGeorge syndrome|Порок сердца с низким кальцием или иммунодефицитом~A heart defect with low calcium or immune deficiency|9500
+Метилирование участка 15q11–q13~15q11–q13 methylation|Оно нарушено при синдромах Прадера — Вилли и Ангельмана~It is altered in Prader–Willi and Angelman syndromes|Слабый мышечный тонус у младенца, задержка развития~A floppy infant or developmental delay|8500
+Секвенирование экзома~Exome sequencing|Прочитываются кодирующие участки почти всех генов~The coding parts of nearly all genes are read|Подозрение на наследственную болезнь с неизвестным геном~A suspected inherited disease whose gene is unknown|45000
+Секвенирование генома~Genome sequencing|Прочитываются и гены, и участки между ними~Both the genes and the stretches between them are read|Наследственная болезнь, причину которой не нашли другие тесты~An inherited disease that other tests left unexplained|99000
+Секвенирование митохондриальной ДНК~Mitochondrial DNA sequencing|Эта ДНК наследуется от матери~This DNA is inherited from the mother|Сочетанное поражение мышц, мозга, зрения и слуха~Combined muscle, brain, sight and hearing problems|27000
+`;
