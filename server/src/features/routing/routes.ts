@@ -1,3 +1,5 @@
-import type { Route } from '../../http/route';
+import { getRoute } from '@lab/core/api/route';
+import { route } from '../../http/route';
+import { findRoute } from './find-route';
 
-export const routingRoutes: Route[] = [];
+export const routingRoutes = [route(getRoute, (deps, { query }) => findRoute(deps, query))];

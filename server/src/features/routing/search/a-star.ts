@@ -1,0 +1,146 @@
+import type { TravelMode } from '@lab/core/api/route';
+import { metersAlong, RADIANS_PER_DEGREE, type Position } from '@lab/core/rules/distance';
+import FlatQueue from 'flatqueue';
+import { METERS_PER_UNIT, UNITS_PER_DEGREE } from '../grid';
+import { edgeOf, reverseOf, type Tile } from '../tile';
+import type { CutLeg } from './shapes';
+
+// A state is one small integer: the number of its area, then its slot there.
+const SLOT_BITS = 19;
+const SLOT_MASK = (1 << SLOT_BITS) - 1;
+export const MAX_AREAS = 1 << (31 - SLOT_BITS);
+const NO_STATE = -1;
+
+/** Keeps the flat estimate below the true distance over the curved earth. */
+const ESTIMATE_MARGIN = 0.999;
+
+/**
+ * What the search knows of one tile. A walker has a slot for each vertex. A car has one for each
+ * arc, as it may not turn straight back, so the way that it came by matters.
+ */
+interface Area {
+  tile: Tile;
+  firstState: number;
+  meters: Float32Array;
+  arc: Int32Array;
+  previous: Int32Array;
+}
+
+/** A* over tiles, in steps: its caller decides when to pause, and brings the tiles that it asks for. */
+export class AStar {
+  private readonly areas: Area[] = [];
+  private readonly areaByCell = new Map<number, Area>();
+  private readonly queue = new FlatQueue<number>();
+  private readonly slotPerArc: boolean;
+  private readonly goal: { lat: number; lng: number; cos: number; cosSlope: number; edge: number };
+  private readonly arrivals: CutLeg[];
+  private best: { meters: number; state: number; arrival?: CutLeg };
+
+  /** `arrivals` are the legs through `goal`. No route longer than `maxMeters` is looked for. */
+  constructor(mode: TravelMode, goal: Position, arrivals: CutLeg[], maxMeters: number) {
+    const latitude = goal.lat * RADIANS_PER_DEGREE;
+    this.slotPerArc = mode === 'driving';
+    this.arrivals = arrivals;
+    this.best = { meters: maxMeters, state: NO_STATE, arrival: undefined };
+    this.goal = {
+      lat: goal.lat * UNITS_PER_DEGREE,
+      lng: goal.lng * UNITS_PER_DEGREE,
+      cos: Math.cos(latitude),
+      cosSlope: (-Math.sin(latitude) * RADIANS_PER_DEGREE) / UNITS_PER_DEGREE,
+      edge: edgeOf(arrivals[0]!.leg),
+    };
+  }
+
+  /** Gives the bytes that the search's notes on this tile take. */
+  addTile(cell: number, tile: Tile): number {
+    if (this.areaByCell.has(cell)) return 0;
+    const slots = this.slotPerArc ? tile.arcLeg.length : tile.vertexLat.length;
+    const notes = new ArrayBuffer(12 * slots);
+    const area = {
+      tile,
+      firstState: this.areas.length << SLOT_BITS,
+      meters: new Float32Array(notes, 0, slots).fill(Infinity),
+      arc: new Int32Array(notes, 4 * slots, slots),
+      previous: new Int32Array(notes, 8 * slots, slots),
+    };
+    this.areas.push(area);
+    this.areaByCell.set(cell, area);
+    return notes.byteLength;
+  }
+
+  setOff(cell: number, arc: number, metersToHead: number): void {
+    this.reach(this.areaByCell.get(cell)!, arc, metersToHead, NO_STATE);
+  }
+
+  /** Takes up to `steps` steps, and stops early at a tile that it lacks. */
+  advance(steps: number): 'finished' | 'paused' | { missingCell: number } {
+    const { queue, areas } = this;
+    for (let step = 0; step < steps; step++) {
+      if (queue.length === 0 || queue.peekValue()! >= this.best.meters) return 'finished';
+      const state = queue.peek()!;
+      const slot = state & SLOT_MASK;
+      const from = areas[state >> SLOT_BITS]!;
+      const arc = from.arc[slot]!;
+      let area: Area | undefined = from;
+      let vertex = from.tile.arcHead[arc]!;
+      const exit = vertex - (from.tile.firstArc.length - 1);
+      if (exit >= 0) {
+        const cell = from.tile.exitCell[exit]!;
+        area = this.areaByCell.get(cell);
+        if (!area) return { missingCell: cell };
+        vertex = from.tile.exitVertex[exit]!;
+      }
+      queue.pop();
+      this.leave(area, vertex, reverseOf(from.tile.arcLeg[arc]!), from.meters[slot]!, state);
+    }
+    return 'paused';
+  }
+
+  /** The legs of the shortest route, from the one that it sets off on, and then its arrival. */
+  result(): { legs: { tile: Tile; leg: number }[]; arrival: CutLeg } | undefined {
+    const legs = [];
+    for (let { state } = this.best; state !== NO_STATE;) {
+      const { tile, arc, previous } = this.areas[state >> SLOT_BITS]!;
+      legs.push({ tile, leg: tile.arcLeg[arc[state & SLOT_MASK]!]! });
+      state = previous[state & SLOT_MASK]!;
+    }
+    return this.best.arrival && { legs: legs.reverse(), arrival: this.best.arrival };
+  }
+
+  private leave(area: Area, vertex: number, legBack: number, meters: number, state: number): void {
+    const { firstArc, arcLeg, arcMeters } = area.tile;
+    const first = firstArc[vertex]!;
+    const end = firstArc[vertex + 1]!;
+    const isDeadEnd = end - first === 1;
+    for (let arc = first; arc < end; arc++) {
+      const leg = arcLeg[arc]!;
+      if (leg === legBack && !isDeadEnd) continue;
+      if (edgeOf(leg) === this.goal.edge) this.arrive(leg, meters, state);
+      this.reach(area, arc, meters + arcMeters[arc]!, state);
+    }
+  }
+
+  private reach(area: Area, arc: number, meters: number, previous: number): void {
+    const head = area.tile.arcHead[arc]!;
+    const slot = this.slotPerArc ? arc : head;
+    if (Math.fround(meters) >= area.meters[slot]!) return;
+    area.meters[slot] = meters;
+    area.arc[slot] = arc;
+    area.previous[slot] = previous;
+    this.queue.push(area.firstState + slot, meters + this.estimate(area.tile, head));
+  }
+
+  private arrive(leg: number, metersToTail: number, state: number): void {
+    const arrival = this.arrivals.find((each) => each.leg === leg)!;
+    const meters = metersToTail + metersAlong(arrival.before);
+    if (meters < this.best.meters) this.best = { meters, state, arrival };
+  }
+
+  /** The straight distance to the goal, with longitude scaled at the latitude halfway there. */
+  private estimate(tile: Tile, vertex: number): number {
+    const { lat, lng, cos, cosSlope } = this.goal;
+    const north = tile.vertexLat[vertex]! - lat;
+    const east = (tile.vertexLng[vertex]! - lng) * (cos + (cosSlope * north) / 2);
+    return Math.sqrt(north * north + east * east) * METERS_PER_UNIT * ESTIMATE_MARGIN;
+  }
+}

@@ -1,0 +1,87 @@
+import { RADIANS_PER_DEGREE, type Position } from '@lab/core/rules/distance';
+import { cellsUnder, METERS_PER_UNIT, UNITS_PER_DEGREE } from '../grid';
+import { ISLAND, type Tile } from '../tile';
+import type { StoredTile, TileSource } from '../tile-cache';
+
+const MAX_METERS_TO_ROAD = 500;
+
+/** A place on a road. */
+export interface Snap {
+  position: Position;
+  metersAway: number;
+  build: string;
+  network: number;
+  tile: Tile;
+  shape: number;
+  /** It lies between this point of the tile and the next. */
+  point: number;
+}
+
+/** The tile's nearest place on each network. A scan takes less time than loading an index would. */
+function snapInTile({ tile, build }: StoredTile, { lat, lng }: Position): Snap[] {
+  const { firstPoint, shapeNetwork, lat: lats, lng: lngs } = tile;
+  const latUnits = lat * UNITS_PER_DEGREE;
+  const lngUnits = lng * UNITS_PER_DEGREE;
+  const eastScale = METERS_PER_UNIT * Math.cos(lat * RADIANS_PER_DEGREE);
+  const nearest = new Map<number, Snap>();
+  let network = ISLAND;
+  let reach = MAX_METERS_TO_ROAD;
+
+  for (let shape = 0; shape < shapeNetwork.length; shape++) {
+    if (shapeNetwork[shape] !== network) {
+      network = shapeNetwork[shape]!;
+      reach = nearest.get(network)?.metersAway ?? MAX_METERS_TO_ROAD;
+    }
+    for (let point = firstPoint[shape]!; point < firstPoint[shape + 1]! - 1; point++) {
+      const latStep = lats[point + 1]! - lats[point]!;
+      const y = (lats[point]! - latUnits) * METERS_PER_UNIT;
+      const dy = latStep * METERS_PER_UNIT;
+      if (Math.abs(y) - Math.abs(dy) > reach) continue;
+      const lngStep = lngs[point + 1]! - lngs[point]!;
+      const x = (lngs[point]! - lngUnits) * eastScale;
+      const dx = lngStep * eastScale;
+      const share = Math.max(0, Math.min(1, -(x * dx + y * dy) / (dx * dx + dy * dy || 1)));
+      const metersAway = Math.sqrt((x + share * dx) ** 2 + (y + share * dy) ** 2);
+      if (metersAway >= reach) continue;
+      reach = metersAway;
+      const position = {
+        lat: Math.round(lats[point]! + share * latStep) / UNITS_PER_DEGREE,
+        lng: Math.round(lngs[point]! + share * lngStep) / UNITS_PER_DEGREE,
+      };
+      nearest.set(network, { position, metersAway, build, network, tile, shape, point });
+    }
+  }
+  return [...nearest.values()];
+}
+
+async function snapsNear(tiles: TileSource, position: Position): Promise<Snap[]> {
+  const lat = position.lat * UNITS_PER_DEGREE;
+  const lng = position.lng * UNITS_PER_DEGREE;
+  const height = MAX_METERS_TO_ROAD / METERS_PER_UNIT;
+  // Near a pole the box would otherwise go round the world.
+  const width = height / Math.max(0.1, Math.cos(position.lat * RADIANS_PER_DEGREE));
+  const snaps = [];
+  for (const cell of cellsUnder(lat - height, lng - width, lat + height, lng + width)) {
+    const stored = await tiles(cell);
+    if (stored) snaps.push(...snapInTile(stored, position));
+  }
+  return snaps;
+}
+
+/**
+ * The places nearest to both ends that lie on one network. Islands count only where the ends
+ * share no network, as in an extract of a few streets.
+ */
+export async function snapEnds(
+  tiles: TileSource,
+  from: Position,
+  to: Position,
+): Promise<{ start: Snap; end: Snap } | undefined> {
+  const starts = await snapsNear(tiles, from);
+  const ends = await snapsNear(tiles, to);
+  const pairs = starts
+    .flatMap((start) => ends.map((end) => ({ start, end })))
+    .filter(({ start, end }) => start.build === end.build && start.network === end.network)
+    .sort((a, b) => a.start.metersAway + a.end.metersAway - b.start.metersAway - b.end.metersAway);
+  return pairs.find(({ start }) => start.network !== ISLAND) ?? pairs[0];
+}
