@@ -1,0 +1,58 @@
+import type { Page } from '@lab/core/api/fields';
+import type { Report, Result } from '@lab/core/api/results';
+import { deriveReport, resultsOf } from '@lab/core/rules/derive-report';
+import { awaitedSlots } from '@lab/core/rules/result-row';
+import { preparedQuery, type Database } from '../../infra/database';
+import type { Deps } from '../../infra/deps';
+import type { Actor } from '../access/actor';
+import { openOrder } from '../access/order-access';
+import { findLedger, noReport, readLedger, type Ledger } from './read-ledger';
+
+type Context = Pick<Deps, 'db' | 'now'>;
+
+const findNames = preparedQuery<{ id: string; name: string; nameEn: string | null }>(
+  'select id, name, name_en from analytes where id = any (:ids::bigint[])',
+);
+
+export async function toReports(db: Database, ledgers: Ledger[]): Promise<Report[]> {
+  const awaited = ledgers.flatMap(({ tests, rows }) => awaitedSlots(tests, rows));
+  const ids = awaited.map(({ analyteId }) => analyteId);
+  const names = ids.length === 0 ? [] : await findNames(db, { ids });
+  const analyteNames = new Map(names.map((analyte) => [analyte.id, analyte]));
+  return ledgers.map((ledger) => deriveReport({ ...ledger, analyteNames }));
+}
+
+export async function readReport(
+  deps: Context,
+  actor: Actor,
+  orderId: string,
+  action = 'read report',
+): Promise<Report> {
+  await openOrder(deps, actor, orderId, action);
+  const [report] = (await toReports(deps.db, [await readLedger(deps.db, orderId)])) as [Report];
+  // Whom a patient writes to is not the lab staff's business.
+  return actor.role === 'patient' ? report : { ...report, mails: [] };
+}
+
+/** For a file that leaves the system, which an empty report is not worth. */
+export async function readPublishedReport(
+  deps: Context,
+  actor: Actor,
+  orderId: string,
+  action: string,
+): Promise<Report> {
+  const report = await readReport(deps, actor, orderId, action);
+  if (report.version === 0) throw noReport();
+  return report;
+}
+
+export async function listResults(
+  deps: Context,
+  actor: Actor,
+  orderId: string,
+): Promise<Page<Result>> {
+  await openOrder(deps, actor, orderId, 'read results');
+  const ledger = await findLedger(deps.db, orderId);
+  const reports = await toReports(deps.db, ledger ? [ledger] : []);
+  return { items: reports.flatMap(resultsOf), next: null };
+}
