@@ -108,11 +108,15 @@ $$;
 create table order_name_words (
   order_id uuid not null references orders,
   word text collate "C" not null,
+  -- The whole name, with a space before each word.
+  all_words text not null,
   office_id bigint not null,
   created_at timestamptz not null,
   primary key (word, created_at, order_id)
 );
 create index on order_name_words (office_id, word, created_at, order_id);
+-- Plans for the commonest surname. For an average one, it would sort all the orders that bear it.
+alter table order_name_words alter word set (n_distinct = 100);
 
 create function index_order_name() returns trigger language plpgsql as $$
 begin
@@ -121,9 +125,9 @@ begin
     where word = any (name_words(old.patient_name))
       and created_at = old.created_at and order_id = old.id;
   end if;
-  insert into order_name_words (order_id, word, office_id, created_at)
-  select distinct new.id, word, new.office_id, new.created_at
-  from unnest(name_words(new.patient_name)) as word;
+  insert into order_name_words (order_id, word, all_words, office_id, created_at)
+  select distinct new.id, word, ' ' || array_to_string(words, ' '), new.office_id, new.created_at
+  from name_words(new.patient_name) as words, unnest(words) as word;
   return null;
 end $$;
 create trigger index_name after insert or update of patient_name, office_id, created_at on orders

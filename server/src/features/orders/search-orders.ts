@@ -67,12 +67,7 @@ async function byName(db: Database, typed: string, officeId: string | undefined,
     .join('orderNameWords as named', 'named.orderId', 'orders.id')
     .whereRaw('named.word = words.word')
     .where(officeId ? { 'named.officeId': officeId } : {});
-  for (const other of others) {
-    search.orders.whereRaw(
-      'exists (select from unnest(name_words(patient_name)) as part where starts_with(part, ?))',
-      [other],
-    );
-  }
+  for (const other of others) search.orders.whereRaw('strpos(all_words, ?) > 0', [` ${other}`]);
   const { rows } = await db.raw<{ rows: { id: string }[] }>(
     `with recursive words (word) as (
        select ? union all select ? from words where words.word is not null)
