@@ -47,7 +47,7 @@ export const testSummary = z.object({
 });
 export type TestSummary = z.infer<typeof testSummary>;
 
-const testTexts = z.object({
+export const testTexts = z.object({
   description: optionalText,
   descriptionEn: optionalText,
   indications: optionalText,

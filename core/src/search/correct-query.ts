@@ -1,7 +1,8 @@
 import type { Correction } from '../api/catalogue';
 import { hasCyrillic, hasLatin, inOtherLayout, transliterate } from './alphabets';
 import { rankTests, type Ranking } from './rank-tests';
-import { termsOf } from './terms';
+import { stem } from './stem';
+import { weightOf } from './terms';
 import type { TestIndex } from './test-index';
 import type { Vocabulary } from './vocabulary';
 import { wordsOf } from './words';
@@ -15,7 +16,8 @@ const CONVINCING = 0.6;
 /** How many times stronger a correction must be than a weak match as typed. */
 const CLEARLY_BETTER = 1.5;
 const MAX_CORRECTED_WORDS = 8;
-const MAX_WORD_LENGTH = 40;
+
+const letterCount = (text: string): number => text.replace(/[^a-zа-яё]/gi, '').length;
 
 const isKnown = (vocabulary: Vocabulary, word: string): boolean =>
   /\d/.test(word) || vocabulary.has(word) || vocabulary.startingWith(word).length > 0;
@@ -30,6 +32,9 @@ function splitInTwo(vocabulary: Vocabulary, word: string): string | undefined {
 
 function byEar(vocabulary: Vocabulary, word: string): string | undefined {
   const heard = transliterate(word);
+  // One Latin letter stands for both «е» and «э».
+  const withHardE = heard.replace('е', 'э');
+  if (vocabulary.has(withHardE)) return withHardE;
   if (vocabulary.has(heard) || (word.length > 3 && isKnown(vocabulary, heard))) return heard;
   return word.length > 4 ? vocabulary.nearest(heard) : undefined;
 }
@@ -37,7 +42,7 @@ function byEar(vocabulary: Vocabulary, word: string): string | undefined {
 /** Replaces words and keeps what stands between them. */
 function respell(query: string, spell: (word: string) => string | undefined): string {
   return wordsOf(query).reduceRight((text, { text: word, start, end }) => {
-    const better = word.length <= MAX_WORD_LENGTH && !/\d/.test(word) && spell(word);
+    const better = !/\d/.test(word) && spell(word);
     return better ? text.slice(0, start) + better + text.slice(end) : text;
   }, query);
 }
@@ -74,16 +79,18 @@ function* corrections(vocabulary: Vocabulary, typed: string): Generator<Correcti
   }
 }
 
-/** Leaves out one word, if what remains names a test well. A letter or a number is never spare. */
+/** Leaves out an unknown word or a common one, never the most telling one, a letter or a number. */
 function withFewerWords(index: TestIndex, typed: string): CorrectedRanking | undefined {
-  const parts = typed.split(/\s+/);
-  for (let spare = parts.length - 1; spare >= 0 && parts.length > 1; spare--) {
-    if (!termsOf(parts[spare]!).every((term) => term.text.length > 3)) continue;
-    const query = parts.filter((_, at) => at !== spare).join(' ');
-    if (!wordsOf(query).some((word) => index.vocabulary.namesSomething(word.text))) continue;
+  const rarestFirst = wordsOf(typed)
+    .filter(({ text }) => /^\D{3}/.test(text) && weightOf(stem(text)) === 1)
+    .map((word) => ({ ...word, tests: index.vocabulary.frequency(word.text) ?? Number.MAX_VALUE }))
+    .sort((a, b) => a.tests - b.tests);
+  if (!index.vocabulary.has(rarestFirst[0]?.text ?? '')) return undefined;
+  for (const { start, end } of rarestFirst.slice(1).reverse()) {
+    const query = `${typed.slice(0, start).trim()} ${typed.slice(end).trim()}`.trim();
     const ranking = rankTests(index, query);
     if (ranking.strength >= CONVINCING) {
-      return { ...ranking, correction: { kind: 'fewer-words', query } };
+      return { ...ranking, isExact: false, correction: { kind: 'fewer-words', query } };
     }
   }
 }
@@ -113,5 +120,3 @@ export function rankCorrected(index: TestIndex, typed: string): CorrectedRanking
   }
   return best.strength > 0 ? best : (withFewerWords(index, typed) ?? best);
 }
-
-const letterCount = (text: string): number => text.replace(/[^a-zа-яё]/gi, '').length;

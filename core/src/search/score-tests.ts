@@ -1,4 +1,4 @@
-import type { Term } from './terms';
+import { MAX_TERMS, type Term } from './terms';
 import type { Field, TestIndex } from './test-index';
 import type { Matches } from './vocabulary';
 
@@ -22,67 +22,92 @@ interface Wanted {
   answers: Int32Array;
   /** By word id: 1 if another wording of the query has the word, so that it is no surplus. */
   expected: Uint8Array;
+  /** One bit for each such term. */
+  required: number;
+  glued: number;
 }
 
-function scoreField(field: Field, wanted: Wanted): { score: number; found: number } {
-  const { terms, matches, answers, expected } = wanted;
-  const qualities = terms.map(() => 0);
-  let [found, before, covered, surplus, order] = [0, 0, 0, 0, 1];
+// Shared, because thousands of fields are scored for each keystroke.
+const qualities = new Float64Array(MAX_TERMS);
 
-  field.words.forEach((word, at) => {
-    const bits = answers[word.id]!;
-    const foundSoFar = found;
-    for (let term = 0; bits >> term; term++) {
-      const follows = (before << 1) & (1 << term);
-      if (!(bits & (1 << term)) || (terms[term]!.glued && !follows)) continue;
-      qualities[term] = Math.max(qualities[term]!, matches[term]!.get(word)!);
-      if (found & (1 << term)) continue;
-      if (terms[term]!.required && covered >= 1 && !follows) order *= OUT_OF_ORDER;
-      if (terms[term]!.required && covered < 1 && surplus >= 1) order *= NOT_AT_START;
-      // One word answers one new term: «ан ан» is not satisfied twice by «анализ».
-      if (found === foundSoFar) covered += terms[term]!.weight;
-      found |= 1 << term;
-    }
-    if (found === foundSoFar && !expected[word.id]) surplus += field.weights[at]!;
+/** One bit for each term that the field answers. */
+function termsIn({ words }: Field, { answers, glued }: Wanted): number {
+  let found = 0;
+  let before = 0;
+  for (let at = 0; at < words.length; at++) {
+    const bits = answers[words[at]!.id]!;
+    found |= bits & (~glued | (before << 1));
     before = bits;
-  });
-  if (!found) return { score: 0, found };
-
-  let [earned, possible] = [0, 0];
-  terms.forEach(({ weight, required }, term) => {
-    earned += weight * (qualities[term] || (required ? FOUND_ELSEWHERE : 0));
-    possible += weight;
-  });
-  const closeness = BARE_MATCH + ((1 - BARE_MATCH) * covered) / (covered + surplus);
-  return { score: FIELD_WEIGHT[field.kind] * (earned / possible) * closeness * order, found };
+  }
+  return found;
 }
 
-function scoreTest(fields: Field[], wanted: Wanted, required: number): number {
-  let [best, ofName, foundAnywhere] = [0, 0, 0];
+function scoreField({ kind, words, weights }: Field, wanted: Wanted): number {
+  const { terms, matches, answers, expected, glued } = wanted;
+  let found = 0;
+  let before = 0;
+  let covered = 0;
+  let surplus = 0;
+  let order = 1;
+  for (let at = 0; at < words.length; at++) {
+    const word = words[at]!;
+    const bits = answers[word.id]! & (~glued | (before << 1));
+    if (!(bits & ~found) && !expected[word.id]) surplus += weights[at]!;
+    for (let term = 0, bit = 1; bit <= bits; term++, bit <<= 1) {
+      if (!(bits & bit)) continue;
+      qualities[term] = Math.max(found & bit ? qualities[term]! : 0, matches[term]!.get(word)!);
+      if (found & bit) continue;
+      const { weight, required } = terms[term]!;
+      if (required && covered >= 1 && !((before << 1) & bit)) order *= OUT_OF_ORDER;
+      if (required && covered < 1 && surplus >= 1) order *= NOT_AT_START;
+      covered += weight;
+    }
+    found |= bits;
+    before = bits;
+  }
+
+  let earned = 0;
+  let possible = 0;
+  for (let term = 0; term < terms.length; term++) {
+    const { weight, required } = terms[term]!;
+    if (found & (1 << term)) earned += weight * qualities[term]!;
+    else if (required) earned += weight * FOUND_ELSEWHERE;
+    possible += weight;
+  }
+  const closeness = BARE_MATCH + ((1 - BARE_MATCH) * covered) / (covered + surplus);
+  return FIELD_WEIGHT[kind] * (earned / possible) * closeness * order;
+}
+
+function scoreTest(fields: Field[], wanted: Wanted): number {
+  let best = 0;
+  let ofName = 0;
+  let foundAnywhere = 0;
   for (const field of fields) {
-    if (!field.words.some((word) => wanted.answers[word.id]! & required)) continue;
-    const { score, found } = scoreField(field, wanted);
+    const found = termsIn(field, wanted) & wanted.required;
     // Else «Общий белок» among «Анализы крови» would answer «общий анализ крови».
-    if (field.kind === 'category' && (found & required) !== required) continue;
+    if (!found || (field.kind === 'category' && found !== wanted.required)) continue;
+    const score = scoreField(field, wanted);
     foundAnywhere |= found;
-    best = Math.max(best, score);
+    if (score > best) best = score;
     if (field.kind === 'name') ofName = score;
   }
-  return (foundAnywhere & required) === required ? 0.9 * best + 0.1 * ofName : 0;
+  return foundAnywhere === wanted.required ? 0.9 * best + 0.1 * ofName : 0;
 }
 
 /** Gives each test that has all the required terms a score up to 1, which is an exact name. */
 export function scoreTests(
   index: TestIndex,
-  { terms, matches, expected }: Omit<Wanted, 'answers'>,
+  { terms, matches, expected }: Pick<Wanted, 'terms' | 'matches' | 'expected'>,
   report: (position: number, score: number) => void,
 ): void {
   const answers = new Int32Array(index.vocabulary.entries.length);
   const foundIn = new Int32Array(index.tests.length);
   let required = 0;
+  let glued = 0;
   terms.forEach((term, at) => {
     const bit = 1 << at;
     if (term.required) required |= bit;
+    if (term.glued) glued |= bit;
     for (const word of matches[at]!.keys()) {
       answers[word.id]! |= bit;
       if (term.required) for (const position of word.tests) foundIn[position]! |= bit;
@@ -90,9 +115,9 @@ export function scoreTests(
   });
   if (!required) return;
 
-  const wanted = { terms, matches, answers, expected };
+  const wanted = { terms, matches, answers, expected, required, glued };
   for (let at = foundIn.indexOf(required); at >= 0; at = foundIn.indexOf(required, at + 1)) {
-    const score = scoreTest(index.fields[at]!, wanted, required);
+    const score = scoreTest(index.fields[at]!, wanted);
     if (score > 0) report(at, score);
   }
 }

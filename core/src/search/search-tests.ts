@@ -3,13 +3,17 @@ import type { IndexedTest } from '../api/catalogue-download';
 import { rankCorrected, type CorrectedRanking } from './correct-query';
 import { rankTests } from './rank-tests';
 import { splitList } from './split-list';
+import { termsOf } from './terms';
 import type { TestIndex } from './test-index';
 
 export const MIN_QUERY_LENGTH = 2;
 export const MAX_LIST_ITEMS = 50;
+/** Corrections cost the most, so a list of nonsense gets only so many. */
+const MAX_CORRECTED_ITEMS = 10;
 const MAX_UNSEPARATED_WORDS = 12;
 const MAX_WORDS_IN_ITEM = 4;
-const NAMES_A_TEST = 0.7;
+const NAMES_A_TEST = 0.6;
+const CONNECTOR = /\s(?:и|and)\s|\+/gi;
 
 export interface Found {
   query: string;
@@ -25,35 +29,46 @@ export interface SearchAnswer extends Found {
   list: { items: Found[]; leftOut: number } | null;
 }
 
+function namesATest(index: TestIndex, text: string): boolean {
+  const terms = termsOf(text);
+  return (
+    text.length >= MIN_QUERY_LENGTH &&
+    terms.every((term) => index.vocabulary.has(term.text)) &&
+    !terms.at(-1)?.isPreposition &&
+    rankTests(index, text).strength >= NAMES_A_TEST
+  );
+}
+
 /** Reads «оак ферритин ттг» as a list, if every word belongs to the name of some test. */
 function splitUnseparated(index: TestIndex, query: string): string[] {
-  const words = query.split(/[\s+/]+/).filter((word) => !/^(?:и|and|)$/i.test(word));
+  const words = query.replace(CONNECTOR, ' ').trim().split(/\s+/);
   if (words.length > MAX_UNSEPARATED_WORDS) return [];
   const items: string[] = [];
   while (words.length > 0) {
     let length = Math.min(words.length, MAX_WORDS_IN_ITEM);
-    const item = (): string => words.slice(0, length).join(' ');
-    while (length > 0 && rankTests(index, item()).strength < NAMES_A_TEST) length--;
-    if (item().length < MIN_QUERY_LENGTH) return [];
-    items.push(item());
-    words.splice(0, length);
+    while (length > 0 && !namesATest(index, words.slice(0, length).join(' '))) length--;
+    if (length === 0) return [];
+    items.push(words.splice(0, length).join(' '));
   }
   return splitList(items.join('\n'));
 }
+
+const answersAll = ({ positions, correction }: CorrectedRanking): boolean =>
+  positions.length > 0 && correction?.kind !== 'fewer-words';
 
 function itemsOf(index: TestIndex, query: string, whole: CorrectedRanking): string[] {
   // In the wrong layout, commas and semicolons are the letters «б» and «ж».
   if (whole.isExact || whole.correction?.kind === 'layout') return [];
   const items = splitList(query);
-  const isOneTest = whole.positions.length > 0 && whole.correction?.kind !== 'fewer-words';
+  const isOneTest = answersAll(whole) && query.search(CONNECTOR) < 0;
   return items.length > 1 || isOneTest ? items : splitUnseparated(index, query);
 }
 
 export function searchTests(index: TestIndex, typed: string): SearchAnswer {
   const query = typed.slice(0, MAX_QUERY_LENGTH).trim();
-  if (query.length < MIN_QUERY_LENGTH) {
-    return { query, tests: [], correction: null, words: new Set(), list: null };
-  }
+  const nothing: Found = { query, tests: [], correction: null, words: new Set() };
+  if (query.length < MIN_QUERY_LENGTH) return { ...nothing, list: null };
+
   const found = (text: string, { positions, correction, words }: CorrectedRanking): Found => ({
     query: text,
     tests: positions.map((position) => index.tests[position]!),
@@ -64,8 +79,15 @@ export function searchTests(index: TestIndex, typed: string): SearchAnswer {
   const texts = itemsOf(index, query, whole);
   if (texts.length < 2) return { ...found(query, whole), list: null };
 
-  const items = texts
-    .slice(0, MAX_LIST_ITEMS)
-    .map((text) => found(text, rankCorrected(index, text)));
-  return { ...found(query, whole), list: { items, leftOut: texts.length - items.length } };
+  let corrected = 0;
+  const items = texts.slice(0, MAX_LIST_ITEMS).map((text) => {
+    const ranking =
+      corrected < MAX_CORRECTED_ITEMS
+        ? rankCorrected(index, text)
+        : { ...rankTests(index, text), correction: null };
+    if (ranking.correction || ranking.strength < NAMES_A_TEST) corrected++;
+    return found(text, ranking);
+  });
+  const list = { items, leftOut: texts.length - items.length };
+  return { ...(answersAll(whole) ? found(query, whole) : nothing), list };
 }

@@ -11,7 +11,10 @@ const LETTER_NAMES: Record<string, string> = { б: 'b', г: 'g', д: 'd', ц: 'c
 function russianStem(word: string): string {
   // Keeps «медь» apart from «мёд», and «корь» from «кора».
   if (SHORT_SOFT_NOUN.test(word)) return `${word.slice(0, 3)}ь`;
+  if (word === 'время') return 'времен';
   const base = ENDING_AFTER_I.exec(word)?.[1] ?? ENDING.exec(word)?.[1] ?? word;
+  // «Антимюллеров» has just lost this suffix as an ending, so «антимюллерова» must too.
+  if (base.length > 7 && base.endsWith('ов')) return base.slice(0, -2);
   // The vowel that «белок» loses in «белка».
   return base.length > 4 ? base.replace(/[ое]([кц])$/, '$1') : base;
 }

@@ -59,7 +59,7 @@ export function termsOf(query: string): Term[] {
       weight,
       required: weight === 1,
       isPreposition: preposition,
-      glued: before?.end === word.start && before.text.length <= 3,
+      glued: before?.end === word.start && before.text.length <= 3 && /^(?:\d+|.)$/.test(word.text),
       part: preposition && !isLast ? 'whole' : partOf(word, isLast, before),
     };
   });

@@ -25,7 +25,6 @@ export interface TestIndex {
 
 const BRACKETED_WEIGHT = 0.3;
 const POPULARITY_BOOST = 0.45;
-const TESTS_PER_STEP = 25;
 
 export const codeKey = (code: string): string => twinsToLatin(code.trim().toLowerCase());
 
@@ -35,6 +34,7 @@ function addField(index: TestIndex, position: number, kind: Field['kind'], text:
   const field: Field = { kind, words: [], weights: [] };
   const words = wordsOf(text);
   const hasBrackets = text.includes('(');
+  let asides = 0;
   words.forEach((word, at) => {
     const isCapitalLetter = word.text.length === 1 && text[word.start] !== word.text;
     if (!isCapitalLetter && isPreposition(text, words, at)) return;
@@ -43,7 +43,8 @@ function addField(index: TestIndex, position: number, kind: Field['kind'], text:
     const isAside =
       hasBrackets && text.lastIndexOf('(', word.start) > text.lastIndexOf(')', word.start);
     field.words.push(entry);
-    field.weights.push(entry.weight * (isAside ? BRACKETED_WEIGHT : 1));
+    // Labs list other names in brackets, at any length, so each further word there costs less.
+    field.weights.push(entry.weight * (isAside ? BRACKETED_WEIGHT / ++asides : 1));
   });
   if (kind === 'name' || kind === 'english') {
     const key = nameKey(words);
@@ -52,8 +53,7 @@ function addField(index: TestIndex, position: number, kind: Field['kind'], text:
   return field;
 }
 
-/** Pauses every few tests, so that a phone can draw frames while the index is built. */
-export function* buildIndex(tests: readonly IndexedTest[]): Generator<void, TestIndex> {
+function* buildInSteps(tests: readonly IndexedTest[]): Generator<void, TestIndex> {
   const vocabulary = new Vocabulary();
   const index: TestIndex = {
     tests,
@@ -78,11 +78,28 @@ export function* buildIndex(tests: readonly IndexedTest[]): Generator<void, Test
     const popularity = Math.sqrt(Math.max(0, test.popularity) / topPopularity);
     // Of equal matches, the shorter name is the plainer test.
     index.boosts.push(1 + POPULARITY_BOOST * popularity - Math.min(test.name.length, 200) / 5000);
-    if (position % TESTS_PER_STEP === 0) yield;
+    yield;
   }
   for (const words of dictionaryWords()) {
     for (const word of words) vocabulary.add(word);
     yield;
   }
   return index;
+}
+
+/** Works for `sliceMs` at a time and then awaits `pause`, so that nothing else has to wait. */
+export async function buildIndex(
+  tests: readonly IndexedTest[],
+  { sliceMs, pause }: { sliceMs: number; pause: () => Promise<unknown> },
+): Promise<TestIndex> {
+  const steps = buildInSteps(tests);
+  let sliceEnd = 0;
+  for (;;) {
+    if (Date.now() >= sliceEnd) {
+      await pause();
+      sliceEnd = Date.now() + sliceMs;
+    }
+    const step = steps.next();
+    if (step.done) return step.value;
+  }
 }

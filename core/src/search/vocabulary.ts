@@ -1,4 +1,4 @@
-import { spellingDistance } from './spelling-distance';
+import { MAX_CHECKED_LENGTH, spellingDistance } from './spelling-distance';
 import { stem } from './stem';
 import { weightOf, type Term } from './terms';
 
@@ -34,7 +34,7 @@ function countBits(bits: number): number {
 
 /** Nothing for abbreviations: one letter is all that tells АЛТ from АСТ. */
 function allowedSlips({ length }: string): number {
-  if (length < 4) return 0;
+  if (length < 4 || length > MAX_CHECKED_LENGTH) return 0;
   if (length < 5) return 0.5;
   if (length < 8) return 1;
   if (length < 10) return 1.5;
@@ -73,9 +73,9 @@ export class Vocabulary {
     return this.byStem.has(stem(text));
   }
 
-  /** Whether it has the word, and the word is more than a filler or a letter. */
-  namesSomething(text: string): boolean {
-    return text.length > 2 && this.byStem.get(stem(text))?.[0]?.weight === 1;
+  /** About how many tests have the word in some form; undefined for an unknown word. */
+  frequency(text: string): number | undefined {
+    return this.byStem.get(stem(text))?.reduce((sum, { tests }) => sum + tests.length, 0);
   }
 
   startingWith(start: string): Entry[] {
@@ -97,13 +97,14 @@ export class Vocabulary {
     const root = term.stem.replace(DERIVING_SUFFIX, '');
     if (root.length >= MIN_ROOT) offer(this.byStem.get(root), () => 0.8);
     // A finished word is less likely to be the start of another.
-    const unfinished = forms ? 0.5 : 0.7;
+    const isFinished = term.text.length > 3 ? this.byText.has(term.text) : forms !== undefined;
+    const unfinished = isFinished ? 0.42 : 0.7;
     offer(
       this.startingWith(term.text),
       ({ text }) => unfinished + (0.1 * term.text.length) / text.length,
     );
-    if (root.length >= MIN_ROOT) offer(this.startingWith(root), () => 0.5);
-    if (term.part === 'anywhere') offer(this.containing(term), () => 0.4);
+    if (root.length >= MIN_ROOT) offer(this.startingWith(root), () => 0.42);
+    if (term.part === 'anywhere') offer(this.containing(term), () => 0.35);
     return found;
   }
 
@@ -124,9 +125,11 @@ export class Vocabulary {
     const byStem = typedStem.length >= MIN_ROOT;
     const letters = lettersOf(byStem ? typedStem : typed);
     const alphabet = typed.charCodeAt(0) >> 8;
+    const opening = typed.slice(0, 2);
     let best: { text: string; cost: number } | undefined;
     for (const { text, stem: base, letters: has, tests } of this.entries) {
       if (text.charCodeAt(0) >> 8 !== alphabet || text.length < typedStem.length - limit) continue;
+      if (!opening.includes(text.charAt(0)) && !opening.includes(text.charAt(1))) continue;
       if (countBits(letters & ~has) > Math.min(2, limit * 2)) continue;
       const distance = Math.min(
         spellingDistance(typed, text, limit),
