@@ -1,0 +1,7 @@
+/** Settings that the bundler writes into the app. */
+declare namespace NodeJS {
+  interface ProcessEnv {
+    EXPO_PUBLIC_API_URL?: string;
+    EXPO_PUBLIC_SENTRY_DSN?: string;
+  }
+}

@@ -1,0 +1,1 @@
+export { PatientTabs as default } from '../../../navigation/patient-tabs';

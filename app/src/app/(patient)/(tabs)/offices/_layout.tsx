@@ -1,0 +1,3 @@
+export { PlainStack as default } from '../../../../ui/plain-stack';
+
+export const unstable_settings = { anchor: 'index' };

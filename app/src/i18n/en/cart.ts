@@ -1,0 +1,4 @@
+export const cart = {
+  errors: {},
+  validation: {},
+};

@@ -1,0 +1,4 @@
+export const labFeed = {
+  errors: {},
+  validation: {},
+};

@@ -1,0 +1,4 @@
+export const offices = {
+  errors: {},
+  validation: {},
+};

@@ -1,0 +1,4 @@
+export const results = {
+  errors: {},
+  validation: {},
+};

@@ -1,0 +1,85 @@
+import { QueryClient, type Query } from '@tanstack/react-query';
+import { stores } from './storage/stores';
+
+declare module '@tanstack/react-query' {
+  interface Register {
+    /** `keep` stores a query on the device. What is `personal` is encrypted, and wiped at sign-out. */
+    queryMeta: { keep?: 'public' | 'personal' };
+  }
+}
+
+/** Raise it only when the app can no longer read what it stored: an update alone loses nothing. */
+const FORMAT = 1;
+
+/** Apart from the data, so that an unchanged answer of megabytes is not written again. */
+interface Stamp {
+  format: number;
+  updatedAt: number;
+}
+
+export interface QueryCache {
+  client: QueryClient;
+  close: () => void;
+}
+
+/** One account's queries. Each kept one is stored by itself, and read when a screen first asks. */
+export function openQueryCache({ mayStore }: { mayStore: boolean }): QueryCache {
+  const storedData = new WeakMap<Query, unknown>();
+  const storeOf = ({ meta }: Query) => (mayStore && meta?.keep ? stores[meta.keep] : undefined);
+
+  async function restore(query: Query): Promise<void> {
+    const store = storeOf(query);
+    const stamp = await store?.read<Stamp>(`stamp${query.queryHash}`);
+    if (stamp?.format !== FORMAT) return;
+    const data = await store?.read(`data${query.queryHash}`);
+    if (data === undefined || query.state.data !== undefined) return;
+    storedData.set(query, data);
+    client.setQueryData(query.queryKey, data, { updatedAt: stamp.updatedAt });
+  }
+
+  async function save(query: Query): Promise<void> {
+    const { data, dataUpdatedAt: updatedAt } = query.state;
+    if (storedData.get(query) !== data) {
+      if (!(await storeOf(query)?.write(`data${query.queryHash}`, data))) return;
+      storedData.set(query, data);
+    }
+    await storeOf(query)?.write(`stamp${query.queryHash}`, {
+      format: FORMAT,
+      updatedAt,
+    } satisfies Stamp);
+  }
+
+  const client = new QueryClient({
+    defaultOptions: {
+      queries: {
+        // Offline, a query must still run, to read the device's copy or to fail with a reason.
+        networkMode: 'always',
+        refetchOnReconnect: 'always',
+        refetchOnWindowFocus: 'always',
+        staleTime: 30_000,
+        gcTime: mayStore ? Infinity : undefined,
+        retry: false,
+        async persister(fetchData, context, query) {
+          if (query.state.data === undefined) await restore(query);
+          return fetchData(context);
+        },
+      },
+      // Never queued: an order must not be placed by itself an hour after the tap.
+      mutations: { networkMode: 'always', gcTime: 0 },
+    },
+  });
+
+  client.getQueryCache().subscribe((event) => {
+    if (event.type === 'updated' && event.action.type === 'success')
+      void save(event.query as Query);
+  });
+
+  return {
+    client,
+    close() {
+      // Answers that are still on their way must not be stored.
+      mayStore = false;
+      client.clear();
+    },
+  };
+}

@@ -1,0 +1,5 @@
+export interface DownloadedFile {
+  name: string;
+  type: string;
+  bytes: Uint8Array<ArrayBuffer>;
+}

@@ -1,0 +1,11 @@
+import { useCities } from '../features/cities/use-cities';
+import { useLab } from '../infra/use-lab';
+import { useRefreshedMe } from '../infra/use-me';
+
+/** Keeps on the device all that a patient may need offline, whether they have opened it or not. */
+export function BackgroundSync(): null {
+  useRefreshedMe();
+  useLab();
+  useCities();
+  return null;
+}

@@ -1,0 +1,41 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Icon } from './icon';
+import { Text } from './text';
+import { radius, space, tones, useColors, type Tone } from './theme';
+
+interface Props {
+  label: string;
+  tone?: Tone;
+  icon?: LucideIcon;
+}
+
+export function Badge({ label, tone = 'accent', icon }: Props): ReactNode {
+  const { ink, ground } = tones[tone];
+  const colors = useColors();
+  return (
+    <View style={styles.hug}>
+      <View style={[styles.badge, { backgroundColor: colors[ground] }]}>
+        {icon && <Icon icon={icon} color={ink} size={14} />}
+        <Text variant="label" strong color={ink}>
+          {label}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // As wide as its words, in a row and in a column alike.
+  hug: { flexDirection: 'row', maxWidth: '100%' },
+  badge: {
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    paddingHorizontal: space.sm,
+    paddingVertical: 3,
+    borderRadius: radius.chip,
+  },
+});

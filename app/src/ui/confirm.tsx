@@ -1,0 +1,84 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, Modal, ScrollView, View } from 'react-native';
+import { proxy, useSnapshot } from 'valtio';
+import { Button } from './button';
+import { Row } from './layout';
+import { Text } from './text';
+import { makeStyles, radius, size, space } from './theme';
+
+interface Question {
+  title: string;
+  message?: string;
+  /** The label of the button that says yes. */
+  action: string;
+  cancel?: string;
+  destructive?: boolean;
+}
+
+const dialog = proxy<{ open?: Question & { resolve: (yes: boolean) => void } }>({});
+
+function answer(yes: boolean): void {
+  dialog.open?.resolve(yes);
+  dialog.open = undefined;
+}
+
+/** Asks a yes-or-no question. React Native's own `Alert` does nothing in a browser. */
+export function confirm(question: Question): Promise<boolean> {
+  answer(false);
+  Keyboard.dismiss();
+  return new Promise((resolve) => (dialog.open = { ...question, resolve }));
+}
+
+export function ConfirmDialog(): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { open } = useSnapshot(dialog);
+  if (!open) return null;
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={open.title}
+      onRequestClose={() => answer(false)}
+    >
+      <ScrollView style={styles.scrim} contentContainerStyle={styles.centred}>
+        <View style={styles.dialog}>
+          <Text role="heading" aria-level={2} variant="heading">
+            {open.title}
+          </Text>
+          {!!open.message && <Text color="muted">{open.message}</Text>}
+          <Row wrap style={styles.buttons}>
+            <Button
+              grow
+              variant="outline"
+              label={open.cancel ?? t('cancel')}
+              onPress={() => answer(false)}
+            />
+            <Button
+              grow
+              variant={open.destructive ? 'destructive' : 'primary'}
+              label={open.action}
+              onPress={() => answer(true)}
+            />
+          </Row>
+        </View>
+      </ScrollView>
+    </Modal>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  scrim: { backgroundColor: colors.scrim },
+  centred: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: space.xl },
+  dialog: {
+    width: '100%',
+    maxWidth: size.dialog,
+    gap: space.sm,
+    padding: space.xl,
+    borderRadius: radius.sheet,
+    backgroundColor: colors.surface,
+  },
+  buttons: { marginTop: space.md },
+}));

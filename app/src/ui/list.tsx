@@ -1,0 +1,55 @@
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import type { ReactNode, Ref } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { GutterContext, useGutter } from './gutter';
+import { space } from './theme';
+import { useRefreshControl } from './use-refresh-control';
+
+interface Props<Item> extends Omit<FlashListProps<Item>, 'onRefresh'> {
+  /** Scrolls with the rows. Its children are spaced as a screen's are. */
+  header?: ReactNode;
+  /** Leaves a gap between rows that are cards. */
+  spaced?: boolean;
+  /** Rows run from edge to edge. */
+  flush?: boolean;
+  onRefresh?: () => Promise<unknown>;
+  ref?: Ref<FlashListRef<Item>>;
+}
+
+const Gap = (): ReactNode => <View style={styles.gap} />;
+
+/** A list of any length, for a `Screen` with `scroll={false}` or a tall `Sheet`. */
+export function List<Item>({ header, spaced, flush, onRefresh, ...list }: Props<Item>): ReactNode {
+  const { paddingHorizontal, ...column } = useGutter();
+  return (
+    <View style={[styles.list, column]}>
+      <GutterContext value="applied">
+        <FlashList
+          keyboardShouldPersistTaps="handled"
+          // Otherwise a new first row, or a new search's best match, lands above the screen.
+          maintainVisibleContentPosition={{ disabled: true }}
+          refreshControl={useRefreshControl(onRefresh)}
+          ItemSeparatorComponent={spaced ? Gap : undefined}
+          ListHeaderComponent={
+            // The empty last child gives a gap under the header only when it draws something.
+            <View style={styles.header}>
+              {header}
+              <View />
+            </View>
+          }
+          contentContainerStyle={{
+            paddingHorizontal: flush ? 0 : paddingHorizontal,
+            paddingBottom: space.lg,
+          }}
+          {...list}
+        />
+      </GutterContext>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { flex: 1 },
+  header: { gap: space.md },
+  gap: { height: space.md },
+});

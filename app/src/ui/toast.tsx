@@ -1,0 +1,55 @@
+import type { ReactNode } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { proxy, useSnapshot } from 'valtio';
+import { Text } from './text';
+import { makeStyles, radius, size, space } from './theme';
+
+const SHOWN_MS = 4000;
+
+const shown = proxy({ message: '' });
+let hiding: ReturnType<typeof setTimeout> | undefined;
+
+/** A short message that goes away by itself. */
+export function toast(message: string): void {
+  shown.message = message;
+  AccessibilityInfo.announceForAccessibility(message);
+  clearTimeout(hiding);
+  hiding = setTimeout(() => (shown.message = ''), SHOWN_MS);
+}
+
+/** At the top, where no keyboard, tab bar or pinned button is. */
+export function ToastView(): ReactNode {
+  const styles = useStyles();
+  const { top } = useSafeAreaInsets();
+  const { message } = useSnapshot(shown);
+  if (!message) return null;
+  return (
+    <View style={[styles.place, { top: top + space.sm }]}>
+      <View role="alert" style={styles.toast}>
+        <Text variant="secondary" strong color="canvas" align="center">
+          {message}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  place: {
+    position: 'absolute',
+    left: space.lg,
+    right: space.lg,
+    alignItems: 'center',
+    pointerEvents: 'none',
+  },
+  toast: {
+    width: '100%',
+    maxWidth: size.dialog,
+    minHeight: size.touch,
+    justifyContent: 'center',
+    padding: space.md,
+    borderRadius: radius.card,
+    backgroundColor: colors.text,
+  },
+}));

@@ -1,0 +1,108 @@
+import { execFile } from 'node:child_process';
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+import { promisify } from 'node:util';
+import { chromium } from 'playwright-core';
+import { oncePerRun } from './database';
+
+const BROWSER_NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'google-chrome-stable'];
+const MAC_BROWSERS = [
+  '/Applications/Chromium.app/Contents/MacOS/Chromium',
+  '/Applications/Google Chrome.app/Contents/MacOS/Google Chrome',
+];
+
+function findChromium() {
+  const folders = (process.env.PATH ?? '').split(path.delimiter);
+  const onPath = BROWSER_NAMES.flatMap((name) => folders.map((folder) => path.join(folder, name)));
+  const found = process.env.CHROMIUM_PATH ?? [...onPath, ...MAC_BROWSERS].find(existsSync);
+  if (!found) throw new Error('Chromium was not found. Install it, or set CHROMIUM_PATH.');
+  return found;
+}
+
+/** The production web build, made once per run: `useLab({ webApp })`. */
+export const webApp = () =>
+  oncePerRun('web-app', (folder) =>
+    promisify(execFile)(
+      process.execPath,
+      [require.resolve('expo/bin/cli'), 'export', '--platform', 'web', '--output-dir', folder],
+      {
+        cwd: path.join(__dirname, '../../app'),
+        env: {
+          ...process.env,
+          NODE_ENV: 'production',
+          JEST_WORKER_ID: undefined,
+          EXPO_OFFLINE: '1',
+          EXPO_NO_TELEMETRY: '1',
+        },
+      },
+    ),
+  );
+
+/** Runs in the page: leaves what a sign-in would, once, so that a sign-out outlasts a reload. */
+function seedSession({ token, user }) {
+  if (location.protocol === 'about:' || sessionStorage.getItem('seeded')) return;
+  sessionStorage.setItem('seeded', 'yes');
+  sessionStorage.setItem('session.token', JSON.stringify(token));
+  if (user.role === 'patient') sessionStorage.setItem('personal.user', JSON.stringify(user));
+}
+
+/**
+ * Chromium for the tests of one file. A test fails if its page throws, or asks any host but the
+ * lab's server for anything.
+ */
+export function useBrowser(lab) {
+  let browser;
+  const problems = [];
+
+  beforeAll(async () => {
+    // Other hosts don't resolve, so a stray request is seen and goes nowhere.
+    const args = ['--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1'];
+    browser = await chromium.launch({ executablePath: findChromium(), args });
+  });
+  afterEach(async () => {
+    await Promise.all(browser.contexts().map((context) => context.close()));
+    expect(problems.splice(0)).toEqual([]);
+  });
+  afterAll(() => browser?.close());
+
+  return {
+    /**
+     * A phone-size page at one of the app's addresses, in a browser profile of its own. `as` is
+     * a caller from `lab.patient()`, `lab.operator()` or `lab.signIn(phone)`. Other options go to
+     * Playwright's `newContext`.
+     */
+    async open(
+      address,
+      { as, locale = 'en', dark = false, width = 390, height = 844, ...options } = {},
+    ) {
+      const context = await browser.newContext({
+        baseURL: `${lab.url}/app/`,
+        viewport: { width, height },
+        locale,
+        colorScheme: dark ? 'dark' : 'light',
+        ...options,
+      });
+      context.on('weberror', (failure) => problems.push(failure.error().stack));
+      context.on('console', (message) => {
+        // React logs what an error boundary has caught.
+        if (message.type() === 'error' && /^\w*Error\b/.test(message.text()))
+          problems.push(message.text());
+      });
+      context.on('request', (request) => {
+        const { protocol, origin } = new URL(request.url());
+        if (protocol.startsWith('http') && origin !== lab.url) problems.push(`Asked ${origin}`);
+      });
+      if (as) await context.addInitScript(seedSession, { token: as.token, user: as.user });
+      const page = await context.newPage();
+      await page.goto(`${lab.url}/app${address}`);
+      return page;
+    },
+  };
+}
+
+/** Waits until a text is on screen. Screens further back in a stack are in the page too, hidden. */
+export const see = (page, text) => page.getByText(text).filter({ visible: true }).first().waitFor();
+
+/** Taps the control with exactly this accessible name, or one that matches a pattern. */
+export const tap = (page, name, role = 'button') =>
+  page.getByRole(role, { name, exact: true }).last().click();
