@@ -13,6 +13,20 @@ import {
 } from './analytes/blood-count';
 import { cholesterol, hdl, ldl, triglycerides } from './analytes/lipids';
 import {
+  urineBacteria,
+  urineBilirubin,
+  urineClarity,
+  urineColour,
+  urineGlucose,
+  urineGravity,
+  urineKetones,
+  urineNitrite,
+  urinePh,
+  urineProtein,
+  urineRedCells,
+  urineWhiteCells,
+} from './analytes/urine';
+import {
   basophilShare,
   basophils,
   eosinophilShare,
@@ -52,3 +66,18 @@ export const differential: readonly SampleAnalyte[] = [
 ];
 
 export const lipidProfile: readonly SampleAnalyte[] = [cholesterol, hdl, ldl, triglycerides];
+
+export const urinalysis: readonly SampleAnalyte[] = [
+  urineColour,
+  urineClarity,
+  urineGravity,
+  urinePh,
+  urineProtein,
+  urineGlucose,
+  urineKetones,
+  urineBilirubin,
+  urineNitrite,
+  urineRedCells,
+  urineWhiteCells,
+  urineBacteria,
+];

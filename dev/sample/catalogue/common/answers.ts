@@ -9,6 +9,10 @@ export const answeredAs = {
     expected: ['не обнаружено', 'not detected'],
     answers: ['не обнаружено', 'требует подтверждения', 'обнаружено'],
   },
+  dipstick: {
+    expected: ['не обнаружено', 'not detected'],
+    answers: ['не обнаружено', 'следы', '1+', '2+', '3+'],
+  },
   negative: {
     expected: ['отрицательно', 'negative'],
     answers: ['отрицательно', 'сомнительно', 'положительно'],

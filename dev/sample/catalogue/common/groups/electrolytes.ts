@@ -1,0 +1,208 @@
+import type { SampleTest } from '../../sample-test';
+import { category, specimen, step } from '../../vocabulary';
+import {
+  bicarbonate,
+  calcium,
+  chloride,
+  ionisedCalcium,
+  magnesium,
+  phosphate,
+  potassium,
+  sodium,
+} from '../analytes/electrolytes';
+import { specialStep } from '../special-vocabulary';
+
+export const electrolytesTests: SampleTest[] = [
+  {
+    code: '1080',
+    name: ['Натрий', 'Sodium'],
+    category: category.blood,
+    synonyms: ['Na', 'натрий в сыворотке'],
+    description: [
+      'Главный электролит жидкости вне клеток. Удерживает воду в сосудах и нужен для передачи нервных импульсов.',
+      'The main electrolyte of the fluid outside cells. It holds water in the vessels and is needed for nerve signals.',
+    ],
+    indications: [
+      'Отёки, сильная жажда, рвота или диарея. Контроль при приёме мочегонных и некоторых антидепрессантов.',
+      'Swelling, strong thirst, vomiting or diarrhoea. Monitoring diuretics and some antidepressants.',
+    ],
+    preparation: [step.fast4, step.medicines],
+    interpretation: [
+      'Результат отражает баланс воды, а не количество соли в пище. Быстрое изменение переносится тяжелее постепенного.',
+      'The result reflects water balance, not how much salt you eat. A fast change is harder on the body than a gradual one.',
+    ],
+    specimen: specimen.serum,
+    turnaroundDays: 1,
+    popularity: 600,
+    roubles: 290,
+    analytes: [sodium],
+  },
+  {
+    code: '1081',
+    name: ['Калий', 'Potassium'],
+    category: category.blood,
+    synonyms: ['K+', 'калий в сыворотке'],
+    description: [
+      'Главный электролит внутри клеток. От его уровня в крови зависят ритм сердца и сила мышц.',
+      'The main electrolyte inside cells. Heart rhythm and muscle strength depend on its blood level.',
+    ],
+    indications: [
+      'Перебои в сердце, судороги, мышечная слабость. Контроль при болезни почек и приёме лекарств от давления.',
+      'An irregular heartbeat, cramps or muscle weakness. Monitoring kidney disease and blood pressure medicines.',
+    ],
+    preparation: [step.fast4, step.medicines],
+    interpretation: [
+      'Заметное отклонение в любую сторону нужно быстро обсудить с врачом. Сжимание кулака и разрушение клеток в пробирке ложно завышают калий.',
+      "A marked change either way needs a doctor's prompt attention. Fist clenching and cells breaking in the tube make it read falsely high.",
+    ],
+    specimen: specimen.serum,
+    turnaroundDays: 1,
+    popularity: 655,
+    roubles: 290,
+    analytes: [potassium],
+  },
+  {
+    code: '1082',
+    name: ['Хлор', 'Chloride'],
+    category: category.blood,
+    synonyms: ['хлориды', 'Cl'],
+    description: [
+      'Основной отрицательный ион крови. Вместе с натрием поддерживает баланс воды, кислот и оснований.',
+      'The main negative ion in the blood. With sodium it keeps water and acids in balance.',
+    ],
+    indications: [
+      'Длительная рвота или диарея. Болезни почек и приём мочегонных.',
+      'Prolonged vomiting or diarrhoea. Kidney disease and diuretic use.',
+    ],
+    preparation: [step.fast4, step.medicines],
+    interpretation: [
+      'Обычно хлор меняется вслед за натрием. Если они расходятся, врач смотрит на бикарбонаты.',
+      'Chloride usually follows sodium. When they diverge, the doctor looks at bicarbonate.',
+    ],
+    specimen: specimen.serum,
+    turnaroundDays: 1,
+    popularity: 490,
+    roubles: 290,
+    analytes: [chloride],
+  },
+  {
+    code: '1083',
+    name: ['Бикарбонаты', 'Bicarbonate'],
+    category: category.blood,
+    synonyms: ['гидрокарбонат', 'HCO3', 'total CO2'],
+    description: [
+      'Главный буфер, который защищает кровь от закисления. Его уровень регулируют почки.',
+      'The main buffer that keeps the blood from turning acidic. The kidneys regulate its level.',
+    ],
+    indications: [
+      'Хроническая болезнь почек и повторные камни. Длительная потеря жидкости с рвотой или диареей.',
+      'Chronic kidney disease and recurrent stones. Prolonged fluid loss from vomiting or diarrhoea.',
+    ],
+    preparation: [step.fast4, step.medicines],
+    interpretation: [
+      'Показатель читают вместе с натрием, калием и хлором. Кислотность крови он не измеряет: для этого исследуют газы крови.',
+      'It is read with sodium, potassium and chloride. It does not measure blood acidity, which takes a blood gas test.',
+    ],
+    specimen: specimen.serum,
+    turnaroundDays: 1,
+    popularity: 135,
+    roubles: 490,
+    analytes: [bicarbonate],
+  },
+  {
+    code: '1084',
+    name: ['Кальций общий', 'Total calcium'],
+    category: category.blood,
+    synonyms: ['кальций', 'Ca'],
+    description: [
+      'Весь кальций сыворотки, свободный и связанный с белками. Он нужен для работы мышц, нервов и свёртывания крови.',
+      'All the calcium in serum, free and bound to proteins. Muscles, nerves and clotting depend on it.',
+    ],
+    indications: [
+      'Камни в почках, остеопороз, судороги, покалывание в пальцах. Контроль при приёме высоких доз витамина D.',
+      'Kidney stones, osteoporosis, cramps or tingling fingers. Monitoring high doses of vitamin D.',
+    ],
+    preparation: [step.fast8, specialStep.supplements],
+    interpretation: [
+      'Кальций крови не показывает прочность костей. При низком альбумине результат пересчитывают или измеряют ионизированный кальций.',
+      'Blood calcium does not show how strong the bones are. With low albumin the result is adjusted, or ionised calcium is measured.',
+    ],
+    specimen: specimen.serum,
+    turnaroundDays: 1,
+    popularity: 745,
+    roubles: 290,
+    analytes: [calcium],
+  },
+  {
+    code: '1085',
+    name: ['Кальций ионизированный', 'Ionised calcium'],
+    category: category.blood,
+    synonyms: ['свободный кальций', 'Ca2+', 'ionized calcium'],
+    description: [
+      'Свободная, биологически активная часть кальция. Составляет около половины общего.',
+      'The free, biologically active part of calcium. It is about half of the total.',
+    ],
+    indications: [
+      'Пограничный общий кальций или изменённый уровень белка. Болезни паращитовидных желёз и почек.',
+      'A borderline total calcium, or unusual protein levels. Parathyroid and kidney disease.',
+    ],
+    preparation: [step.fast8, step.calmEve, specialStep.supplements],
+    interpretation: [
+      'Результат сопоставляют с паратгормоном. Он зависит от кислотности пробы, поэтому неожиданное отклонение перепроверяют.',
+      "It is compared with parathyroid hormone. It depends on the sample's acidity, so an unexpected result is rechecked.",
+    ],
+    specimen: specimen.serum,
+    turnaroundDays: 1,
+    popularity: 615,
+    roubles: 490,
+    analytes: [ionisedCalcium],
+  },
+  {
+    code: '1086',
+    name: ['Магний', 'Magnesium'],
+    category: category.blood,
+    synonyms: ['Mg', 'магний в сыворотке'],
+    description: [
+      'Минерал, нужный для работы мышц, нервов и сердца. Помогает удерживать в крови калий и кальций.',
+      'A mineral needed by the muscles, nerves and heart. It helps to maintain blood potassium and calcium.',
+    ],
+    indications: [
+      'Судороги, дрожь, аритмия, стойко низкий калий или кальций. Долгий приём мочегонных или омепразола.',
+      'Cramps, tremor, arrhythmia, or persistently low potassium or calcium. Long use of diuretics or omeprazole.',
+    ],
+    preparation: [step.fast8, specialStep.supplements],
+    interpretation: [
+      'В сыворотке находится менее 1% всего магния. Поэтому результат в интервале не исключает его нехватки в тканях.',
+      "Serum holds under 1% of the body's magnesium. A result in range therefore does not rule out a shortage in the tissues.",
+    ],
+    specimen: specimen.serum,
+    turnaroundDays: 1,
+    popularity: 725,
+    roubles: 350,
+    analytes: [magnesium],
+  },
+  {
+    code: '1087',
+    name: ['Фосфор неорганический', 'Phosphate'],
+    category: category.blood,
+    synonyms: ['фосфаты', 'фосфор', 'phosphorus'],
+    description: [
+      'Минерал костей и молекул, запасающих энергию. Его уровень регулируют почки, паратгормон и витамин D.',
+      'A mineral of bone and of the molecules that store energy. The kidneys, parathyroid hormone and vitamin D regulate it.',
+    ],
+    indications: [
+      'Болезни почек, боль в костях, отклонения кальция. Подозрение на рахит у ребёнка.',
+      'Kidney disease, bone pain or an unusual calcium. Suspected rickets in a child.',
+    ],
+    preparation: [step.fast8, specialStep.morning],
+    interpretation: [
+      'У детей фосфор выше, чем у взрослых. Он меняется после еды и в течение дня, а оценивается вместе с кальцием.',
+      'Children have higher phosphate than adults. It shifts after meals and through the day, and is read with calcium.',
+    ],
+    specimen: specimen.serum,
+    turnaroundDays: 1,
+    popularity: 530,
+    roubles: 290,
+    analytes: [phosphate],
+  },
+];

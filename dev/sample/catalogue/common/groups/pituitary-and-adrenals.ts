@@ -1,0 +1,195 @@
+import type { SampleTest } from '../../sample-test';
+import { category, specimen, step } from '../../vocabulary';
+import {
+  acth,
+  aldosterone,
+  cortisol,
+  growthHormone,
+  igf1,
+  renin,
+  urineCortisol,
+} from '../analytes/pituitary-and-adrenals';
+import { specialStep } from '../special-vocabulary';
+
+export const pituitaryAndAdrenalsTests: SampleTest[] = [
+  {
+    code: '2090',
+    name: ['Кортизол', 'Cortisol'],
+    category: category.hormones,
+    synonyms: ['гидрокортизон', 'гормон стресса', 'stress hormone'],
+    description: [
+      'Гормон надпочечников, который поддерживает давление и сахар крови и помогает переносить стресс. Его больше всего рано утром.',
+      'The adrenal hormone that sustains blood pressure and sugar and helps the body cope with stress. It peaks early in the morning.',
+    ],
+    indications: [
+      'Слабость, потеря веса, низкое давление, потемнение кожи. Оценка надпочечников после долгого приёма глюкокортикоидов.',
+      'Weakness, weight loss, low blood pressure or darkening skin. Checking the adrenals after long corticosteroid use.',
+    ],
+    preparation: [
+      step.fast8,
+      specialStep.earlyMorning,
+      specialStep.rest,
+      specialStep.biotin,
+      step.medicines,
+    ],
+    interpretation: [
+      'Интервал действует только для утренней пробы без приёма дексаметазона. Один анализ не измеряет хронический стресс и не доказывает избыток гормона.',
+      'The range holds only for a morning sample with no dexamethasone taken. One test neither measures chronic stress nor proves an excess.',
+    ],
+    specimen: specimen.serum,
+    turnaroundDays: 1,
+    popularity: 705,
+    roubles: 590,
+    analytes: [cortisol],
+  },
+  {
+    code: '2091',
+    name: ['Кортизол свободный в суточной моче', 'Free cortisol, 24-hour urine'],
+    category: category.hormones,
+    synonyms: ['суточный кортизол', 'UFC'],
+    description: [
+      'Показывает, сколько свободного кортизола выделилось за сутки. Суточные колебания гормона при этом сглаживаются.',
+      "Shows how much free cortisol is passed in a day. This evens out the hormone's daily swings.",
+    ],
+    indications: [
+      'Набор веса с багровыми растяжками, мышечной слабостью и гипертонией. Проверка на синдром Кушинга.',
+      'Weight gain with purple stretch marks, muscle weakness and high blood pressure. Screening for Cushing syndrome.',
+    ],
+    preparation: [step.dailyUrine, step.calmEve, step.medicines],
+    interpretation: [
+      'Выработка меняется день ото дня, поэтому обычно нужны два сбора. Для выявления нехватки кортизола анализ не подходит.',
+      'Output varies from day to day, so two collections are usual. The test is not suited to finding a lack of cortisol.',
+    ],
+    specimen: specimen.dailyUrine,
+    turnaroundDays: 3,
+    popularity: 275,
+    roubles: 1090,
+    analytes: [urineCortisol],
+  },
+  {
+    code: '2092',
+    name: ['Адренокортикотропный гормон (АКТГ)', 'Adrenocorticotropic hormone (ACTH)'],
+    category: category.hormones,
+    synonyms: ['АКТГ', 'кортикотропин', 'ACTH'],
+    description: [
+      'Гормон гипофиза, который заставляет надпочечники вырабатывать кортизол. Кортизол, в свою очередь, подавляет его выделение.',
+      'The pituitary hormone that makes the adrenals produce cortisol. Cortisol in turn suppresses it.',
+    ],
+    indications: [
+      'Подтверждённый избыток или нехватка кортизола. Наблюдение после операции на гипофизе.',
+      'A confirmed excess or lack of cortisol. Follow-up after pituitary surgery.',
+    ],
+    preparation: [
+      step.fast8,
+      specialStep.earlyMorning,
+      specialStep.rest,
+      specialStep.biotin,
+      step.medicines,
+    ],
+    interpretation: [
+      'Пара АКТГ и кортизол показывает, где искать причину: в гипофизе или надпочечниках. Их измеряют в одно и то же время.',
+      'ACTH and cortisol together show whether to look at the pituitary or the adrenals. They are measured at the same time.',
+    ],
+    specimen: specimen.plasma,
+    turnaroundDays: 2,
+    popularity: 375,
+    roubles: 950,
+    analytes: [acth],
+  },
+  {
+    code: '2093',
+    name: ['Альдостерон', 'Aldosterone'],
+    category: category.hormones,
+    synonyms: ['минералокортикоид', 'mineralocorticoid'],
+    description: [
+      'Гормон надпочечников, который задерживает натрий и выводит калий. Его избыток повышает давление.',
+      'The adrenal hormone that retains sodium and sheds potassium. An excess raises blood pressure.',
+    ],
+    indications: [
+      'Гипертония, которая плохо поддаётся лечению или сочетается с низким калием. Образование в надпочечнике.',
+      'High blood pressure that resists treatment or comes with low potassium. An adrenal mass.',
+    ],
+    preparation: [specialStep.morning, specialStep.upright, specialStep.rest, step.medicines],
+    interpretation: [
+      'Результат оценивают в соотношении с ренином. На него влияют положение тела, соль, калий и лекарства от давления.',
+      'It is read as a ratio with renin. Posture, salt, potassium and blood pressure medicines all affect it.',
+    ],
+    specimen: specimen.plasma,
+    turnaroundDays: 3,
+    popularity: 325,
+    roubles: 990,
+    analytes: [aldosterone],
+  },
+  {
+    code: '2094',
+    name: ['Ренин', 'Renin'],
+    category: category.hormones,
+    synonyms: ['ренин прямой', 'direct renin'],
+    description: [
+      'Фермент почек, который запускает выработку альдостерона. Выделяется, когда падает давление или не хватает соли.',
+      'A kidney enzyme that sets off aldosterone production. It is released when blood pressure or salt is low.',
+    ],
+    indications: [
+      'Гипертония в молодом возрасте или устойчивая к лечению. Подбор терапии при недостаточности надпочечников.',
+      'High blood pressure that starts young or resists treatment. Adjusting therapy in adrenal insufficiency.',
+    ],
+    preparation: [specialStep.morning, specialStep.upright, specialStep.rest, step.medicines],
+    interpretation: [
+      'Ренин лучше оценивать в паре с альдостероном. Многие лекарства от давления меняют его, но отменять их без врача нельзя.',
+      'Renin is best read as a pair with aldosterone. Many blood pressure medicines change it, but do not stop them without your doctor.',
+    ],
+    specimen: specimen.plasma,
+    turnaroundDays: 3,
+    popularity: 295,
+    roubles: 1190,
+    analytes: [renin],
+  },
+  {
+    code: '2095',
+    name: ['Соматотропный гормон (СТГ)', 'Growth hormone (GH)'],
+    category: category.hormones,
+    synonyms: ['СТГ', 'гормон роста', 'соматотропин'],
+    description: [
+      'Гормон гипофиза, от которого зависят рост у детей и состав тела у взрослых. Выделяется короткими импульсами, чаще во сне.',
+      'The pituitary hormone behind growth in children and body composition in adults. It is released in short pulses, mostly in sleep.',
+    ],
+    indications: [
+      'Необычно быстрый или медленный рост ребёнка. Увеличение кистей, стоп и черт лица у взрослого.',
+      'Unusually fast or slow growth in a child. Enlarging hands, feet and facial features in an adult.',
+    ],
+    preparation: [step.fast8, step.calmEve, specialStep.rest, specialStep.biotin],
+    interpretation: [
+      'Между импульсами гормон почти не определяется и у здоровых людей. Поэтому выводы делают по ИФР-1 и специальным пробам.',
+      'Between pulses it is barely detectable even in healthy people. Conclusions therefore rest on IGF-1 and dynamic tests.',
+    ],
+    specimen: specimen.serum,
+    turnaroundDays: 1,
+    popularity: 285,
+    roubles: 690,
+    analytes: [growthHormone],
+  },
+  {
+    code: '2096',
+    name: ['Инсулиноподобный фактор роста 1', 'Insulin-like growth factor 1 (IGF-1)'],
+    category: category.hormones,
+    synonyms: ['ИФР-1', 'соматомедин C', 'IGF-1'],
+    description: [
+      'Посредник гормона роста, который вырабатывает печень. В отличие от самого гормона, стабилен в течение дня.',
+      'The messenger of growth hormone, made by the liver. Unlike the hormone itself, it is steady through the day.',
+    ],
+    indications: [
+      'Подозрение на акромегалию или нехватку гормона роста. Контроль их лечения.',
+      'Suspected acromegaly or growth hormone deficiency. Following their treatment.',
+    ],
+    preparation: [step.fast8, specialStep.biotin],
+    interpretation: [
+      'Уровень максимален в подростковом возрасте и затем снижается. Недоедание и болезни печени занижают его.',
+      'The level peaks in adolescence and then declines. Undernutrition and liver disease lower it.',
+    ],
+    specimen: specimen.serum,
+    turnaroundDays: 2,
+    popularity: 355,
+    roubles: 1350,
+    analytes: [igf1],
+  },
+];
