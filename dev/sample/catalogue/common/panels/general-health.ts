@@ -232,7 +232,7 @@ export const generalHealthPanels: SampleTest[] = [
     specimen: specialSpecimen.bloodAndUrine,
     turnaroundDays: 1,
     popularity: 602,
-    roubles: 1190,
+    roubles: 990,
     analytes: [...bloodCount, ...differential, glucose, ...urinalysis],
   },
 ];
