@@ -24,15 +24,16 @@ function layOut(roads: Roads, graph: Graph): Layout {
   graph.vertexNode.forEach((node, vertex) => {
     indexInTile[vertex] = contentOf(cellAt(roads.nodes, node)).vertices.push(vertex) - 1;
   });
-  graph.edgeFirstPoint.forEach((firstPoint, edge) => {
-    const addTo = (cell: number): void => {
-      const { edges } = contentOf(cell);
-      if (edges.at(-1) !== edge) edges.push(edge);
-    };
-    for (let point = firstPoint; point < graph.edgeLastPoint[edge]!; point++) {
-      visitSegmentCells(roads, point, addTo);
+  let edge = 0;
+  const addEdgeTo = (cell: number): void => {
+    const { edges } = contentOf(cell);
+    if (edges.at(-1) !== edge) edges.push(edge);
+  };
+  for (; edge < graph.edgeMeters.length; edge++) {
+    for (let point = graph.edgeFirstPoint[edge]!; point < graph.edgeLastPoint[edge]!; point++) {
+      visitSegmentCells(roads, point, addEdgeTo);
     }
-  });
+  }
   return { cells, indexInTile };
 }
 

@@ -1,8 +1,7 @@
-import type { TravelMode } from '@lab/core/api/route';
 import { metersAlong, RADIANS_PER_DEGREE, type Position } from '@lab/core/rules/distance';
 import FlatQueue from 'flatqueue';
 import { METERS_PER_UNIT, UNITS_PER_DEGREE } from '../grid';
-import { edgeOf, reverseOf, type Tile } from '../tile';
+import { reverseOf, type Tile } from '../tile';
 import type { CutLeg } from './shapes';
 
 // A state is one small integer: the number of its area, then its slot there.
@@ -14,9 +13,12 @@ const NO_STATE = -1;
 /** Keeps the flat estimate below the true distance over the curved earth. */
 const ESTIMATE_MARGIN = 0.999;
 
+/** Where a route may turn straight back along the road that it came by. */
+export type UTurns = 'anywhere' | 'in dead ends';
+
 /**
- * What the search knows of one tile. A walker has a slot for each vertex. A car has one for each
- * arc, as it may not turn straight back, so the way that it came by matters.
+ * What the search knows of one tile. It has a slot for each vertex or, where U-turns are limited
+ * and so the way that one came by matters, for each arc.
  */
 interface Area {
   tile: Tile;
@@ -24,22 +26,24 @@ interface Area {
   meters: Float32Array;
   arc: Int32Array;
   previous: Int32Array;
+  /** The legs through the goal that start in this tile. */
+  arrivals: CutLeg[];
 }
 
-/** A* over tiles, in steps: its caller decides when to pause, and brings the tiles that it asks for. */
+/** A* in steps: its caller decides when to pause, and brings the tiles that it asks for. */
 export class AStar {
   private readonly areas: Area[] = [];
   private readonly areaByCell = new Map<number, Area>();
   private readonly queue = new FlatQueue<number>();
   private readonly slotPerArc: boolean;
-  private readonly goal: { lat: number; lng: number; cos: number; cosSlope: number; edge: number };
+  private readonly goal: { lat: number; lng: number; cos: number; cosSlope: number };
   private readonly arrivals: CutLeg[];
   private best: { meters: number; state: number; arrival?: CutLeg };
 
   /** `arrivals` are the legs through `goal`. No route longer than `maxMeters` is looked for. */
-  constructor(mode: TravelMode, goal: Position, arrivals: CutLeg[], maxMeters: number) {
+  constructor(uTurns: UTurns, goal: Position, arrivals: CutLeg[], maxMeters: number) {
     const latitude = goal.lat * RADIANS_PER_DEGREE;
-    this.slotPerArc = mode === 'driving';
+    this.slotPerArc = uTurns === 'in dead ends';
     this.arrivals = arrivals;
     this.best = { meters: maxMeters, state: NO_STATE, arrival: undefined };
     this.goal = {
@@ -47,7 +51,6 @@ export class AStar {
       lng: goal.lng * UNITS_PER_DEGREE,
       cos: Math.cos(latitude),
       cosSlope: (-Math.sin(latitude) * RADIANS_PER_DEGREE) / UNITS_PER_DEGREE,
-      edge: edgeOf(arrivals[0]!.leg),
     };
   }
 
@@ -62,6 +65,7 @@ export class AStar {
       meters: new Float32Array(notes, 0, slots).fill(Infinity),
       arc: new Int32Array(notes, 4 * slots, slots),
       previous: new Int32Array(notes, 8 * slots, slots),
+      arrivals: this.arrivals.filter(({ tailCell }) => tailCell === cell),
     };
     this.areas.push(area);
     this.areaByCell.set(cell, area);
@@ -111,29 +115,32 @@ export class AStar {
     const { firstArc, arcLeg, arcMeters } = area.tile;
     const first = firstArc[vertex]!;
     const end = firstArc[vertex + 1]!;
-    const isDeadEnd = end - first === 1;
+    const mayTurnBack = !this.slotPerArc || end - first === 1;
     for (let arc = first; arc < end; arc++) {
       const leg = arcLeg[arc]!;
-      if (leg === legBack && !isDeadEnd) continue;
-      if (edgeOf(leg) === this.goal.edge) this.arrive(leg, meters, state);
-      this.reach(area, arc, meters + arcMeters[arc]!, state);
+      if (leg === legBack && !mayTurnBack) continue;
+      if (area.arrivals.length > 0) this.tryArriving(area, leg, meters, state);
+      this.reach(area, arc, Math.fround(meters + arcMeters[arc]!), state);
     }
   }
 
   private reach(area: Area, arc: number, meters: number, previous: number): void {
-    const head = area.tile.arcHead[arc]!;
+    const { tile } = area;
+    const head = tile.arcHead[arc]!;
     const slot = this.slotPerArc ? arc : head;
-    if (Math.fround(meters) >= area.meters[slot]!) return;
+    if (meters >= area.meters[slot]!) return;
     area.meters[slot] = meters;
     area.arc[slot] = arc;
     area.previous[slot] = previous;
-    this.queue.push(area.firstState + slot, meters + this.estimate(area.tile, head));
+    this.queue.push(area.firstState + slot, meters + this.estimate(tile, head));
   }
 
-  private arrive(leg: number, metersToTail: number, state: number): void {
-    const arrival = this.arrivals.find((each) => each.leg === leg)!;
-    const meters = metersToTail + metersAlong(arrival.before);
-    if (meters < this.best.meters) this.best = { meters, state, arrival };
+  private tryArriving(area: Area, leg: number, metersToTail: number, state: number): void {
+    for (const arrival of area.arrivals) {
+      if (arrival.leg !== leg) continue;
+      const meters = metersToTail + metersAlong(arrival.before);
+      if (meters < this.best.meters) this.best = { meters, state, arrival };
+    }
   }
 
   /** The straight distance to the goal, with longitude scaled at the latitude halfway there. */

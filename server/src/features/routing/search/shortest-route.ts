@@ -1,9 +1,9 @@
 import { setImmediate as letOthersRun } from 'node:timers/promises';
 import type { TravelMode } from '@lab/core/api/route';
 import { metersAlong, metersBetween, type Position } from '@lab/core/rules/distance';
-import type { Tile } from '../tile';
-import type { TileSource } from '../tile-cache';
-import { AStar, MAX_AREAS } from './a-star';
+import { reverseOf, type Tile } from '../tile';
+import type { StoredTile, TileSource } from '../tile-cache';
+import { AStar, MAX_AREAS, type UTurns } from './a-star';
 import { cutLegs, joinShapes, legShape, type CutLeg } from './shapes';
 import { snapEnds, type Snap } from './snap';
 
@@ -18,61 +18,73 @@ export interface Trip {
   mode: TravelMode;
 }
 
+interface Plan {
+  tileAt: (cell: number) => Promise<StoredTile>;
+  departures: (CutLeg & { tile: Tile; arc: number })[];
+  arrivals: CutLeg[];
+  goal: Position;
+}
+
 /** An import replaced the tiles under a running search. */
 export class RoadsChangedError extends Error {}
 
-/** The way along one leg, if the arrival lies ahead on it. */
-function straightOn(departure: CutLeg, arrivals: CutLeg[]): Position[] | undefined {
-  const arrival = arrivals.find(({ leg }) => leg === departure.leg);
-  if (!arrival || metersAlong(arrival.before) < metersAlong(departure.before)) return undefined;
-  const between = arrival.before.slice(departure.before.length - 1, -1);
-  return joinShapes([departure.after.slice(0, 1), between, arrival.after.slice(0, 1)]);
-}
-
-async function routeBetween(
-  tiles: TileSource,
-  mode: TravelMode,
-  { start, end }: { start: Snap; end: Snap },
-): Promise<Position[] | undefined> {
-  const tileAt = async (cell: number): Promise<{ tile: Tile; bytes: number }> => {
+async function planBetween(tiles: TileSource, starts: Snap[], ends: Snap[]): Promise<Plan> {
+  const tileAt = async (cell: number): Promise<StoredTile> => {
     const stored = await tiles(cell);
-    if (stored?.build !== start.build) throw new RoadsChangedError();
+    if (stored?.build !== starts[0]!.build) throw new RoadsChangedError();
     return stored;
   };
-
-  const arrivals = cutLegs(end);
   const departures = [];
-  for (const cut of cutLegs(start)) {
+  for (const cut of starts.flatMap(cutLegs)) {
     const { tile } = await tileAt(cut.tailCell);
     const arc = tile.arcLeg.indexOf(cut.leg);
     if (arc !== -1) departures.push({ ...cut, tile, arc });
   }
-  const direct = departures.map((departure) => straightOn(departure, arrivals)).find(Boolean);
-  const maxMeters = direct ? metersAlong(direct) : MAX_ROUTE_METERS[mode];
-  const search = new AStar(mode, end.position, arrivals, maxMeters);
+  // A ring that starts at the junction also ends there, so its leg comes twice.
+  departures.sort((a, b) => metersAlong(a.after) - metersAlong(b.after));
+  return { tileAt, departures, arrivals: ends.flatMap(cutLegs), goal: ends[0]!.position };
+}
+
+/** The way that passes no junction, if the goal lies ahead on a leg that one sets off on. */
+function straightOn({ departures, arrivals, goal }: Plan): Position[] | undefined {
+  const lines = departures.flatMap(({ leg, before, after }) =>
+    arrivals
+      .filter((end) => end.leg === leg && metersAlong(end.before) >= metersAlong(before))
+      .map((end) => joinShapes([[after[0]!], end.before.slice(before.length - 1, -1), [goal]])),
+  );
+  return lines.sort((a, b) => metersAlong(a) - metersAlong(b))[0];
+}
+
+async function search(
+  { tileAt, departures, arrivals, goal }: Plan,
+  uTurns: UTurns,
+  maxMeters: number,
+): Promise<{ line: Position[]; turnsBack: boolean } | undefined> {
+  const aStar = new AStar(uTurns, goal, arrivals, maxMeters);
   for (const { tailCell, tile, arc, after } of departures) {
-    search.addTile(tailCell, tile);
-    search.setOff(tailCell, arc, metersAlong(after));
+    aStar.addTile(tailCell, tile);
+    aStar.setOff(tailCell, arc, metersAlong(after));
   }
 
   const used = { tiles: departures.length, bytes: 0 };
-  for (let outcome; (outcome = search.advance(STEPS_PER_SLICE)) !== 'finished';) {
+  for (let outcome; (outcome = aStar.advance(STEPS_PER_SLICE)) !== 'finished';) {
     if (outcome !== 'paused') {
       const { tile, bytes } = await tileAt(outcome.missingCell);
-      used.bytes += bytes + search.addTile(outcome.missingCell, tile);
+      used.bytes += bytes + aStar.addTile(outcome.missingCell, tile);
       if (++used.tiles > MAX_AREAS || used.bytes > MAX_SEARCH_BYTES) return undefined;
     }
     await letOthersRun();
   }
 
-  const found = search.result();
-  if (!found) return direct;
-  const [first, ...rest] = found.legs;
-  return joinShapes([
-    departures.find(({ leg }) => leg === first!.leg)!.after,
-    ...rest.map(({ tile, leg }) => legShape(tile, leg)),
+  const found = aStar.result();
+  if (!found) return undefined;
+  const legs = [...found.legs, found.arrival].map(({ leg }) => leg);
+  const line = joinShapes([
+    departures.find(({ leg }) => leg === legs[0])!.after,
+    ...found.legs.slice(1).map(({ tile, leg }) => legShape(tile, leg)),
     found.arrival.before,
   ]);
+  return { line, turnsBack: legs.some((leg, index) => legs[index + 1] === reverseOf(leg)) };
 }
 
 /** The shortest legal line from the road nearest to one end to the road nearest to the other. */
@@ -81,6 +93,14 @@ export async function shortestRoute(
   { from, to, mode }: Trip,
 ): Promise<Position[] | undefined> {
   if (metersBetween(from, to) > MAX_ROUTE_METERS[mode]) return undefined;
-  const ends = await snapEnds(tiles, from, to);
-  return ends && routeBetween(tiles, mode, ends);
+  const snapped = await snapEnds(tiles, from, to);
+  if (!snapped) return undefined;
+
+  const plan = await planBetween(tiles, snapped.starts, snapped.ends);
+  const direct = straightOn(plan);
+  const maxMeters = direct ? metersAlong(direct) : MAX_ROUTE_METERS[mode];
+  // The free search takes half the work, and turns back only to get round a turn restriction.
+  let found = await search(plan, 'anywhere', maxMeters);
+  if (found?.turnsBack) found = await search(plan, 'in dead ends', maxMeters);
+  return found?.line ?? direct;
 }

@@ -4,6 +4,7 @@ import { ISLAND, type Tile } from '../tile';
 import type { StoredTile, TileSource } from '../tile-cache';
 
 const MAX_METERS_TO_ROAD = 500;
+const TIE_METERS = 0.01;
 
 /** A place on a road. */
 export interface Snap {
@@ -17,41 +18,51 @@ export interface Snap {
   point: number;
 }
 
-/** The tile's nearest place on each network. A scan takes less time than loading an index would. */
+const isSamePlace = (a: Snap, b: Snap): boolean =>
+  a.position.lat === b.position.lat && a.position.lng === b.position.lng;
+
+/** The tile's nearest place on each network: once for each road, where it is a junction. */
 function snapInTile({ tile, build }: StoredTile, { lat, lng }: Position): Snap[] {
   const { firstPoint, shapeNetwork, lat: lats, lng: lngs } = tile;
   const latUnits = lat * UNITS_PER_DEGREE;
   const lngUnits = lng * UNITS_PER_DEGREE;
   const eastScale = METERS_PER_UNIT * Math.cos(lat * RADIANS_PER_DEGREE);
-  const nearest = new Map<number, Snap>();
+  const nearest = new Map<number, Snap[]>();
   let network = ISLAND;
   let reach = MAX_METERS_TO_ROAD;
 
   for (let shape = 0; shape < shapeNetwork.length; shape++) {
     if (shapeNetwork[shape] !== network) {
       network = shapeNetwork[shape]!;
-      reach = nearest.get(network)?.metersAway ?? MAX_METERS_TO_ROAD;
+      reach = nearest.get(network)?.[0]!.metersAway ?? MAX_METERS_TO_ROAD;
     }
     for (let point = firstPoint[shape]!; point < firstPoint[shape + 1]! - 1; point++) {
       const latStep = lats[point + 1]! - lats[point]!;
       const y = (lats[point]! - latUnits) * METERS_PER_UNIT;
       const dy = latStep * METERS_PER_UNIT;
-      if (Math.abs(y) - Math.abs(dy) > reach) continue;
+      if (Math.abs(y) - Math.abs(dy) > reach + TIE_METERS) continue;
       const lngStep = lngs[point + 1]! - lngs[point]!;
       const x = (lngs[point]! - lngUnits) * eastScale;
       const dx = lngStep * eastScale;
+      if (Math.abs(x) - Math.abs(dx) > reach + TIE_METERS) continue;
       const share = Math.max(0, Math.min(1, -(x * dx + y * dy) / (dx * dx + dy * dy || 1)));
       const metersAway = Math.sqrt((x + share * dx) ** 2 + (y + share * dy) ** 2);
-      if (metersAway >= reach) continue;
-      reach = metersAway;
+      if (metersAway > reach + TIE_METERS) continue;
+
       const position = {
         lat: Math.round(lats[point]! + share * latStep) / UNITS_PER_DEGREE,
         lng: Math.round(lngs[point]! + share * lngStep) / UNITS_PER_DEGREE,
       };
-      nearest.set(network, { position, metersAway, build, network, tile, shape, point });
+      const snap = { position, metersAway, build, network, tile, shape, point };
+      const others = nearest.get(network);
+      if (others && isSamePlace(others[0]!, snap)) others.push(snap);
+      else if (metersAway < reach) {
+        nearest.set(network, [snap]);
+        reach = metersAway;
+      }
     }
   }
-  return [...nearest.values()];
+  return [...nearest.values()].flat();
 }
 
 async function snapsNear(tiles: TileSource, position: Position): Promise<Snap[]> {
@@ -76,12 +87,17 @@ export async function snapEnds(
   tiles: TileSource,
   from: Position,
   to: Position,
-): Promise<{ start: Snap; end: Snap } | undefined> {
+): Promise<{ starts: Snap[]; ends: Snap[] } | undefined> {
   const starts = await snapsNear(tiles, from);
   const ends = await snapsNear(tiles, to);
   const pairs = starts
     .flatMap((start) => ends.map((end) => ({ start, end })))
     .filter(({ start, end }) => start.build === end.build && start.network === end.network)
     .sort((a, b) => a.start.metersAway + a.end.metersAway - b.start.metersAway - b.end.metersAway);
-  return pairs.find(({ start }) => start.network !== ISLAND) ?? pairs[0];
+  const best = pairs.find(({ start }) => start.network !== ISLAND) ?? pairs[0];
+  if (!best) return undefined;
+  return {
+    starts: starts.filter((start) => isSamePlace(start, best.start)),
+    ends: ends.filter((end) => isSamePlace(end, best.end)),
+  };
 }
