@@ -1,4 +1,4 @@
-// Bundles the server into dist/, and compresses the app's web build, which is already there.
+// Bundles the server into dist/, and compresses the app's web build for it to serve.
 import { readdir, readFile, rm, writeFile } from 'node:fs/promises';
 import { gzipSync } from 'node:zlib';
 import { build } from 'esbuild';
@@ -21,8 +21,8 @@ await build({
   logLevel: 'info',
 });
 
-for (const name of await readdir(serverFile('dist', 'app'), { recursive: true })) {
+for (const name of await readdir(serverFile('../app/dist'), { recursive: true })) {
   if (!/\.(js|css|ttf)$/.test(name)) continue;
-  const file = serverFile('dist', 'app', name);
+  const file = serverFile('../app/dist', name);
   await writeFile(`${file}.gz`, gzipSync(await readFile(file), { level: 9 }));
 }

@@ -3,7 +3,7 @@ import { addAuditCommand } from './features/access/commands';
 import { addAccountCommands } from './features/account/commands';
 import { addImportCommands } from './features/imports/commands';
 import { addLabFeedCommands } from './features/lab-feed/commands';
-import { addRoadsCommand } from './features/routing/commands';
+import { addExtractCommands, addRoadsCommand } from './features/routing/commands';
 import { exitWith } from './infra/explained-error';
 import { withDatabase } from './infra/lab-command';
 import { migrate } from './infra/migrate';
@@ -31,6 +31,7 @@ lab
 const importing = lab.command('import').description("load one of the lab's files");
 addImportCommands(lab, importing);
 addRoadsCommand(importing);
+addExtractCommands(lab);
 addAccountCommands(lab);
 addAuditCommand(lab);
 addLabFeedCommands(lab);

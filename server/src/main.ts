@@ -27,7 +27,7 @@ async function main(): Promise<void> {
       monitor: sentry?.capture,
       workerFile: serverFile('dist', 'worker.js'),
     },
-    { webApp: serverFile('dist', 'app') },
+    { webApp: serverFile('../app/dist') },
   );
 
   closeWithGrace({ delay: SHUTDOWN_DEADLINE_MS, logger: false }, async ({ err }) => {

@@ -2,23 +2,19 @@ import { connectDatabase } from '@lab/server/infra/database';
 import { exitWith } from '@lab/server/infra/explained-error';
 import { onServer, siblingUrl } from '../../dev/server/local-database';
 
-async function migrated(name) {
+async function migrated(name, fill) {
   const { migrate } = await import('@lab/server/infra/migrate');
   await onServer((db) => db.raw(`create database ${name}`));
   const db = await connectDatabase(siblingUrl(name));
   await migrate(db, siblingUrl(name));
+  await fill?.(db);
   await db.destroy();
 }
 
 const commands = {
   check: () => onServer((db) => db.raw('select 1')),
   empty: migrated,
-  async sample(name) {
-    await migrated(name);
-    const { devServices } = await import('../../dev/server/dev-services');
-    const { loadSample } = await import('../../dev/sample/load-sample');
-    await loadSample(devServices({ DATABASE_URL: siblingUrl(name) }).services);
-  },
+  sample: async (name) => migrated(name, (await import('../../dev/sample/load-sample')).loadSample),
   drop: () =>
     onServer(async (db) => {
       const names = await db('pg_database')

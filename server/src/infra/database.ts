@@ -48,7 +48,7 @@ function camelCaseRows(answer: unknown): unknown {
   return row;
 }
 
-export function openDatabase(url: string, poolSize = 10): Database {
+function openDatabase(url: string, poolSize = 10): Database {
   // As psql does; pg alone looks no further than $USER.
   pg.defaults.user ??= process.env.PGUSER ?? (new URL(url).username || userInfo().username);
   return knex({
@@ -64,6 +64,12 @@ export function openDatabase(url: string, poolSize = 10): Database {
   });
 }
 
+export function withoutPassword(url: string): string {
+  const address = new URL(url);
+  if (address.password) address.password = '***';
+  return address.href.replace(/(?<=[?&]password=)[^&]*/, '***');
+}
+
 /** Opens the database, or says which address failed and how to give another. */
 export async function connectDatabase(url: string, poolSize?: number): Promise<Database> {
   const db = openDatabase(url, poolSize);
@@ -72,12 +78,9 @@ export async function connectDatabase(url: string, poolSize?: number): Promise<D
     return db;
   } catch (cause) {
     await db.destroy();
-    const address = new URL(url);
-    if (address.password) address.password = '***';
-    address.searchParams.delete('password');
     const { message, code } = cause as NodeJS.ErrnoException;
     throw new ExplainedError(
-      `Could not use PostgreSQL at ${address.href}: ${message || code}\n` +
+      `Could not use PostgreSQL at ${withoutPassword(url)}: ${message || code}\n` +
         'Start it, or give another address, such as\n' +
         '  export DATABASE_URL=postgres://user:password@localhost:5432/medical_lab',
       { cause },

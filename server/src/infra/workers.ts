@@ -26,8 +26,6 @@ export function createWorkers(filename: string): Workers {
         minThreads: 1,
         maxThreads: Math.min(2, availableParallelism()),
         idleTimeout: 60_000,
-        // Lets a thread's own event loop run between tasks, for its database connection.
-        atomics: 'disabled',
       });
       if (pool.queueSize >= MAX_WAITING_TASKS) throw new WorkersBusyError();
       return (await pool.run(input, { name })) as never;
