@@ -1,3 +1,4 @@
+import { hasRoads } from '@lab/server/features/routing/stored-extracts';
 import { exitWith } from '@lab/server/infra/explained-error';
 import { migrate } from '@lab/server/infra/migrate';
 import { start } from '@lab/server/start';
@@ -21,15 +22,16 @@ async function main(): Promise<void> {
   );
   const db = await createAndConnect();
   await migrate(db, databaseUrl);
+  await loadSample(db, console.log);
+  const straightRoutes = !(await hasRoads(db));
   await db.destroy();
-  await loadSample(services, console.log);
 
   const server = await start(services, { plugin: inboxRoutes(inbox) });
   const api = server.port;
   const app = process.argv.includes('--no-app') ? undefined : await getPort({ port: 8081 });
-  console.log(await welcome({ api, app }));
+  console.log(await welcome({ api, app }, straightRoutes));
 
-  const bundler = app ? startBundler({ api, app }) : undefined;
+  const bundler = app ? startBundler({ api, app }, straightRoutes) : undefined;
   const shutdown = closeWithGrace({ logger: false }, async ({ err }) => {
     if (err) console.error(err);
     bundler?.removeAllListeners('exit').kill();

@@ -3,7 +3,10 @@ import { createRequire } from 'node:module';
 import { fileURLToPath } from 'node:url';
 
 /** Starts Expo's dev server for the app's dev entry. */
-export function startBundler(ports: { app: number; api: number }): ChildProcess {
+export function startBundler(
+  ports: { app: number; api: number },
+  straightRoutes: boolean,
+): ChildProcess {
   const expo = createRequire(import.meta.url).resolve('expo/bin/cli');
   return spawn(process.execPath, [expo, 'start', '--port', String(ports.app)], {
     cwd: fileURLToPath(new URL('..', import.meta.url)),
@@ -17,6 +20,7 @@ export function startBundler(ports: { app: number; api: number }): ChildProcess 
       EXPO_NO_TYPESCRIPT_SETUP: '1',
       EXPO_UNSTABLE_HEADLESS: '1',
       EXPO_PUBLIC_API_PORT: String(ports.api),
+      EXPO_PUBLIC_STRAIGHT_ROUTES: straightRoutes ? '1' : '0',
     },
   });
 }
