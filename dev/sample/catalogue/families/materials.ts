@@ -14,6 +14,7 @@ const materials: Record<string, Material> = {
   serum: { specimen: specimen.serum },
   plasma: { specimen: specimen.plasma },
   blood: { specimen: specimen.wholeBlood },
+  heparin: { specimen: ['цельная кровь с гепарином', 'whole blood with heparin'] },
   urine: { specimen: specimen.urine, preparation: [step.morningUrine] },
   daily: { specimen: specimen.dailyUrine, preparation: [step.dailyUrine] },
   stool: { specimen: specimen.stool, preparation: [step.stool] },

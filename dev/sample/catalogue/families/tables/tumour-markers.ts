@@ -1,0 +1,22 @@
+export const tumourMarkers = `
+name|offers|roubles|fact|causes|synonyms # when
+# Обследование и наблюдение по направлению онколога; для скрининга здоровых не подходит~A work-up or follow-up on an oncologist's referral; not for screening healthy people
+CA 242|serum:U/mL|1250|углеводный антиген эпителия органов пищеварения~a carbohydrate antigen of the digestive lining|Повышается при опухолях поджелудочной железы и толстой кишки~Raised in pancreatic and bowel tumours
+CA 27-29|serum:U/mL|2200|фрагмент муцина MUC1~a fragment of the mucin MUC1|Повышается при раке молочной железы и болезнях печени~Raised in breast cancer and liver disease
+CYFRA 21-1|serum:ng/mL|1400|фрагмент цитокератина 19~a fragment of cytokeratin 19|Повышается при немелкоклеточном раке лёгкого и болезнях почек~Raised in non-small-cell lung cancer and kidney disease
+Нейронспецифическая енолаза~Neuron-specific enolase|serum:ng/mL|1700|фермент нервных и нейроэндокринных клеток~an enzyme of nerve and neuroendocrine cells|Повышается при мелкоклеточном раке, нейробластоме и гемолизе образца~Raised in small-cell cancer, neuroblastoma and a haemolysed specimen|НСЕ, NSE
+Антиген плоскоклеточной карциномы~Squamous cell carcinoma antigen|serum:ng/mL|2100|белок плоского эпителия~a protein of squamous epithelium|Повышается при плоскоклеточном раке, псориазе и экземе~Raised in squamous cancers, psoriasis and eczema|SCC
+Белок S100~S100 protein|serum:µg/L|2900|белок глии и меланоцитов~a protein of glia and melanocytes|Повышается при меланоме и травме мозга~Raised in melanoma and brain injury
+Прогастрин-рилизинг пептид~Pro-gastrin-releasing peptide|plasma:pg/mL|3200|предшественник нейроэндокринного гормона~the precursor of a neuroendocrine hormone|Повышается при мелкоклеточном раке лёгкого и болезнях почек~Raised in small-cell lung cancer and kidney disease|ProGRP
+Антиген рака мочевого пузыря~Urinary bladder cancer antigen|urine:µg/L|2300|фрагменты цитокератинов 8 и 18~fragments of cytokeratins 8 and 18|Повышается при опухолях пузыря, цистите и после цистоскопии~Raised in bladder tumours, cystitis and after cystoscopy|UBC
+Опухолевая пируваткиназа M2~Tumour M2 pyruvate kinase|stool:U/mL|2600|фермент быстро делящихся клеток~an enzyme of fast-dividing cells|Повышается при опухолях и воспалении кишечника~Raised in bowel tumours and inflammation
+Индекс здоровья простаты~Prostate health index|serum|4900|расчёт по трём формам простатического антигена~a score from three forms of prostate antigen|Повышается при раке простаты и после вмешательств на железе~Raised in prostate cancer and after procedures on the gland|PHI
+Простатическая кислая фосфатаза~Prostatic acid phosphatase|serum:ng/mL|890|фермент предстательной железы~an enzyme of the prostate|Повышается при раке, гиперплазии и воспалении простаты~Raised in prostate cancer, enlargement and inflammation
+Тимидинкиназа~Thymidine kinase|serum:U/L|3400|фермент синтеза ДНК~an enzyme of DNA synthesis|Повышается при лимфомах, вирусных инфекциях и дефиците B12~Raised in lymphoma, viral infection and B12 deficiency
+Тканевой полипептидный антиген~Tissue polypeptide antigen|serum:U/L|2700|смесь фрагментов цитокератинов~a mix of cytokeratin fragments|Повышается при эпителиальных опухолях и гепатите~Raised in epithelial tumours and hepatitis|TPA
+Мезотелин растворимый~Soluble mesothelin|serum:nmol/L|4900|белок клеток плевры и брюшины~a protein of pleural and peritoneal cells|Повышается при мезотелиоме и болезнях почек~Raised in mesothelioma and kidney disease
+# Подозрение на моноклональную гаммапатию и наблюдение при ней~Suspected or known monoclonal gammopathy
+Свободные лёгкие цепи каппа~Free kappa light chains|serum:mg/L urine:mg/L|1900|не вошедшие в антитела цепи типа каппа~kappa chains not built into antibodies|Повышаются при миеломе, воспалении и болезнях почек~Raised in myeloma, inflammation and kidney disease
+Свободные лёгкие цепи лямбда~Free lambda light chains|serum:mg/L urine:mg/L|1900|не вошедшие в антитела цепи типа лямбда~lambda chains not built into antibodies|Повышаются при миеломе, AL-амилоидозе и болезнях почек~Raised in myeloma, AL amyloidosis and kidney disease
+Парапротеин с иммунофиксацией~Paraprotein with immunofixation|serum|4400|поиск и типирование моноклонального иммуноглобулина~finding and typing a monoclonal immunoglobulin|Появляется при доброкачественной гаммапатии, миеломе и лимфомах~Appears in benign gammopathy, myeloma and lymphoma|М-градиент
+`;
