@@ -8,7 +8,7 @@ import { importFile, type FileOptions } from './import-file';
 import type { ImportSummary } from './import-rows';
 import { KIND_NAMES, type KindName } from './kinds/kinds';
 
-const QUIET_MS = 1000;
+const QUIET_MS = 2000;
 
 async function importWithProgress(
   db: Database,

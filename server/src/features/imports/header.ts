@@ -1,7 +1,7 @@
 import { quoted } from './cells/cell';
 import { listColumns, type Column, type Columns } from './columns';
 import type { SheetLine } from './files/sheet';
-import { count, refusal, type Findings } from './findings';
+import { refusal, type Findings } from './findings';
 import { withinSlips, withLatinLetters } from './look-alikes';
 
 export const MAX_HEADER_LINE = 50;
@@ -29,13 +29,12 @@ function columnsNamed<Row>(
 export const mostColumnsNamed = <Row>(rows: string[][], columns: Columns<Row>): number =>
   Math.max(0, ...rows.map((cells) => columnsNamed(cells, columns).length));
 
-export function hasWholeHeader<Row>(lines: SheetLine[], columns: Columns<Row>): boolean {
+export function hasWholeHeader<Row>(rows: string[][], columns: Columns<Row>): boolean {
   const requiredOf = (some: Column[]) => some.filter(({ required }) => required).length;
-  return lines
+  const needed = requiredOf(listColumns(columns));
+  return rows
     .slice(0, MAX_HEADER_LINE)
-    .some(
-      ({ cells }) => requiredOf(columnsNamed(cells, columns)) === requiredOf(listColumns(columns)),
-    );
+    .some((cells) => requiredOf(columnsNamed(cells, columns)) === needed);
 }
 
 function nearMissOf(cell: string, headers: string[]): string | undefined {
@@ -67,8 +66,10 @@ export function readHeader<Row>(
   }
 
   const { line, named } = best;
-  const above = filled.indexOf(line);
-  if (above > 0) findings.notes.push(`Skipped ${count(above, 'line')} above the header.`);
+  for (const title of filled.slice(0, filled.indexOf(line))) {
+    const text = quoted(title.cells.join(' ').trim());
+    findings.notes.push(`Skipped line ${title.line}, above the header: ${text}`);
+  }
   if (line.damage) findings.wrong(line, null, line.damage);
   for (const header of needed.filter((each) => !named.some(({ header }) => header === each))) {
     findings.wrong(line, header, 'this required column is missing');

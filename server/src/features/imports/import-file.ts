@@ -50,7 +50,7 @@ export async function importFile(
   const { columns } = kindNamed(name);
   const sheet =
     format === 'xlsx'
-      ? await readXlsx(file, (lines) => hasWholeHeader(lines, columns), options.sheet)
+      ? await readXlsx(file, (rows) => hasWholeHeader(rows, columns), options.sheet)
       : await readCsv(file, (rows) => mostColumnsNamed(rows, columns), {
           encoding: options.encoding,
           onProgress: (bytes) => options.onProgress?.(Math.min(1, bytes / size)),

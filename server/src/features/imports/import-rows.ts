@@ -22,7 +22,7 @@ const MAX_ROWS_IN_MEMORY = 200_000;
 const LINES_PER_BATCH = 1000;
 
 /** Imports the whole sheet, or throws an ExplainedError that lists what is wrong with it. */
-export async function importSheet(
+export function importSheet(
   db: Database,
   name: KindName,
   sheet: Sheet,
@@ -33,10 +33,9 @@ export async function importSheet(
   const findings = createFindings();
   const { notes } = findings;
   notes.push(...(sheet.notes ?? []));
-  const trx = await db.transaction();
-  try {
-    // First, so that no other import changes what this one has checked.
-    await announceImport(trx, 'network');
+  return db.transaction(async (trx) => {
+    // So that no other import changes what this one has checked.
+    await trx('importVersions').where({ subject: 'network' }).forUpdate();
     const context = { codes: await loadKnownCodes(trx), decimalComma: sheet.decimalComma };
     const batches = readRows<object>(sheet, { columns, maxRows, context, findings });
     const plan = await kind.plan({ trx, batches, columns, context, findings });
@@ -52,13 +51,10 @@ export async function importSheet(
     }
     if (!dryRun && added + changed + removed > 0) {
       await plan.save();
-      await trx.commit();
-      await trx.executionPromise;
+      await announceImport(trx, 'network');
     }
     return { added, changed, removed, unchanged, notes };
-  } finally {
-    if (!trx.isCompleted()) await trx.rollback();
-  }
+  });
 }
 
 /** Imports rows of text cells, the header first, as if a file held them. */

@@ -1,4 +1,4 @@
-import { CellError, quoted, type CellContext } from './cells/cell';
+import { CellError, quoted, refuse, withPlainDashes, type CellContext } from './cells/cell';
 import type { Columns } from './columns';
 import { withoutGuard } from './files/formula-guard';
 import type { Sheet, SheetLine } from './files/sheet';
@@ -33,52 +33,59 @@ function wrongShape<Row>(
   return stray && `${quoted(stray)} stands to the right of the last column`;
 }
 
-function lineReader<Row>(header: Header<Row>, { context, findings }: Reading<Row>) {
-  const numberedCodes = new Set<string>();
+const FORMULA_ERROR = /^#(#+|N\/A|Н\/Д|[A-ZА-Я/0]+[!?])$/;
 
-  function readCell(line: SheetLine, column: Header<Row>['columns'][number]): unknown {
-    const text = withoutGuard(line.cells[column.index]?.trim() ?? '');
-    if (!text) {
-      if (column.required) throw new CellError('it is empty');
-      return column.empty;
-    }
-    const type = line.types?.[column.index];
-    if (type === 'date' && column.cell.holds !== 'date') {
-      throw new CellError(
-        `the spreadsheet turned it into the date ${text}; format the column as text and type it again`,
-      );
-    }
-    if (type === 'number' && column.header === 'code' && !numberedCodes.has(column.header)) {
-      numberedCodes.add(column.header);
-      findings.notes.push(
-        'Some codes are number cells, which keep no leading zeros: 007 reads as 7.',
-      );
-    }
-    if (text.startsWith('#') && FORMULA_ERROR.test(text)) {
-      throw new CellError(`${quoted(text)} is a spreadsheet's error, not a value`);
-    }
-    return column.cell.read(text, context);
+function readCell<Row>(
+  line: SheetLine,
+  column: Header<Row>['columns'][number],
+  context: CellContext,
+): unknown {
+  const text = withoutGuard(line.cells[column.index]?.trim() ?? '');
+  const type = line.types?.[column.index];
+  if (type === 'covered')
+    throw new CellError('it is merged with the cell to its left; unmerge them');
+  if (!text) {
+    if (column.required) throw new CellError('it is empty');
+    return column.empty;
   }
-
-  return (line: SheetLine): FileRow<Row> | undefined => {
-    const shape = wrongShape(line, header);
-    if (shape) return void findings.wrong(line, null, shape);
-    const row: Partial<Record<keyof Row, unknown>> = {};
-    let sound = true;
-    for (const column of header.columns) {
-      try {
-        row[column.field] = readCell(line, column);
-      } catch (error) {
-        if (!(error instanceof CellError)) throw error;
-        findings.wrong(line, column.header, error.message);
-        sound = false;
-      }
-    }
-    return sound ? { line: line.line, sheetRow: line.sheetRow, row: row as Row } : undefined;
-  };
+  const isDash = text.length === 1 && withPlainDashes(text) === '-';
+  if (isDash && !column.required && column.cell.holds === 'number') return column.empty;
+  if (type === 'date' && column.cell.holds !== 'date') {
+    refuse(text, 'is a date cell; format the column as text, and type the value again');
+  }
+  if (text.startsWith('#') && FORMULA_ERROR.test(text)) {
+    throw new CellError('it holds a formula that failed or was never calculated');
+  }
+  return column.cell.read(text, context);
 }
 
-const FORMULA_ERROR = /^#(#+|N\/A|Н\/Д|[A-ZА-Я/0]+[!?])$/;
+function readLine<Row>(
+  line: SheetLine,
+  header: Header<Row>,
+  { context, findings }: Reading<Row>,
+): FileRow<Row> | undefined {
+  const shape = wrongShape(line, header);
+  if (shape) return void findings.wrong(line, null, shape);
+  const row: Partial<Record<keyof Row, unknown>> = {};
+  let sound = true;
+  for (const column of header.columns) {
+    try {
+      row[column.field] = readCell(line, column, context);
+    } catch (error) {
+      if (!(error instanceof CellError)) throw error;
+      findings.wrong(line, column.header, error.message);
+      sound = false;
+    }
+  }
+  return sound ? { line: line.line, sheetRow: line.sheetRow, row: row as Row } : undefined;
+}
+
+function noteNumberedCodes<Row>(lines: SheetLine[], { columns }: Header<Row>, findings: Findings) {
+  const code = columns.find(({ header }) => header === 'code');
+  if (code && lines.some(({ types }) => types?.[code.index] === 'number')) {
+    findings.notes.push('Some codes are number cells. Check that none has lost its leading zeros.');
+  }
+}
 
 /** Joins the first batches, so that the header is in one. */
 async function* withWholeHead({ batches }: Sheet): AsyncGenerator<SheetLine[]> {
@@ -98,12 +105,10 @@ export async function* readRows<Row>(
   sheet: Sheet,
   reading: Reading<Row>,
 ): AsyncGenerator<FileRow<Row>[]> {
-  let header: Header<Row> | undefined;
-  let readLine: ReturnType<typeof lineReader<Row>> | undefined;
+  let found: Header<Row> | undefined;
   let total = 0;
   for await (const batch of withWholeHead(sheet)) {
-    header ??= readHeader(batch, reading.columns, reading.findings);
-    readLine ??= lineReader(header, reading);
+    const header = (found ??= readHeader(batch, reading.columns, reading.findings));
     const { line: headerLine, cells: names } = header.line;
     // Files joined into one repeat the header.
     const isHeader = (cells: readonly string[]) => names.every((name, at) => name === cells[at]);
@@ -114,7 +119,8 @@ export async function* readRows<Row>(
     if (total > reading.maxRows) {
       throw refusal(`The file has more than ${reading.maxRows} rows. Split it into several.`);
     }
-    yield lines.map(readLine).filter((row) => row !== undefined);
+    noteNumberedCodes(lines, header, reading.findings);
+    yield lines.map((line) => readLine(line, header, reading)).filter((row) => row !== undefined);
   }
   if (total === 0) reading.findings.notes.push('The file has a header but no rows.');
 }

@@ -11,8 +11,8 @@ export interface Cell<Value> {
   /** Takes trimmed text that is not empty. */
   read(text: string, context: CellContext): Value;
   write(value: Value, context: CellContext): string;
-  /** What a spreadsheet's own cell types must respect. */
-  holds?: 'code' | 'date';
+  /** Spreadsheets, and the people who fill them, treat these apart from text. */
+  holds?: 'code' | 'date' | 'number';
 }
 
 /** Its message says what is wrong with a cell and how to mend it. */

@@ -1,3 +1,4 @@
+import { parseBound } from '@lab/core/rules/value';
 import { Decimal } from 'decimal.js';
 import { refuse, withPlainDashes, type Cell, type CellContext } from './cell';
 
@@ -7,11 +8,18 @@ const GROUPED = [
   /^([1-9]\d{0,2}(?:,\d{3})+)(?:\.(\d+))?$/,
   /^([1-9]\d{0,2}(?:\.\d{3})+)(?:,(\d+))?$/,
 ];
+const EXPONENT = /^-?\d(?:[.,](\d+))?e([+-]?\d\d?)$/i;
 const THOUSANDS_OR_DECIMALS = /^\D?[1-9]\d{0,2}[.,]\d{3}$/;
 
 /** The number with a point and no grouping, keeping every decimal digit. */
 function digitsOf(cell: string): string {
   const signed = withPlainDashes(cell);
+  const [, shown = '', exponent] = EXPONENT.exec(signed) ?? [];
+  if (exponent) {
+    const decimals = shown.length - Number(exponent);
+    if (decimals < 0) refuse(cell, 'has lost digits in a spreadsheet; write the number in full');
+    return digitsOf(new Decimal(signed.replace(',', '.')).toFixed(decimals));
+  }
   const unsigned = signed.replace(/^[+-]/, '');
   const [, whole, decimals] =
     PLAIN.exec(unsigned) ?? GROUPED.map((form) => form.exec(unsigned)).find(Boolean) ?? [];
@@ -36,6 +44,7 @@ const writeDecimal = (digits: string, { decimalComma }: CellContext): string =>
   decimalComma ? digits.replace('.', ',') : digits;
 
 export const wholeNumber = (max: number): Cell<number> => ({
+  holds: 'number',
   read(cell) {
     refuseIfAmbiguous(cell);
     const value = Number(within(cell, digitsOf(cell), 0, max));
@@ -45,9 +54,10 @@ export const wholeNumber = (max: number): Cell<number> => ({
 });
 
 export const percent: Cell<number> = {
+  holds: 'number',
   read(cell, context) {
     if (/^0[.,]\d*[1-9]\d*$/.test(cell)) {
-      refuse(cell, 'is not a whole percentage; write 15 for 15%, in a cell formatted as text');
+      refuse(cell, 'is not a whole percentage; write 15 for 15%');
     }
     return wholeNumber(100).read(cell.replace(/\s*%$/, ''), context);
   },
@@ -66,13 +76,12 @@ export const years: Cell<string> = {
   write: writeDecimal,
 };
 
-const MAX_BOUND = 1e15;
-
 /** Three decimals are usual here (urine density is 1.005), so only a comma can be in doubt. */
 export const bound: Cell<string> = {
+  holds: 'number',
   read(cell, { decimalComma }) {
     if (!decimalComma && cell.includes(',')) refuseIfAmbiguous(cell);
-    return within(cell, digitsOf(cell), -MAX_BOUND, MAX_BOUND);
+    return parseBound(digitsOf(cell)) ?? refuse(cell, 'has too many digits');
   },
   write: writeDecimal,
 };
@@ -98,6 +107,7 @@ const STORED_AMOUNT = /^[1-9]\d{0,9}\.\d\d$/;
 const MAX_AMOUNT = 9_999_999_999.99;
 
 export const money: Cell<Money> = {
+  holds: 'number',
   read(cell) {
     if (STORED_AMOUNT.test(cell)) return { amount: cell };
     const sign = CURRENCY_SIGN.exec(cell)?.[0].toLowerCase().replace('.', '');

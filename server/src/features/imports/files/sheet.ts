@@ -1,9 +1,12 @@
 import type { Place } from '../findings';
 
+/** A `covered` cell lies under a merged one that starts to its left. */
+export type CellType = 'text' | 'number' | 'date' | 'covered';
+
 export interface SheetLine extends Place {
   cells: readonly string[];
   /** The type of each cell, where the file records one. */
-  types?: readonly ('text' | 'number' | 'date')[];
+  types?: readonly CellType[];
   /** Why the cells can't be trusted. */
   damage?: string;
 }

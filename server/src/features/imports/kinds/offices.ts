@@ -1,3 +1,4 @@
+import { metersBetween, type Position } from '@lab/core/rules/distance';
 import type { Database } from '../../../infra/database';
 import { listOf } from '../cells/cell';
 import { code, codeOf } from '../cells/codes';
@@ -6,8 +7,9 @@ import { degrees } from '../cells/numbers';
 import { doctors, homeSlots, hoursOfDay, type Period } from '../cells/schedules';
 import { phone, text, yesOrNo } from '../cells/texts';
 import { optional, required, type RowOf } from '../columns';
-import type { Kind } from './kind';
-import { byCode, countOutcomes, mergeByCode, rowsToSave, saveByCode } from './merge';
+import { describePlace } from '../findings';
+import type { Importing, Kind } from './kind';
+import { byCode, countOutcomes, mergeByCode, rowsToSave, saveByCode, type Merged } from './merge';
 
 const columns = {
   code: required('code', code),
@@ -66,12 +68,28 @@ function toRecord({ sun, mon, tue, wed, thu, fri, sat, ...office }: Office): obj
   };
 }
 
+const FAR_KILOMETERS = 100;
+
+/** Swapped coordinates are valid ones, and would send patients to the wrong place. */
+async function noteFarOffices({ trx, findings }: Importing<Office>, rows: Merged<Office>[]) {
+  const cities = await trx<Position & { id: string }>('cities').select('id', 'lat', 'lng');
+  const centres = new Map(cities.map((city) => [city.id, city]));
+  for (const merged of rows) {
+    const { row } = merged;
+    const kilometers = Math.round(metersBetween(row, centres.get(row.cityId) ?? row) / 1000);
+    if (kilometers <= FAR_KILOMETERS) continue;
+    const office = `The office on ${describePlace(merged)}`;
+    findings.notes.push(`${office} is ${kilometers} km from its city. Check its lat and lng.`);
+  }
+}
+
 export const offices: Kind<Office> = {
   columns,
   stored,
   async plan(importing) {
     const { trx } = importing;
     const rows = await mergeByCode(importing, 'offices', byCode(await stored(trx)));
+    await noteFarOffices(importing, rows);
     return {
       ...countOutcomes(rows),
       save: () => saveByCode(trx, 'offices', rowsToSave(rows).map(toRecord)),

@@ -12,6 +12,7 @@ const SEXUALLY_TRANSMITTED = [
   'трихомон|trichomon|уреаплазм|ureaplasm|гарднерелл|gardnerell|шанкр|ducreyi|донованоз',
   '(хламиди|chlamydia|микоплазм|mycoplasm)(?!\\p{L}* (pneumoniae|psittaci|пневмони))',
   'папиллом|papilloma|прост\\p{L}+ герпес|генитальн\\p{L}+ герпес|herpes simplex',
+  'фемофлор|андрофлор|флороценоз|лимфотропн|lymphotropic',
   'половым пут|полов\\p{L}+ инфекц|урогенитальн\\p{L}+ инфекц|венерическ|sexually transmitted',
   words('иппп|зппп|впч|впг|hpv|hsv|rpr|rw|vdrl|tpha|stis?|stds?'),
 ];
@@ -20,7 +21,7 @@ const GENETICS = [
   'генетич|генетик|генотип|геном[ан]|кариотип|хромосом|мутаци|полиморфизм|секвенир|экзом',
   'отцовств|родств[оа]|аллел|делеци|транслокаци|анеуплоид|трисоми',
   'genetic|genotyp|genom|karyotyp|chromosom|mutation|polymorphism|sequencing|paternity',
-  words('ген(а|е|ы|ов|ах)?|genes?|hla|brca|нипт|nipt'),
+  words('ген(а|е|ы|ов|ах)?|genes?|hla(?!-?dr[+-])|brca|нипт|nipt'),
 ];
 
 const DRUGS = [
