@@ -1,4 +1,5 @@
 import { useCities } from '../features/cities/use-cities';
+import { useRecordsSync } from '../features/records/use-records';
 import { useLab } from '../infra/use-lab';
 import { useRefreshedMe } from '../infra/use-me';
 
@@ -7,5 +8,6 @@ export function BackgroundSync(): null {
   useRefreshedMe();
   useLab();
   useCities();
+  useRecordsSync();
   return null;
 }

@@ -78,7 +78,7 @@ function Submit(props: Omit<ComponentProps<typeof Button>, 'onPress'>): ReactNod
   );
 }
 
-export const { useAppForm } = createFormHook({
+export const { useAppForm, withFieldGroup } = createFormHook({
   fieldContext,
   formContext,
   fieldComponents: { Text: BoundText, Date: BoundDate, Choice: BoundChoice },

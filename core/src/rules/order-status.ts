@@ -23,3 +23,6 @@ export const MOVES_FROM: Record<OrderStatus, readonly OrderStatus[]> = {
   completed: [],
   cancelled: BEFORE_SAMPLE,
 };
+
+export const isUnderWay = (status: OrderStatus): boolean =>
+  status !== 'completed' && status !== 'cancelled';
