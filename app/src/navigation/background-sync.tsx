@@ -1,3 +1,4 @@
+import { useCatalogueSync } from '../features/catalogue/use-catalogue-sync';
 import { useCities } from '../features/cities/use-cities';
 import { useRecordsSync } from '../features/records/use-records';
 import { useLab } from '../infra/use-lab';
@@ -9,5 +10,6 @@ export function BackgroundSync(): null {
   useLab();
   useCities();
   useRecordsSync();
+  useCatalogueSync();
   return null;
 }
