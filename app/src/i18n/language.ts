@@ -15,6 +15,8 @@ declare module 'i18next' {
   }
 }
 
+export const LANGUAGE_NAMES: Record<Locale, string> = { ru: 'Русский', en: 'English' };
+
 const STORE_KEY = 'language';
 const deviceLanguage = (): Locale => locale.catch('en').parse(getLocales()[0]?.languageCode);
 

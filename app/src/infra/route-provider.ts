@@ -1,16 +1,12 @@
 import { getRoute, type TravelMode } from '@lab/core/api/route';
+import type { Position } from '@lab/core/rules/distance';
 import type { Api } from './api';
 
-interface Point {
-  lat: number;
-  lng: number;
-}
-
 export interface RouteProvider {
-  findRoute: (trip: { from: Point; to: Point; mode: TravelMode }) => Promise<Point[]>;
+  findRoute: (trip: { from: Position; to: Position; mode: TravelMode }) => Promise<Position[]>;
 }
 
-const position = ({ lat, lng }: Point): string => `${lat.toFixed(6)},${lng.toFixed(6)}`;
+const position = ({ lat, lng }: Position): string => `${lat.toFixed(6)},${lng.toFixed(6)}`;
 
 export const serverRoutes = (api: Api): RouteProvider => ({
   findRoute: ({ from, to, mode }) =>

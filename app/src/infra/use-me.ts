@@ -46,6 +46,8 @@ export function useAccountChange<Input>(
       // A refresh that set out before the change would bring the old user back.
       await queries.cancelQueries({ queryKey: QUERY_KEY });
       await updateUser(user);
+      // The server renames or cancels a changed person's open orders.
+      void queries.invalidateQueries({ predicate: ({ meta }) => meta?.keep === 'personal' });
     },
   });
 }

@@ -1,6 +1,9 @@
 import { useCatalogueSync } from '../features/catalogue/use-catalogue-sync';
 import { useCities } from '../features/cities/use-cities';
 import { useRecordsSync } from '../features/records/use-records';
+import { useOffices } from '../features/offices/use-offices';
+import { useAccountLanguage } from '../features/profile/use-account-language';
+import { usePush } from '../infra/push';
 import { useLab } from '../infra/use-lab';
 import { useRefreshedMe } from '../infra/use-me';
 
@@ -9,6 +12,9 @@ export function BackgroundSync(): null {
   useRefreshedMe();
   useLab();
   useCities();
+  useOffices();
+  useAccountLanguage();
+  usePush();
   useRecordsSync();
   useCatalogueSync();
   return null;

@@ -1,5 +1,6 @@
 import { createFormHook, createFormHookContexts } from '@tanstack/react-form';
 import type { ComponentProps, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useValidationText } from '../i18n/use-error-text';
 import { Button } from './button';
 import { Chip } from './chip';
@@ -8,6 +9,7 @@ import type { DateInputProps } from './date-input-props';
 import { Field, type FieldProps } from './field';
 import { Row } from './layout';
 import type { Option } from './option';
+import { Sheet } from './sheet';
 import { TextField, type TextFieldProps } from './text-field';
 
 const { fieldContext, formContext, useFieldContext, useFormContext } = createFormHookContexts();
@@ -78,9 +80,35 @@ function Submit(props: Omit<ComponentProps<typeof Button>, 'onPress'>): ReactNod
   );
 }
 
+interface FormSheetProps {
+  title: string;
+  saving: boolean;
+  /** Says why the last save failed. */
+  failure: ReactNode;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** A form in a sheet, with a Save button. It asks before it drops what was typed. */
+function FormSheet({ saving, failure, ...sheet }: FormSheetProps): ReactNode {
+  const { t } = useTranslation();
+  const form = useFormContext();
+  const footer = (
+    <>
+      {failure}
+      <Submit label={t('save')} loading={saving} />
+    </>
+  );
+  return (
+    <form.Subscribe selector={(state) => !state.isDefaultValue}>
+      {(dirty) => <Sheet {...sheet} dirty={dirty} footer={footer} />}
+    </form.Subscribe>
+  );
+}
+
 export const { useAppForm, withFieldGroup } = createFormHook({
   fieldContext,
   formContext,
   fieldComponents: { Text: BoundText, Date: BoundDate, Choice: BoundChoice },
-  formComponents: { Submit },
+  formComponents: { Submit, Sheet: FormSheet },
 });

@@ -5,6 +5,29 @@ import type { ChoiceProps } from './option';
 import { PickerField, type PickerFieldProps } from './picker-field';
 import { Sheet } from './sheet';
 
+export function OptionsSheet<Value>(
+  props: ChoiceProps<Value> & { onClose: () => void },
+): ReactNode {
+  return (
+    <Sheet title={props.label} onClose={props.onClose}>
+      <RowsCard>
+        {props.options.map(({ value, label, icon }, index) => (
+          <ListRow
+            key={index}
+            title={label}
+            icon={icon}
+            selected={value === props.value}
+            onPress={() => {
+              props.onClose();
+              props.onChange(value);
+            }}
+          />
+        ))}
+      </RowsCard>
+    </Sheet>
+  );
+}
+
 type Props<Value> = ChoiceProps<Value> & Omit<PickerFieldProps, 'text' | 'onPress'>;
 
 export function Select<Value>({ options, value, onChange, ...field }: Props<Value>): ReactNode {
@@ -14,22 +37,11 @@ export function Select<Value>({ options, value, onChange, ...field }: Props<Valu
     <>
       <PickerField {...field} text={chosen?.label} onPress={() => setOpen(true)} />
       {open && (
-        <Sheet title={field.label} onClose={() => setOpen(false)}>
-          <RowsCard>
-            {options.map((option, index) => (
-              <ListRow
-                key={index}
-                title={option.label}
-                icon={option.icon}
-                selected={option === chosen}
-                onPress={() => {
-                  setOpen(false);
-                  onChange(option.value);
-                }}
-              />
-            ))}
-          </RowsCard>
-        </Sheet>
+        <OptionsSheet
+          label={field.label}
+          {...{ options, value, onChange }}
+          onClose={() => setOpen(false)}
+        />
       )}
     </>
   );

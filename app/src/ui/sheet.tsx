@@ -11,6 +11,7 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { confirm } from './confirm';
+import { GutterContext } from './gutter';
 import { IconButton } from './icon-button';
 import { Column, Row } from './layout';
 import { Overlays } from './overlays';
@@ -76,13 +77,18 @@ export function Sheet({ title, onClose, children, footer, tall, dirty }: Props):
             </Text>
             <IconButton icon={X} color="muted" label={t('close')} onPress={close} />
           </Row>
-          {tall ? (
-            <Column grow>{children}</Column>
-          ) : (
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-              {children}
-            </ScrollView>
-          )}
+          <GutterContext value={tall ? 'wide' : 'applied'}>
+            {tall ? (
+              <Column grow>{children}</Column>
+            ) : (
+              <ScrollView
+                keyboardShouldPersistTaps="handled"
+                contentContainerStyle={styles.content}
+              >
+                {children}
+              </ScrollView>
+            )}
+          </GutterContext>
           {!!footer && <View style={styles.content}>{footer}</View>}
         </View>
       </KeyboardAvoidingView>

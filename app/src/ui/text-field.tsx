@@ -11,6 +11,13 @@ export interface TextFieldProps extends FieldProps, TextInputProps {
   ref?: Ref<TextInput>;
 }
 
+export const EMAIL_INPUT = {
+  inputMode: 'email',
+  autoCapitalize: 'none',
+  autoComplete: 'off',
+  autoCorrect: false,
+} satisfies TextInputProps;
+
 export function TextField(props: TextFieldProps): ReactNode {
   const { label, hideLabel, hint, error, icon, trailing, style, onFocus, onBlur, ...input } = props;
   const control = useControlStyles();
