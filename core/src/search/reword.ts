@@ -1,9 +1,15 @@
+import { transliterate } from './alphabets';
 import { otherWordings, wordingsOfUnfinished, type Wording } from './dictionary/dictionary';
 import { allRequired, MAX_TERMS, termsOf, type Term } from './terms';
 import type { Vocabulary } from './vocabulary';
 
 const MAX_PHRASE_TERMS = 6;
 const MAX_WORDINGS = 24;
+
+/** "TTG" may be ТТГ even where the catalogue has a tTG of its own. */
+function asRussianAbbreviation({ text }: Term): Wording[] {
+  return /^[a-z]{3,4}$/.test(text) ? (otherWordings(termsOf(transliterate(text))) ?? []) : [];
+}
 
 /** The ways to say the longest phrase that `terms` begin with. The first is as typed. */
 function leadingPhrase(vocabulary: Vocabulary, terms: Term[]): [Wording, ...Wording[]] {
@@ -21,12 +27,12 @@ function leadingPhrase(vocabulary: Vocabulary, terms: Term[]): [Wording, ...Word
       return [{ terms: phrase, certainty: 1 }, ...wordings];
     }
   }
-  const [first] = terms;
-  const isUnfinished = first && terms.length === 1 && !vocabulary.has(first.text);
-  return [
-    { terms: terms.slice(0, 1), certainty: 1 },
-    ...(isUnfinished ? wordingsOfUnfinished(first) : []),
-  ];
+  const word = terms.slice(0, 1);
+  const guesses = word.flatMap((term) => {
+    if (vocabulary.has(term.text)) return asRussianAbbreviation(term);
+    return terms.length === 1 ? wordingsOfUnfinished(term) : [];
+  });
+  return [{ terms: word, certainty: 1 }, ...guesses];
 }
 
 /** The query as typed, then the likeliest other ways in which this catalogue may say it. */

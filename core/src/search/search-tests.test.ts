@@ -135,6 +135,14 @@ describe('a pasted list', () => {
     expect(listed('ттг, т4, свободный')).toEqual([TSH, FREE_T4]);
   });
 
+  test('may name a test once for two of its variants', () => {
+    expect(listed('билирубин прямой и непрямой')).toEqual([
+      'Билирубин прямой',
+      'Билирубин непрямой',
+    ]);
+    expect(listed('гепатит А, В')).toEqual(['Вирус гепатита A в крови', 'Вирус гепатита B']);
+  });
+
   test('also gives the panel that covers all of it', () => {
     expect(listed('железо, ферритин')).toEqual(['Железо', FERRITIN]);
     expect(names('железо, ферритин')).toEqual([IRON_PANEL]);

@@ -10,9 +10,10 @@ export const MIN_QUERY_LENGTH = 2;
 export const MAX_LIST_ITEMS = 50;
 /** Corrections cost the most, so a list of nonsense gets only so many. */
 const MAX_CORRECTED_ITEMS = 10;
-const MAX_UNSEPARATED_WORDS = 12;
+const MAX_UNSEPARATED_WORDS = 40;
 const MAX_WORDS_IN_ITEM = 4;
 const NAMES_A_TEST = 0.6;
+const CONFIDENT = 0.4;
 const CONNECTOR = /\s(?:и|and)\s|\+/gi;
 
 export interface Found {
@@ -20,11 +21,13 @@ export interface Found {
   /** Best first. */
   tests: IndexedTest[];
   correction: Correction | null;
+  /** Whether the best match has every word, and more than a chance likeness. */
+  isConfident: boolean;
   /** The words that matched, for `highlight`. */
   words: ReadonlySet<string>;
 }
 
-export interface SearchAnswer extends Found {
+interface SearchAnswer extends Found {
   /** An answer for each item if the query is a list; `tests` then have all of it in one. */
   list: { items: Found[]; leftOut: number } | null;
 }
@@ -39,18 +42,21 @@ function namesATest(index: TestIndex, text: string): boolean {
   );
 }
 
-/** Reads «оак ферритин ттг» as a list, if every word belongs to the name of some test. */
+/** Reads «оак ферритин ттг», which is what a one-line field makes of pasted lines, as a list. */
 function splitUnseparated(index: TestIndex, query: string): string[] {
   const words = query.replace(CONNECTOR, ' ').trim().split(/\s+/);
   if (words.length > MAX_UNSEPARATED_WORDS) return [];
-  const items: string[] = [];
+  let lines = '';
+  let [tests, strayWords] = [0, 0];
   while (words.length > 0) {
     let length = Math.min(words.length, MAX_WORDS_IN_ITEM);
     while (length > 0 && !namesATest(index, words.slice(0, length).join(' '))) length--;
-    if (length === 0) return [];
-    items.push(words.splice(0, length).join(' '));
+    const text = words.splice(0, length || 1).join(' ');
+    lines += length > 0 ? `\n${text}\n` : ` ${text}`;
+    if (length > 0) tests++;
+    else if (text.length > 2) strayWords++;
   }
-  return splitList(items.join('\n'));
+  return tests > 2 * strayWords ? splitList(lines) : [];
 }
 
 const answersAll = ({ positions, correction }: CorrectedRanking): boolean =>
@@ -66,13 +72,23 @@ function itemsOf(index: TestIndex, query: string, whole: CorrectedRanking): stri
 
 export function searchTests(index: TestIndex, typed: string): SearchAnswer {
   const query = typed.slice(0, MAX_QUERY_LENGTH).trim();
-  const nothing: Found = { query, tests: [], correction: null, words: new Set() };
+  const nothing: Found = {
+    query,
+    tests: [],
+    correction: null,
+    isConfident: false,
+    words: new Set(),
+  };
   if (query.length < MIN_QUERY_LENGTH) return { ...nothing, list: null };
 
-  const found = (text: string, { positions, correction, words }: CorrectedRanking): Found => ({
+  const found = (
+    text: string,
+    { positions, strength, correction, words }: CorrectedRanking,
+  ): Found => ({
     query: text,
     tests: positions.map((position) => index.tests[position]!),
     correction,
+    isConfident: strength >= CONFIDENT && correction?.kind !== 'fewer-words',
     words,
   });
   const whole = rankCorrected(index, query);
@@ -90,4 +106,10 @@ export function searchTests(index: TestIndex, typed: string): SearchAnswer {
   });
   const list = { items, leftOut: texts.length - items.length };
   return { ...(answersAll(whole) ? found(query, whole) : nothing), list };
+}
+
+/** As a plain list: for a pasted one, the tests that cover all of it, then each item's best. */
+export function bestMatches({ tests, list }: SearchAnswer): IndexedTest[] {
+  if (!list) return tests;
+  return [...new Set([...tests, ...list.items.flatMap((item) => item.tests.slice(0, 1))])];
 }

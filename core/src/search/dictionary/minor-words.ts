@@ -38,3 +38,10 @@ export const QUALIFIERS = stems(`
   антитела антиген ат igg igm iga ige днк рнк пцр ифа кровь сыворотка плазма моча слюна соскоб
   free total direct ionized quantitative qualitative antibodies dna rna pcr blood serum urine
 `);
+
+/** Words that exclude each other, so that «билирубин общий и прямой» is two tests. */
+export const ALTERNATIVES = [
+  stems('общий общ свободный своб св прямой непрямой связанный ионизированный total free direct'),
+  stems('iga ige igg igm'),
+  stems('a b c d e g k m'),
+];

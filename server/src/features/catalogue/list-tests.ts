@@ -1,17 +1,10 @@
 import type * as api from '@lab/core/api/catalogue';
-import type { IndexedTest } from '@lab/core/api/catalogue-download';
 import type { InputOf, ResponseOf } from '@lab/core/api/endpoint';
-import { searchTests, type SearchAnswer } from '@lab/core/search/search-tests';
+import { bestMatches, searchTests } from '@lab/core/search/search-tests';
 import { slicePage } from '../../http/paging';
 import type { Deps } from '../../infra/deps';
 import { listedTests, searchIndex } from './listed-tests';
 import { todaysPrices, withPrice } from './todays-prices';
-
-/** A pasted list gives the tests that cover all of it, then the best match of each item. */
-function testsOf({ tests, list }: SearchAnswer): IndexedTest[] {
-  if (!list) return tests;
-  return [...new Set([...tests, ...list.items.flatMap((item) => item.tests.slice(0, 1))])];
-}
 
 export async function listTests(
   deps: Deps,
@@ -20,7 +13,7 @@ export async function listTests(
   const { q, category, cityId } = query;
   const prices = await todaysPrices(deps, cityId);
   const answer = q ? searchTests(await searchIndex(deps), q) : null;
-  const tests = answer ? testsOf(answer) : await listedTests(deps);
+  const tests = answer ? bestMatches(answer) : await listedTests(deps);
   const inCategory = category
     ? tests.filter((test) => test.category === category || test.categoryEn === category)
     : tests;
