@@ -5,10 +5,13 @@ import { etagOf, isUnchanged } from '../../http/download';
 import { route } from '../../http/route';
 import { correctPatient, listOrderPeople, moveToPerson } from './change-patient';
 import { saveDraft } from './drafts';
+import { emailReport } from './email-report';
 import { enterResults } from './enter-results';
+import { fhirBundle } from './fhir-bundle';
 import { markReportSeen } from './mark-report-seen';
+import { printReport } from './print-report';
 import { readEntrySheet } from './read-entry-sheet';
-import { listResults, readReport } from './read-report';
+import { listResults, readPublishedReport, readReport } from './read-report';
 import { fetchRecords, readManifest } from './sync-records';
 
 export const resultRoutes = [
@@ -17,6 +20,16 @@ export const resultRoutes = [
   route(api.markReportSeen, (deps, { actor, params, body }) =>
     markReportSeen(deps, actor, params.id, body.version),
   ),
+  route(api.getReportPdf, async (deps, { actor, params }) =>
+    printReport(deps, actor, await readPublishedReport(deps, actor, params.id, 'print report')),
+  ),
+  route(api.emailReport, (deps, { actor, params, body }) =>
+    emailReport(deps, actor, params.id, body.email),
+  ),
+  route(api.getReportFhir, async (deps, { actor, params }) => {
+    const report = await readPublishedReport(deps, actor, params.id, 'export report');
+    return fhirBundle(report, actor.locale, deps.settings.LAB_NAME);
+  }),
 
   route(records.getRecordManifest, async ({ db }, call) => {
     const manifest = await readManifest(db, call.actor);
