@@ -1,0 +1,1 @@
+export { PromotionsScreen as default } from '../../../../features/catalogue/promotions-screen';

@@ -1,0 +1,53 @@
+import { router } from 'expo-router';
+import Info from 'lucide-react-native/icons/info';
+import TestTubes from 'lucide-react-native/icons/test-tubes';
+import { useMemo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '../../i18n/use-format';
+import { useLab } from '../../infra/use-lab';
+import { Banner } from '../../ui/banner';
+import { RowsCard } from '../../ui/card';
+import { EmptyState } from '../../ui/empty-state';
+import { ListRow } from '../../ui/list-row';
+import { SectionHeader } from '../../ui/section-header';
+import { categoriesOf, UNCATEGORISED } from './categories';
+import { categoryIcon } from './icons';
+import { PromotionCarousel } from './promotion-carousel';
+import type { Catalogue } from './use-catalogue';
+
+interface Props {
+  catalogue: Catalogue;
+  banner: ReactNode;
+}
+
+export function CatalogueHome({ catalogue, banner }: Props): ReactNode {
+  const { t } = useTranslation('catalogue');
+  const format = useFormat();
+  const lab = useLab();
+  const categories = useMemo(() => categoriesOf(catalogue.tests), [catalogue.tests]);
+  if (categories.length === 0) {
+    return <EmptyState icon={TestTubes} title={t('empty.title')} message={t('empty.message')} />;
+  }
+  const notice = lab && format.pick(lab.notice, lab.noticeEn);
+  return (
+    <>
+      {banner}
+      {!!notice && <Banner tone="neutral" icon={Info} message={notice} />}
+      <PromotionCarousel catalogue={catalogue} />
+      <SectionHeader title={t('categories')} />
+      <RowsCard>
+        {categories.map(({ name, nameEn, count }) => (
+          <ListRow
+            key={name}
+            icon={categoryIcon(name)}
+            title={name === UNCATEGORISED ? t('uncategorised') : format.pick(name, nameEn)}
+            value={String(count)}
+            onPress={() =>
+              router.push({ pathname: '/catalogue/category/[name]', params: { name } })
+            }
+          />
+        ))}
+      </RowsCard>
+    </>
+  );
+}

@@ -1,0 +1,64 @@
+import { MIN_QUERY_LENGTH, searchTests, bestMatches } from '@lab/core/search/search-tests';
+import { useLocalSearchParams } from 'expo-router';
+import { useMemo, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '../../i18n/use-format';
+import { OfflineBanner } from '../../ui/offline-banner';
+import { QueryState } from '../../ui/query-state';
+import { SearchField } from '../../ui/search-field';
+import { categoryOf, UNCATEGORISED } from './categories';
+import { CorrectionNotice } from './correction-notice';
+import { ShoppingScreen } from './shopping-screen';
+import { TestList } from './test-list';
+import { useCatalogue } from './use-catalogue';
+import { useSearchIndex } from './use-search-index';
+
+const WORTH_SEARCHING = 15;
+
+export function CategoryScreen(): ReactNode {
+  const { t } = useTranslation('catalogue');
+  const format = useFormat();
+  const { name } = useLocalSearchParams<{ name: string }>();
+  const catalogue = useCatalogue();
+  const all = catalogue.data?.tests;
+  const tests = useMemo(() => all?.filter((test) => categoryOf(test) === name) ?? [], [all, name]);
+
+  const index = useSearchIndex(tests);
+  const [query, setQuery] = useState('');
+  const answer = useMemo(
+    () => (index && query.trim().length >= MIN_QUERY_LENGTH ? searchTests(index, query) : null),
+    [index, query],
+  );
+
+  const englishName = tests.find((test) => test.categoryEn)?.categoryEn;
+  return (
+    <ShoppingScreen
+      title={name === UNCATEGORISED ? t('uncategorised') : format.pick(name, englishName)}
+      subtitle={all && t('tests', { count: tests.length })}
+      back="/catalogue"
+      scroll={false}
+      pinned={
+        tests.length >= WORTH_SEARCHING && (
+          <SearchField label={t('search.inCategory')} value={query} onChangeText={setQuery} />
+        )
+      }
+    >
+      <QueryState query={catalogue}>
+        {(data) => (
+          <TestList
+            catalogue={data}
+            tests={answer ? bestMatches(answer) : tests}
+            words={answer?.words}
+            onRefresh={catalogue.refetch}
+            header={
+              <>
+                <OfflineBanner query={catalogue} />
+                {answer && <CorrectionNotice found={answer} />}
+              </>
+            }
+          />
+        )}
+      </QueryState>
+    </ShoppingScreen>
+  );
+}
