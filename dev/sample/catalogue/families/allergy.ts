@@ -16,14 +16,14 @@ const ige: Template = {
   indications: ['{when}.', '{when}.'],
   preparation: [step.fast4],
   interpretation: [
-    'Уровень от 0,35 кЕд/л говорит о сенсибилизации. Есть ли аллергия, врач решает с учётом симптомов; низкий уровень её не исключает.',
-    'A level of 0.35 kU/L or more shows sensitisation. A doctor judges from the symptoms whether there is an allergy; a low level does not rule one out.',
+    'Уровень выше 0,35 кЕд/л говорит о сенсибилизации. Есть ли аллергия, врач решает с учётом симптомов; низкий уровень её не исключает.',
+    'A level above 0.35 kU/L shows sensitisation. A doctor judges from the symptoms whether there is an allergy; a low level does not rule one out.',
   ],
   specimen: specimen.serum,
   turnaroundDays: 3,
   popularity: 8,
   roubles: 690,
-  result: { unit: ['кЕд/л', 'kU/L'], ranges: [{ sex: 'any', ages: [0, 120], high: '0.34' }] },
+  result: { unit: ['кЕд/л', 'kU/L'], ranges: [{ sex: 'any', ages: [0, 120], high: '0.35' }] },
   causes: [
     'Повышение: сенсибилизация к аллергену «{name}» или перекрёстная реакция со сходным аллергеном.',
     'Raised by sensitisation to {name}, or by a cross-reaction with a similar allergen.',

@@ -1,19 +1,30 @@
-import type { SampleTest } from '../sample-test';
+import type { SampleTest, Text } from '../sample-test';
 import { category, step } from '../vocabulary';
 import { buildFamily, type Template } from './build-family';
 import { measuredIn, measurement } from './measurement';
 import { aminoAcids } from './tables/amino-acids';
 import { bloodChemistry } from './tables/blood-chemistry';
+import { bodyFluids } from './tables/body-fluids';
 import { clottingAndBloodCells } from './tables/clotting-and-blood-cells';
 import { elements } from './tables/elements';
 import { fattyAcids } from './tables/fatty-acids';
 import { hormones } from './tables/hormones';
 import { immuneMarkers } from './tables/immune-markers';
+import { infectionSigns } from './tables/infection-signs';
 import { organicAcids } from './tables/organic-acids';
 import { stoolChemistry } from './tables/stool-chemistry';
 import { tumourMarkers } from './tables/tumour-markers';
 import { urineChemistry } from './tables/urine-chemistry';
 import { vitamins } from './tables/vitamins';
+
+/** A long fast can itself bring on a crisis in the metabolic diseases that these tests look for. */
+const cautiousFast: Text[] = [
+  ['Сдать кровь до еды.', 'Have blood drawn before a meal.'],
+  [
+    'Детям и при подозрении на болезнь обмена перерыв в еде назначает врач.',
+    'For children, or if a metabolic disease is suspected, a doctor sets how long to fast.',
+  ],
+];
 
 function family(firstCode: number, table: string, own: Partial<Template>): SampleTest[] {
   return buildFamily({
@@ -32,10 +43,11 @@ export const chemistryTests: SampleTest[] = [
     preparation: [step.fast4, step.medicines],
     turnaroundDays: 3,
   }),
-  ...family(42001, bloodChemistry, {}),
+  ...family(42001, bloodChemistry, { preparation: cautiousFast }),
   ...family(43001, urineChemistry, { category: category.urine, turnaroundDays: 2 }),
   ...family(44001, stoolChemistry, { category: category.stool }),
   ...family(45001, aminoAcids, {
+    preparation: cautiousFast,
     synonyms: ['аминокислоты', 'amino acids'],
     popularity: 2,
     roubles: 1900,
@@ -47,7 +59,12 @@ export const chemistryTests: SampleTest[] = [
     popularity: 1,
     roubles: 2400,
   }),
-  ...family(47001, fattyAcids, { turnaroundDays: 7, popularity: 2, roubles: 2600 }),
+  ...family(47001, fattyAcids, {
+    preparation: cautiousFast,
+    turnaroundDays: 7,
+    popularity: 2,
+    roubles: 2600,
+  }),
   ...family(48001, vitamins, { category: category.vitamins, popularity: 14, roubles: 2700 }),
   ...family(49001, elements, {
     category: category.vitamins,
@@ -66,4 +83,11 @@ export const chemistryTests: SampleTest[] = [
     ],
   }),
   ...family(51001, immuneMarkers, { category: category.immunology, popularity: 4 }),
+  ...family(53001, bodyFluids, { category: category.cytology, popularity: 1 }),
+  ...family(54001, infectionSigns, {
+    category: category.infections,
+    preparation: [step.fast4],
+    turnaroundDays: 3,
+    popularity: 18,
+  }),
 ];

@@ -1,3 +1,4 @@
+import { specialSpecimen } from '../common/special-vocabulary';
 import type { SampleTest } from '../sample-test';
 import { category, specimen, step } from '../vocabulary';
 import { buildFamily, pick, type Template } from './build-family';
@@ -170,7 +171,7 @@ export const geneticTests: SampleTest[] = [
       name: ['{name}', '{name}'],
       description: ['{name}. {fact}.', '{name}. {fact}.'],
       interpretation: ['{reading}.', '{reading}.'],
-      specimen: ['венозная кровь', 'venous blood'],
+      specimen: specialSpecimen.venousBlood,
       turnaroundDays: 21,
     }),
   }),

@@ -128,8 +128,8 @@ export const infectionMethods: Record<string, Template> = {
   immunity: {
     ...igg,
     indications: [
-      'Проверка иммунного ответа: после болезни или контакта, перед беременностью или по назначению врача.',
-      'Checking the immune response: after illness or exposure, before pregnancy, or when a doctor asks.',
+      'Проверка того, встречалась ли иммунная система с этим антигеном раньше.',
+      'Checking whether the immune system has met this antigen before.',
     ],
     interpretation: [
       'Эти антитела есть у многих здоровых людей и сами по себе не означают болезни. Если их нет, иммунного ответа не было или он угас.',

@@ -1,3 +1,4 @@
+import { specialSpecimen } from '../common/special-vocabulary';
 import type { Text } from '../sample-test';
 import { specimen, step } from '../vocabulary';
 import { pick, type Template } from './build-family';
@@ -13,6 +14,7 @@ interface Material {
 const materials: Record<string, Material> = {
   serum: { specimen: specimen.serum },
   plasma: { specimen: specimen.plasma },
+  citrate: { specimen: specialSpecimen.citratePlasma },
   blood: { specimen: specimen.wholeBlood },
   heparin: { specimen: ['цельная кровь с гепарином', 'whole blood with heparin'] },
   urine: { specimen: specimen.urine, preparation: [step.morningUrine] },
@@ -21,10 +23,14 @@ const materials: Record<string, Material> = {
   ...Object.fromEntries(
     readTable(collectedMaterials).map((row) => [
       pick(row, 'key')[0],
-      { specimen: pick(row, 'specimen'), preparation: [row.preparation ?? step.none] },
+      { specimen: pick(row, 'specimen'), preparation: [pick(row, 'preparation')] },
     ]),
   ),
 };
+
+export function isBlood(key: string): boolean {
+  return !pick(materials, key).preparation;
+}
 
 /** The same test of one material, which its name then ends with. */
 export function ofMaterial(template: Template, key: string): Template {

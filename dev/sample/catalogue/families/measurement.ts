@@ -1,7 +1,7 @@
 import type { Text } from '../sample-test';
 import { category, specimen, step } from '../vocabulary';
 import { pick, type Template } from './build-family';
-import { ofMaterial, withStep } from './materials';
+import { isBlood, ofMaterial, withStep } from './materials';
 import type { Row } from './read-table';
 import { result } from './results';
 
@@ -12,8 +12,8 @@ export const measurement: Template = {
   indications: ['{when}.', '{when}.'],
   preparation: [step.fast8],
   interpretation: [
-    '{causes}. Значения зависят от метода; врач оценивает их вместе с симптомами и другими анализами.',
-    '{causes}. Values depend on the method; a doctor reads them with the symptoms and other tests.',
+    '{causes}. Врач оценивает результат с учётом метода, симптомов и других анализов.',
+    '{causes}. A doctor reads the result in light of the method, the symptoms and other tests.',
   ],
   specimen: specimen.serum,
   turnaroundDays: 5,
@@ -54,7 +54,12 @@ const russianUnitParts = {
 export function measuredIn(template: Template, offer: string, row: Row): Template {
   const [material = '', unit] = offer.split(':');
   const test = withStep(ofMaterial(template, material), row.preparation);
-  return unit ? { ...test, result: { unit: readUnit(unit) } } : test;
+  const goesWithoutSaying = isBlood(material) && offer === pick(row, 'offers')[0];
+  return {
+    ...test,
+    name: goesWithoutSaying ? template.name : test.name,
+    result: unit ? { unit: readUnit(unit) } : test.result,
+  };
 }
 
 function readUnit(short: string): Text {

@@ -1,15 +1,9 @@
+import { answeredAs } from '../common/answers';
 import type { Template } from './build-family';
 
 export const result = {
-  notDetected: {
-    expected: ['не обнаружено', 'not detected'],
-    answers: ['не обнаружено', 'обнаружено'],
-  },
-  negative: {
-    expected: ['отрицательно', 'negative'],
-    answers: ['отрицательно', 'сомнительно', 'положительно'],
-  },
+  ...answeredAs,
   /** For answers of which neither is the healthy one, such as antibodies left by a vaccine. */
-  eitherWay: { answers: ['отрицательно', 'сомнительно', 'положительно'] },
+  eitherWay: { answers: answeredAs.negative.answers },
   freeText: {},
 } as const satisfies Record<string, Template['result']>;

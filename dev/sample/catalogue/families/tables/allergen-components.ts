@@ -100,4 +100,13 @@ Hev b 1|латекс~latex
 Hev b 3|латекс~latex
 Hev b 5|латекс~latex
 Hev b 6.02|латекс~latex
+# Это тропомиозин, сходный у клещей, насекомых и ракообразных~It is a tropomyosin, alike in mites, insects and shellfish
+Der p 10|пылевой клещ~dust mite
+# Этот фермент сходен в ядах пчёл и ос~This enzyme is alike in bee and wasp venoms
+Api m 2|яд пчелы~bee venom
+Api m 5|яд пчелы~bee venom
+# Этот стойкий белок связан с тяжёлыми реакциями на фрукты и с пыльцой кипариса~This stable protein is linked to severe fruit reactions and to cypress pollen
+Pru p 7|персик~peach
+# Антитела к этому углеводу появляются после укусов клещей и вызывают отсроченные реакции~Antibodies to this sugar follow tick bites and cause delayed reactions
+альфа-гал~alpha-gal|красное мясо~red meat
 `;

@@ -24,4 +24,9 @@ milk|грудное молоко~breast milk|Вымыть грудь, первы
 block|парафиновый блок~paraffin block|Принести парафиновые блоки, стёкла и гистологическое заключение.~Bring the paraffin blocks, slides and histology report.
 hair|волосы~hair|Волосы должны быть чистыми и неокрашенными.~Hair must be clean and undyed.
 nails|ногти~nails|Снять лак и не стричь ногти 10 дней.~Remove polish and do not cut your nails for 10 days.
+bile|жёлчь~bile|Материал берёт врач.~A doctor takes the specimen.
+ascites|асцитическая жидкость~ascitic fluid|Материал берёт врач.~A doctor takes the specimen.
+tick|снятый клещ~removed tick|Принести клеща в закрытой ёмкости с влажной ватой.~Bring the tick in a closed jar with damp cotton wool.
+breath|выдыхаемый воздух~exhaled air|Прийти натощак, через 4 недели после антибиотиков и 2 недели после омепразола и его аналогов.~Come fasting, 4 weeks after antibiotics and 2 weeks after omeprazole or similar.
+stone|мочевой камень~urinary stone|Принести сухой камень в чистом контейнере.~Bring the dry stone in a clean container.
 `;

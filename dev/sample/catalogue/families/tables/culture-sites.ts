@@ -14,4 +14,7 @@ lavage|Пневмония, которая не поддаётся лечению
 joint|Подозрение на гнойный артрит~Suspected septic arthritis
 pleural|Плевральный выпот с лихорадкой~A pleural effusion with fever
 milk|Мастит, который не поддаётся лечению~Mastitis that does not respond to treatment
+bile|Воспаление жёлчного пузыря или протоков~Inflammation of the gallbladder or bile ducts
+csf|Обследование в стационаре при менингите~A hospital work-up of meningitis
+cervix|Цервицит, подготовка к вмешательству~Cervicitis, or preparing for a procedure
 `;

@@ -172,4 +172,36 @@ Trichophyton rubrum|m205
 шёлк~silk|k74|ige
 хлопок~cotton||ige
 фикус~weeping fig|k81
+# cap|Источник аллергена — пыльца этого дерева~The allergen comes from the pollen of this tree|Сезонный насморк или астма там, где растёт это дерево~Seasonal rhinitis or asthma where this tree grows
+пыльца каштана посевного~sweet chestnut pollen|t206
+пыльца пекана~pecan pollen|t22
+пальма финиковая~date palm|t214
+пихта Дугласа~Douglas fir|t207
+ликвидамбар~sweet gum|t211
+мескитовое дерево~mesquite|t20
+мелалеука~melaleuca|t21
+казуарина~Australian pine|t73
+можжевельник виргинский~red cedar|t57
+# cap|Этот аллерген грызунов попадает в воздух с высохшей подстилки~This rodent allergen reaches the air from dry bedding|Насморк или астма при уходе за грызунами~Rhinitis or asthma when looking after rodents
+белки мочи мыши~mouse urine proteins|e72
+белки мочи крысы~rat urine proteins|e74
+# cap|Этот токсин золотистого стафилококка может поддерживать аллергическое воспаление~This Staphylococcus aureus toxin can sustain allergic inflammation|Тяжёлый атопический дерматит, полипы носа, тяжёлая астма~Severe atopic dermatitis, nasal polyps or severe asthma
+стафилококковый энтеротоксин A~staphylococcal enterotoxin A|m80
+стафилококковый энтеротоксин B~staphylococcal enterotoxin B|m81
+стафилококковый энтеротоксин C~staphylococcal enterotoxin C|m223
+стафилококковый токсин TSST~staphylococcal toxin TSST|m226
+# ige cap|Белки этого гельминта могут перекрёстно реагировать с клещами и ракообразными~Proteins of this worm can cross-react with mites and shellfish|Крапивница или эозинофилия неясной причины~Unexplained hives or eosinophilia
+аскарида~Ascaris|p1
+анизакида~Anisakis|p4
+# cap|Вдыхание этого вещества на производстве может вызывать сенсибилизацию~Inhaling this substance at work can cause sensitisation|Насморк или астма, связанные с работой~Work-related rhinitis or asthma
+грибная альфа-амилаза~fungal alpha-amylase|k87
+зелёные кофейные зёрна~green coffee bean|k70
+клещевина~castor bean|k71
+псиллиум~ispaghula|k72
+тримеллитовый ангидрид~trimellitic anhydride|k86
+амбарный долгоносик~grain weevil|i202
+мельничная огнёвка~Mediterranean flour moth|i203
+# cap|Тест выявляет IgE к аммониевым группам, которые есть и у миорелаксантов~It finds IgE to ammonium groups that muscle relaxants also carry|Анафилаксия во время наркоза~Anaphylaxis under anaesthesia
+морфин~morphine|c260
+фолкодин~pholcodine|c261
 `;

@@ -20,4 +20,9 @@ name|fact|causes|offers|synonyms # offers|when
 Гексакозановая кислота (C26:0)~Hexacosanoic acid (C26:0)|жирная кислота с очень длинной цепью~a very-long-chain fatty acid|Повышается при адренолейкодистрофии~Raised in adrenoleukodystrophy||ОДЦЖК, VLCFA
 Фитановая кислота~Phytanic acid|разветвлённая кислота молочного и говяжьего жира~a branched acid of dairy and beef fat|Повышается при болезни Рефсума~Raised in Refsum disease
 Пристановая кислота~Pristanic acid|продукт окисления фитановой кислоты~the oxidation product of phytanic acid|Повышается при дефектах пероксисомного окисления~Raised in peroxisomal oxidation defects
+# plasma:µmol/L|Уточнение результата скрининга новорождённых, контроль болезни обмена~Following up newborn screening, or monitoring a metabolic disease
+Пропионилкарнитин~Propionylcarnitine|соединение карнитина с пропионатом~carnitine bound to propionate|Повышается при пропионовой и метилмалоновой ацидемиях~Raised in propionic and methylmalonic acidaemia
+Изовалерилкарнитин~Isovalerylcarnitine|продукт неполного распада лейцина~a product of incomplete leucine breakdown|Повышается при изовалериановой ацидемии~Raised in isovaleric acidaemia
+Глутарилкарнитин~Glutarylcarnitine|продукт неполного распада лизина~a product of incomplete lysine breakdown|Повышается при глутаровой ацидурии I типа~Raised in glutaric aciduria type I
+Октаноилкарнитин~Octanoylcarnitine|продукт неполного окисления жиров~a product of incomplete fat oxidation|Повышается при дефиците MCAD~Raised in MCAD deficiency
 `;

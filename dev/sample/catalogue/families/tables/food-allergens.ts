@@ -197,4 +197,24 @@ name|synonyms|offers # offers|fact
 мёд~honey|f247
 # cap|Этот краситель получают из насекомых, кошенили~This dye is made from cochineal insects
 кармин~carmine|f340, E120
+# cap|Белки этой рыбы могут перекрёстно реагировать с белками других видов~Proteins of this fish can cross-react with those of other species
+судак~walleye
+луциан красный~red snapper
+групер~grouper
+сиг~whitefish
+# cap|Аллергию на моллюсков часто вызывает тропомиозин, устойчивый к нагреванию~Mollusc allergy is often caused by heat-stable tropomyosin
+улитка виноградная~snail|f314
+моллюск венерка~clam|f207
+# cap|Аллергия на этот растительный продукт встречается редко~Allergy to this plant food is rare
+шиповник~rose hip|f330
+джекфрут~jackfruit|f318
+унаби~jujube|f336
+побеги бамбука~bamboo shoot|f51
+семена рапса~rapeseed|f316
+фасоль лимская~lima bean|f182
+эстрагон~tarragon|f272
+любисток~lovage|f275
+семена фенхеля~fennel seed|f219
+перец зелёный горошком~green peppercorn|f263
+чумиза~foxtail millet|f56
 `;

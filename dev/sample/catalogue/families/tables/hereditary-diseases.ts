@@ -108,4 +108,58 @@ name|gene|fact|offers # offers|inheritance
 Агаммаглобулинемия Брутона~X-linked agammaglobulinaemia|BTK|почти не образуются антитела~almost no antibodies are made
 Мукополисахаридоз II типа~Mucopolysaccharidosis type II|IDS|гликозаминогликаны повреждают суставы, сердце и мозг~glycosaminoglycans damage the joints, heart and brain
 Гипофосфатемический рахит~Hypophosphataemic rickets|PHEX|почки теряют фосфат и искривляются кости~the kidneys lose phosphate and bones bend
+# sequence family|Наследование рецессивное: у двух носителей вероятность рождения больного ребёнка равна 25%~Inheritance is recessive: two carriers have a 25% chance of an affected child
+Болезнь кленового сиропа~Maple syrup urine disease|BCKDHB|накапливаются лейцин и родственные аминокислоты~leucine and related amino acids build up
+Метилмалоновая ацидемия~Methylmalonic acidaemia|MMUT|возникают кризы с рвотой и ацидозом~crises of vomiting and acidosis occur
+Пропионовая ацидемия~Propionic acidaemia|PCCA|возникают кризы с ацидозом и высоким аммиаком~crises of acidosis and high ammonia occur
+Изовалериановая ацидемия~Isovaleric acidaemia|IVD|нарушен распад лейцина~leucine breakdown is impaired
+Цитруллинемия I типа~Citrullinaemia type I|ASS1|в крови накапливается аммиак~ammonia builds up in the blood
+Дефицит VLCAD~VLCAD deficiency|ACADVL|голодание и нагрузка повреждают мышцы и сердце~fasting and exercise damage the muscles and heart
+Первичный дефицит карнитина~Primary carnitine deficiency|SLC22A5|карнитин теряется с мочой~carnitine is lost in urine
+Алкаптонурия~Alkaptonuria|HGD|темнеет моча и разрушаются суставы~urine darkens and joints wear out
+Мукополисахаридоз IIIA типа~Mucopolysaccharidosis type IIIA|SGSH|гепарансульфат повреждает мозг~heparan sulfate damages the brain
+Мукополисахаридоз IVA типа~Mucopolysaccharidosis type IVA|GALNS|деформируется скелет при сохранном интеллекте~the skeleton deforms while intellect is spared
+Мукополисахаридоз VI типа~Mucopolysaccharidosis type VI|ARSB|страдают суставы, роговица и клапаны сердца~the joints, cornea and heart valves are affected
+Нейрональный цероидный липофусциноз 2 типа~Neuronal ceroid lipofuscinosis type 2|TPP1|у ребёнка появляются судороги и теряются навыки~a child develops seizures and loses skills
+Синдром Криглера — Найяра~Crigler–Najjar syndrome|UGT1A1|непрямой билирубин очень высок с рождения~indirect bilirubin is very high from birth
+Семейный внутрипечёночный холестаз 2 типа~Familial intrahepatic cholestasis type 2|ABCB11|жёлчные кислоты задерживаются в печени~bile acids are retained in the liver
+Синдром Гительмана~Gitelman syndrome|SLC12A3|почки теряют калий и магний~the kidneys lose potassium and magnesium
+Первичная гипероксалурия I типа~Primary hyperoxaluria type I|AGXT|оксалаты откладываются в почках~oxalate is laid down in the kidneys
+Стероидрезистентный нефротический синдром~Steroid-resistant nephrotic syndrome|NPHS2|почечный фильтр пропускает белок~the kidney filter leaks protein
+Анемия Фанкони~Fanconi anaemia|FANCA|истощается костный мозг~the bone marrow fails
+Поясно-конечностная миодистрофия R1~Limb-girdle muscular dystrophy R1|CAPN3|слабеют мышцы таза и плеч~the hip and shoulder muscles weaken
+Дисферлинопатия~Dysferlinopathy|DYSF|нарушено восстановление мышечных мембран~muscle membrane repair fails
+Ранняя болезнь Паркинсона~Early-onset Parkinson disease|PRKN|скованность и тремор появляются в молодости~stiffness and tremor begin in youth
+Дистрофия сетчатки~Retinal dystrophy|RPE65|с детства ухудшается сумеречное зрение~night vision declines from childhood
+Синдром Вольфрама~Wolfram syndrome|WFS1|диабет сочетается с атрофией зрительных нервов~diabetes comes with optic atrophy
+Первичная цилиарная дискинезия~Primary ciliary dyskinesia|DNAH5|реснички не очищают дыхательные пути~cilia fail to clear the airways
+MUTYH-ассоциированный полипоз~MUTYH-associated polyposis|MUTYH|в толстой кишке растут аденомы~adenomas grow in the large bowel
+# sequence family|Наследование доминантное, но проявления различаются даже в одной семье~Inheritance is dominant, but signs vary even within a family
+Синдром Лоеса — Дитца~Loeys–Dietz syndrome|TGFBR2|рано возникают аневризмы артерий~arterial aneurysms form early
+Классический синдром Элерса — Данло~Classical Ehlers–Danlos syndrome|COL5A1|кожа и связки чрезмерно растяжимы~skin and ligaments are overly stretchy
+Синдром Стиклера~Stickler syndrome|COL2A1|страдают сетчатка, слух и суставы~the retina, hearing and joints are affected
+Синдром Алажилля~Alagille syndrome|JAG1|недоразвиты жёлчные протоки~the bile ducts are underdeveloped
+Болезнь Рандю — Ослера~Hereditary haemorrhagic telangiectasia|ENG|расширенные сосуды часто кровоточат~widened vessels often bleed
+Наследственный сфероцитоз~Hereditary spherocytosis|ANK1|эритроциты разрушаются в селезёнке~red cells are destroyed in the spleen
+Наследственный дефицит антитромбина~Hereditary antithrombin deficiency|SERPINC1|высок риск венозных тромбозов~the risk of venous thrombosis is high
+Врождённая нейтропения~Congenital neutropenia|ELANE|нехватка нейтрофилов ведёт к инфекциям~a lack of neutrophils leads to infections
+Криопирин-ассоциированный синдром~Cryopyrin-associated periodic syndrome|NLRP3|повторяются лихорадка и сыпь~fever and rash recur
+Дилатационная кардиомиопатия~Dilated cardiomyopathy|LMNA|сердце расширяется и нарушается его проводимость~the heart dilates and its conduction fails
+Аритмогенная кардиомиопатия~Arrhythmogenic cardiomyopathy|PKP2|миокард замещается рубцовой и жировой тканью~heart muscle is replaced by scar and fat
+Злокачественная гипертермия~Malignant hyperthermia|RYR1|некоторые средства для наркоза вызывают опасный криз~some anaesthetics cause a dangerous crisis
+Спастическая параплегия 4 типа~Spastic paraplegia type 4|SPAST|нарастает скованность ног~the legs grow stiff
+Семейная болезнь Альцгеймера~Familial Alzheimer disease|PSEN1|память ухудшается уже в среднем возрасте~memory declines in middle age
+Синдром Бёрта — Хогга — Дюбе~Birt–Hogg–Dubé syndrome|FLCN|возникают кисты лёгких и опухоли почек~lung cysts and kidney tumours arise
+Синдром Горлина~Gorlin syndrome|PTCH1|возникают множественные базалиомы~multiple basal cell cancers arise
+Семейная гипокальциурическая гиперкальциемия~Familial hypocalciuric hypercalcaemia|CASR|кальций крови немного повышен всю жизнь~blood calcium is mildly raised for life
+Аниридия~Aniridia|PAX6|недоразвита радужка глаза~the iris is underdeveloped
+Синдром Ваарденбурга~Waardenburg syndrome|PAX3|тугоухость сочетается с нарушением пигментации~hearing loss comes with altered pigmentation
+Множественные остеохондромы~Multiple osteochondromas|EXT1|на костях растут хрящевые выросты~cartilage-capped growths form on bones
+# sequence family|Болезнь сцеплена с X-хромосомой и у мужчин обычно протекает тяжелее~The condition is X-linked and is usually more severe in males
+Дефицит орнитинтранскарбамилазы~Ornithine transcarbamylase deficiency|OTC|приступами повышается аммиак~ammonia rises in attacks
+Синдром Лёша — Нихена~Lesch–Nyhan syndrome|HPRT1|избыток мочевой кислоты сочетается с поражением мозга~excess uric acid comes with brain involvement
+Хроническая гранулематозная болезнь~Chronic granulomatous disease|CYBB|нейтрофилы плохо убивают микробы~neutrophils kill microbes poorly
+Болезнь Менкеса~Menkes disease|ATP7A|тканям не хватает меди~tissues lack copper
+Ювенильный ретиношизис~Juvenile retinoschisis|RS1|расслаивается сетчатка~the retina splits into layers
+Болезнь Кеннеди~Kennedy disease|AR|медленно слабеют мышцы конечностей и глотки~limb and throat muscles slowly weaken|repeats
 `;

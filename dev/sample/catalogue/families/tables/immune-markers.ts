@@ -52,4 +52,9 @@ C1-ингибитор, активность~C1 inhibitor function|проверк
 Неоптерин~Neopterin|продукт активированных макрофагов~a product of activated macrophages|Повышается при вирусных инфекциях и туберкулёзе~Raised in viral infection and tuberculosis||serum:nmol/L
 # serum:µg/L|3900|Перенесённая анафилаксия, подозрение на мастоцитоз~Past anaphylaxis or suspected mastocytosis
 Триптаза~Tryptase|фермент тучных клеток~an enzyme of mast cells|Повышается в первые часы анафилаксии, при мастоцитозе и наследственной альфа-триптаземии~Raised in the first hours of anaphylaxis, in mastocytosis and hereditary alpha-tryptasaemia
+# serum:ng/mL|6400|Ослабление эффекта биологического препарата или реакция на его введение~A biologic medicine losing its effect, or a reaction to it
+Антитела к инфликсимабу~Antibodies to infliximab|иммунный ответ на химерный блокатор ФНО~an immune response to a chimeric TNF blocker|Чаще появляются после перерывов в лечении~They appear more often after breaks in treatment
+Антитела к адалимумабу~Antibodies to adalimumab|иммунный ответ, ускоряющий выведение препарата~an immune response that speeds the medicine's clearance|Реже появляются при одновременном приёме метотрексата~They appear less often when methotrexate is also taken
+Антитела к ведолизумабу~Antibodies to vedolizumab|иммунный ответ на блокатор интегрина~an immune response to an integrin blocker|Появляются у небольшой части пациентов, часто временно~They appear in a few patients, often briefly
+Антитела к устекинумабу~Antibodies to ustekinumab|иммунный ответ на блокатор интерлейкинов 12 и 23~an immune response to a blocker of interleukins 12 and 23|Появляются редко и могут снижать уровень препарата~They appear rarely and can lower the medicine's level
 `;

@@ -2,7 +2,7 @@ export const medicines = `
 name|offers|synonyms # offers|roubles|fact
 # serum:µg/mL|2900|противоэпилептическое средство, избыток которого вызывает сонливость и шаткость~an antiseizure medicine that in excess causes drowsiness and unsteadiness
 Вальпроевая кислота~Valproic acid||депакин
-Вальпроевая кислота свободная~Free valproic acid
+Вальпроевая кислота (свободная фракция)~Free valproic acid
 Карбамазепин~Carbamazepine||финлепсин
 Окскарбазепин~Oxcarbazepine
 Эсликарбазепин~Eslicarbazepine
@@ -11,7 +11,7 @@ name|offers|synonyms # offers|roubles|fact
 Бриварацетам~Brivaracetam
 Топирамат~Topiramate
 Фенитоин~Phenytoin||дифенин
-Фенитоин свободный~Free phenytoin
+Фенитоин (свободная фракция)~Free phenytoin
 Фенобарбитал~Phenobarbital
 Примидон~Primidone
 Этосуксимид~Ethosuximide
@@ -111,4 +111,18 @@ name|offers|synonyms # offers|roubles|fact
 Салицилат~Salicylate||аспирин
 # plasma:mg/L|4200|препарат, который выводится месяцами; его уровень проверяют перед беременностью~a medicine that takes months to clear and is checked before pregnancy
 Терифлуномид~Teriflunomide||лефлуномид
+# plasma:µg/mL|3400|противотуберкулёзное средство, низкий уровень которого замедляет излечение~a tuberculosis medicine whose low level slows a cure
+Рифампицин~Rifampicin
+Изониазид~Isoniazid
+Пиразинамид~Pyrazinamide
+Этамбутол~Ethambutol
+Циклосерин~Cycloserine
+# serum:ng/mL|2900|бензодиазепин, накопление которого вызывает сонливость и падения~a benzodiazepine that causes drowsiness and falls if it builds up
+Диазепам~Diazepam
+Алпразолам~Alprazolam
+Лоразепам~Lorazepam
+Оксазепам~Oxazepam
+Нитразепам~Nitrazepam
+# blood:ng/mL|3600|средство от волчанки, длительный избыток которого вредит сетчатке~a lupus medicine whose long-term excess harms the retina
+Гидроксихлорохин~Hydroxychloroquine||плаквенил
 `;

@@ -97,4 +97,25 @@ CD138|плазматические клетки, например при хро�
 IgG4|плазматические клетки, образующие IgG4~plasma cells that make IgG4
 антигены цитомегаловируса~cytomegalovirus antigens|заражённые вирусом клетки~cells infected by the virus
 антигены Helicobacter pylori~Helicobacter pylori antigens|бактерии на слизистой желудка~the bacteria on the stomach lining
+# Расширенная панель при трудном морфологическом диагнозе~An extended panel for a difficult tissue diagnosis
+цитокератин 8/18~cytokeratin 8/18|простой железистый эпителий~simple glandular epithelium
+высокомолекулярный цитокератин~high-molecular-weight cytokeratin|базальный слой желёз простаты~the basal layer of prostate glands
+GCDFP-15|апокринную дифференцировку~apocrine differentiation
+уроплакин II~uroplakin II|происхождение из уротелия~a urothelial origin
+аргиназа-1~arginase-1|клетки печени и опухолей из них~liver cells and their tumours
+INSM1|ядра нейроэндокринных клеток~the nuclei of neuroendocrine cells
+кальдесмон~caldesmon|зрелые гладкомышечные клетки~mature smooth muscle cells
+кальпонин~calponin|миоэпителий и гладкие мышцы~myoepithelium and smooth muscle
+MyoD1|раннюю скелетно-мышечную дифференцировку~early skeletal muscle differentiation
+ERG|ядра эндотелия и клеток части опухолей простаты~the nuclei of endothelium and of some prostate tumours
+TLE1|клетки синовиальной саркомы~synovial sarcoma cells
+Brachyury|клетки хордомы~chordoma cells
+OLIG2|ядра клеток диффузных глиом~the nuclei of diffuse glioma cells
+H3 K27M|мутантный гистон срединных глиом~the mutant histone of midline gliomas
+CD2|Т-клетки и естественные киллеры~T cells and natural killer cells
+CD7|утрату маркера, частую при Т-клеточных лимфомах~a marker loss common in T cell lymphomas
+CD21|сеть дендритных клеток фолликулов~the follicular dendritic cell network
+CD61|мегакариоциты~megakaryocytes
+CD163|моноциты и макрофаги~monocytes and macrophages
+C4d|отложение комплемента при отторжении трансплантата~complement deposits in transplant rejection
 `;

@@ -47,4 +47,18 @@ name|offers|fact # when
 Перестройка гена MYC~MYC rearrangement|fish:block fish:marrow|Она характерна для лимфомы Бёркитта~It is typical of Burkitt lymphoma
 Перестройка гена BCL2~BCL2 rearrangement|fish:block fish:marrow|Она характерна для фолликулярной лимфомы~It is typical of follicular lymphoma
 Транслокация t(11;14)~Translocation t(11;14)|fish:block fish:marrow|Она встречается при мантийноклеточной лимфоме и миеломе~It occurs in mantle cell lymphoma and myeloma
+Мутации гена CEBPA~CEBPA mutations|dna:marrow|Они уточняют прогноз острого миелоидного лейкоза~They refine the outlook in acute myeloid leukaemia
+Мутации гена ASXL1~ASXL1 mutations|dna:marrow|Они уточняют прогноз миелоидных опухолей~They refine the outlook in myeloid cancers
+Мутации гена SF3B1~SF3B1 mutations|dna:marrow|Они связаны с кольцевыми сидеробластами~They are linked to ring sideroblasts
+Мутации гена TP53 в опухоли~TP53 tumour mutations|dna:blood dna:marrow|Они связаны со слабым ответом на химиотерапию~They are linked to a poor response to chemotherapy
+Мутации киназного домена ABL1~ABL1 kinase domain mutations|dna:blood|Они вызывают устойчивость к иматинибу и сходным препаратам~They cause resistance to imatinib and similar medicines
+Перестройка гена KMT2A~KMT2A rearrangement|fish:marrow|Она часта при лейкозах у младенцев~It is common in infant leukaemia
+Перестройка гена BCL6~BCL6 rearrangement|fish:block|Она встречается при крупноклеточных В-клеточных лимфомах~It occurs in large B cell lymphomas
+Делеция 13q~13q deletion|fish:marrow|Это самое частое хромосомное изменение при хроническом лимфолейкозе~It is the commonest chromosome change in chronic lymphocytic leukaemia
+Делеция 11q (ATM)~11q (ATM) deletion|fish:marrow|Она уточняет прогноз хронического лимфолейкоза~It refines the outlook in chronic lymphocytic leukaemia
+Трисомия 12~Trisomy 12|fish:marrow|Она встречается при хроническом лимфолейкозе~It occurs in chronic lymphocytic leukaemia
+Моносомия 7~Monosomy 7|fish:marrow|Она уточняет прогноз миелодиспластического синдрома~It refines the outlook in myelodysplastic syndrome
+Транслокация t(4;14)~Translocation t(4;14)|fish:marrow|Её учитывают при оценке риска миеломы~It enters the risk assessment of myeloma
+Клональность Т-клеток~T cell clonality|dna:blood dna:block|Она помогает отличить Т-клеточную лимфому от воспаления~It helps tell T cell lymphoma from inflammation
+Клональность В-клеток~B cell clonality|dna:blood dna:block|Она помогает отличить В-клеточную лимфому от воспаления~It helps tell B cell lymphoma from inflammation
 `;

@@ -32,4 +32,9 @@ N-телопептид коллагена I типа~Type I collagen N-telopepti
 # Подозрение на наследственную болезнь обмена~A suspected inherited metabolic disease
 Гликозаминогликаны~Glycosaminoglycans|urine:mg/mmol*|3200|углеводные цепи соединительной ткани~sugar chains of connective tissue|Повышаются при мукополисахаридозах~Raised in mucopolysaccharidoses
 Сукцинилацетон~Succinylacetone|urine:mmol/mol*|3400|токсичный продукт обмена тирозина~a toxic product of tyrosine|Повышается при тирозинемии I типа~Raised in tyrosinaemia type I
+# Мочекаменная болезнь~Kidney stone disease
+Химический состав~Chemical composition|stone|3900|определение солей камня инфракрасной спектроскопией~the salts of a stone, found by infrared spectroscopy|Зависит от питья, рациона, инфекций и обмена веществ~Depends on fluids, diet, infection and metabolism|анализ камня
+# Тёмная моча или изменение её объёма~Dark urine or a change in its volume
+Миоглобин~Myoglobin|urine:µg/L|1200|мышечный белок, запасающий кислород~the muscle protein that stores oxygen|Появляется при разрушении мышц~Appears when muscle breaks down
+Гемосидерин~Haemosiderin|urine|900|содержащий железо пигмент в клетках канальцев~an iron pigment in tubule cells|Появляется при длительном гемолизе в сосудах~Appears in lasting haemolysis within vessels
 `;
