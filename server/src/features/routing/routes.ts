@@ -2,4 +2,9 @@ import { getRoute } from '@lab/core/api/route';
 import { route } from '../../http/route';
 import { findRoute } from './find-route';
 
-export const routingRoutes = [route(getRoute, (deps, { query }) => findRoute(deps, query))];
+export const routingRoutes = [
+  route(getRoute, async (deps, { query, reply }) =>
+    // Checking hundreds of points against the schema would take as long as finding them.
+    reply.type('application/json').send(JSON.stringify(await findRoute(deps, query))),
+  ),
+];

@@ -2,7 +2,7 @@
  * A tile is one mode's roads within one cell of the grid.
  *
  * An edge is a stretch of road between two junctions, which are vertices. A leg is an edge taken
- * in one direction. An arc says that a leg may be taken from a vertex, and where it leads: its head.
+ * in one direction, from its tail to its head. An arc says that a leg may be taken from a vertex.
  * Edges and legs are numbered across a whole build; vertices and arcs within their tile.
  */
 
@@ -14,11 +14,15 @@ export const isBackward = (leg: number): boolean => (leg & 1) === 1;
 /** The network of a road that belongs to none of any size, such as a fenced yard's. */
 export const ISLAND = 0;
 
+export const LANDMARKS = 4;
+
 /** Stored in this order. A change here needs a migration that empties the road tables. */
 const COLUMNS = {
   /** The tile's own vertices, then its exits: the vertices of other tiles that its arcs lead to. */
   vertexLat: Int32Array,
   vertexLng: Int32Array,
+  /** For each of them in turn, its distance from each landmark. */
+  landmarkMeters: Float32Array,
   exitCell: Int32Array,
   exitVertex: Int32Array,
   /** Own vertex `v` has the arcs from `firstArc[v]` up to `firstArc[v + 1]`. */

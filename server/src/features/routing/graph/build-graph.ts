@@ -18,12 +18,14 @@ interface Edges {
   vertexNode: number[];
 }
 
-export interface Graph extends Edges {
+interface Arcs {
   /** Vertex `v` owns the arcs from `firstArc[v]` up to `firstArc[v + 1]`. */
   firstArc: number[];
   arcLeg: number[];
   arcHead: number[];
 }
+
+export type Graph = Edges & Arcs;
 
 /** How many segments meet at each node. */
 function countSegments(roads: Roads, mode: TravelMode): Uint8ClampedArray {
@@ -82,24 +84,31 @@ function splitIntoEdges(roads: Roads, mode: TravelMode): Edges {
   return edges;
 }
 
-export function buildGraph(roads: Roads, mode: TravelMode): Graph {
-  const edges = splitIntoEdges(roads, mode);
-  const { wayFirstEdge, legTail, vertexNode } = edges;
-  const visitLegalLegs = (visit: (leg: number) => void): void =>
-    roads.ways.directions[mode].forEach((directions, way) => {
-      for (let edge = wayFirstEdge[way]!; edge < wayFirstEdge[way + 1]!; edge++) {
-        if (directions & FORWARD) visit(legOf(edge));
-        if (directions & BACKWARD) visit(reverseOf(legOf(edge)));
-      }
-    });
-
+/** Makes an arc of each leg that `visitLegs` names. */
+export function linkLegs(
+  { legTail, vertexNode }: Edges,
+  visitLegs: (visit: (leg: number) => void) => void,
+): Arcs {
   // A counting sort by tail: each entry starts at its vertex's end and is counted back down.
   const firstArc = new Array<number>(vertexNode.length + 1).fill(0);
-  visitLegalLegs((leg) => firstArc[legTail[leg]!]!++);
+  visitLegs((leg) => firstArc[legTail[leg]!]!++);
   for (let vertex = 1; vertex < firstArc.length; vertex++) {
     firstArc[vertex]! += firstArc[vertex - 1]!;
   }
   const arcLeg = new Array<number>(firstArc.at(-1)!).fill(0);
-  visitLegalLegs((leg) => (arcLeg[--firstArc[legTail[leg]!]!] = leg));
-  return { ...edges, firstArc, arcLeg, arcHead: arcLeg.map((leg) => legTail[reverseOf(leg)]!) };
+  visitLegs((leg) => (arcLeg[--firstArc[legTail[leg]!]!] = leg));
+  return { firstArc, arcLeg, arcHead: arcLeg.map((leg) => legTail[reverseOf(leg)]!) };
+}
+
+export function buildGraph(roads: Roads, mode: TravelMode): Graph {
+  const edges = splitIntoEdges(roads, mode);
+  const arcs = linkLegs(edges, (visit) =>
+    roads.ways.directions[mode].forEach((directions, way) => {
+      for (let edge = edges.wayFirstEdge[way]!; edge < edges.wayFirstEdge[way + 1]!; edge++) {
+        if (directions & FORWARD) visit(legOf(edge));
+        if (directions & BACKWARD) visit(reverseOf(legOf(edge)));
+      }
+    }),
+  );
+  return { ...edges, ...arcs };
 }

@@ -4,6 +4,7 @@ import type { Roads } from '../osm/read-roads';
 import { edgeOf, emptyDraft, encodeTile, type TileDraft } from '../tile';
 import { buildGraph, type Graph } from './build-graph';
 import { findNetworks } from './find-networks';
+import { measureLandmarks } from './measure-landmarks';
 import { restrictTurns } from './restrict-turns';
 import { visitSegmentCells } from './segments';
 
@@ -37,23 +38,31 @@ function layOut(roads: Roads, graph: Graph): Layout {
   return { cells, indexInTile };
 }
 
-function draftArcs({ nodes }: Roads, graph: Graph, layout: Layout, cell: number): TileDraft {
-  const { vertices } = layout.cells.get(cell)!;
-  const draft = emptyDraft();
-  const addVertex = (node: number): number => {
-    draft.vertexLat.push(nodes.lat[node]!);
-    return draft.vertexLng.push(nodes.lng[node]!) - 1;
+interface Build extends Layout {
+  roads: Roads;
+  graph: Graph;
+  edgeNetwork: Uint32Array;
+  landmarks: Float32Array[];
+}
+
+function draftArcs(build: Build, cell: number, draft: TileDraft): void {
+  const { roads, graph, landmarks, cells, indexInTile } = build;
+  const { vertices } = cells.get(cell)!;
+  const addVertex = (vertex: number): number => {
+    const node = graph.vertexNode[vertex]!;
+    for (const meters of landmarks) draft.landmarkMeters.push(meters[vertex]!);
+    draft.vertexLat.push(roads.nodes.lat[node]!);
+    return draft.vertexLng.push(roads.nodes.lng[node]!) - 1;
   };
   const headIndex = (head: number): number => {
-    const node = graph.vertexNode[head]!;
-    const headCell = cellAt(nodes, node);
-    if (headCell === cell) return layout.indexInTile[head]!;
+    const headCell = cellAt(roads.nodes, graph.vertexNode[head]!);
+    if (headCell === cell) return indexInTile[head]!;
     draft.exitCell.push(headCell);
-    draft.exitVertex.push(layout.indexInTile[head]!);
-    return addVertex(node);
+    draft.exitVertex.push(indexInTile[head]!);
+    return addVertex(head);
   };
 
-  for (const vertex of vertices) addVertex(graph.vertexNode[vertex]!);
+  for (const vertex of vertices) addVertex(vertex);
   draft.firstArc.push(0);
   for (const vertex of vertices) {
     for (let arc = graph.firstArc[vertex]!; arc < graph.firstArc[vertex + 1]!; arc++) {
@@ -64,7 +73,20 @@ function draftArcs({ nodes }: Roads, graph: Graph, layout: Layout, cell: number)
     }
     draft.firstArc.push(draft.arcLeg.length);
   }
-  return draft;
+}
+
+function draftShapes(build: Build, cell: number, draft: TileDraft): void {
+  const { roads, graph, edgeNetwork, cells } = build;
+  draft.firstPoint.push(0);
+  for (const edge of cells.get(cell)!.edges) {
+    for (let point = graph.edgeFirstPoint[edge]!; point <= graph.edgeLastPoint[edge]!; point++) {
+      draft.lat.push(roads.nodes.lat[roads.pointNode[point]!]!);
+      draft.lng.push(roads.nodes.lng[roads.pointNode[point]!]!);
+    }
+    draft.shapeEdge.push(edge);
+    draft.shapeNetwork.push(edgeNetwork[edge]!);
+    draft.firstPoint.push(draft.lat.length);
+  }
 }
 
 /** One mode's tiles, made one at a time. `done` is the share of them made so far. */
@@ -72,25 +94,17 @@ export function* buildTiles(
   roads: Roads,
   mode: TravelMode,
 ): Generator<{ cell: number; data: Buffer; done: number }> {
-  const { nodes, pointNode } = roads;
   const graph = buildGraph(roads, mode);
   if (mode === 'driving') restrictTurns(roads, graph);
   const edgeNetwork = findNetworks(graph);
-  const layout = layOut(roads, graph);
+  const landmarks = measureLandmarks(graph);
+  const build = { roads, graph, edgeNetwork, landmarks, ...layOut(roads, graph) };
 
   let count = 0;
-  for (const [cell, { edges }] of layout.cells) {
-    const draft = draftArcs(roads, graph, layout, cell);
-    draft.firstPoint.push(0);
-    for (const edge of edges) {
-      for (let point = graph.edgeFirstPoint[edge]!; point <= graph.edgeLastPoint[edge]!; point++) {
-        draft.lat.push(nodes.lat[pointNode[point]!]!);
-        draft.lng.push(nodes.lng[pointNode[point]!]!);
-      }
-      draft.shapeEdge.push(edge);
-      draft.shapeNetwork.push(edgeNetwork[edge]!);
-      draft.firstPoint.push(draft.lat.length);
-    }
-    yield { cell, data: encodeTile(draft), done: ++count / layout.cells.size };
+  for (const cell of build.cells.keys()) {
+    const draft = emptyDraft();
+    draftArcs(build, cell, draft);
+    draftShapes(build, cell, draft);
+    yield { cell, data: encodeTile(draft), done: ++count / build.cells.size };
   }
 }

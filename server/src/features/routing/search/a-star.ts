@@ -1,7 +1,7 @@
-import { metersAlong, RADIANS_PER_DEGREE, type Position } from '@lab/core/rules/distance';
+import { metersAlong } from '@lab/core/rules/distance';
 import FlatQueue from 'flatqueue';
-import { METERS_PER_UNIT, UNITS_PER_DEGREE } from '../grid';
 import { reverseOf, type Tile } from '../tile';
+import { leastMetersTo, type Goal } from './estimate';
 import type { CutLeg } from './shapes';
 
 // A state is one small integer: the number of its area, then its slot there.
@@ -10,8 +10,8 @@ const SLOT_MASK = (1 << SLOT_BITS) - 1;
 export const MAX_AREAS = 1 << (31 - SLOT_BITS);
 const NO_STATE = -1;
 
-/** Keeps the flat estimate below the true distance over the curved earth. */
-const ESTIMATE_MARGIN = 0.999;
+/** About a millisecond's work. */
+const STEPS_PER_SLICE = 4000;
 
 /** Where a route may turn straight back along the road that it came by. */
 export type UTurns = 'anywhere' | 'in dead ends';
@@ -30,28 +30,23 @@ interface Area {
   arrivals: CutLeg[];
 }
 
-/** A* in steps: its caller decides when to pause, and brings the tiles that it asks for. */
+/** A* in slices. Between them its caller lets other work run, and brings the tiles that it asks for. */
 export class AStar {
   private readonly areas: Area[] = [];
   private readonly areaByCell = new Map<number, Area>();
   private readonly queue = new FlatQueue<number>();
   private readonly slotPerArc: boolean;
-  private readonly goal: { lat: number; lng: number; cos: number; cosSlope: number };
+  private readonly goal: Goal;
   private readonly arrivals: CutLeg[];
+  private steps = 0;
   private best: { meters: number; state: number; arrival?: CutLeg };
 
   /** `arrivals` are the legs through `goal`. No route longer than `maxMeters` is looked for. */
-  constructor(uTurns: UTurns, goal: Position, arrivals: CutLeg[], maxMeters: number) {
-    const latitude = goal.lat * RADIANS_PER_DEGREE;
+  constructor(uTurns: UTurns, goal: Goal, arrivals: CutLeg[], maxMeters: number) {
     this.slotPerArc = uTurns === 'in dead ends';
     this.arrivals = arrivals;
     this.best = { meters: maxMeters, state: NO_STATE, arrival: undefined };
-    this.goal = {
-      lat: goal.lat * UNITS_PER_DEGREE,
-      lng: goal.lng * UNITS_PER_DEGREE,
-      cos: Math.cos(latitude),
-      cosSlope: (-Math.sin(latitude) * RADIANS_PER_DEGREE) / UNITS_PER_DEGREE,
-    };
+    this.goal = goal;
   }
 
   /** Gives the bytes that the search's notes on this tile take. */
@@ -76,10 +71,10 @@ export class AStar {
     this.reach(this.areaByCell.get(cell)!, arc, metersToHead, NO_STATE);
   }
 
-  /** Takes up to `steps` steps, and stops early at a tile that it lacks. */
-  advance(steps: number): 'finished' | 'paused' | { missingCell: number } {
+  /** Runs to the end of a slice, or to a tile that it lacks. */
+  advance(): 'finished' | 'paused' | { missingCell: number } {
     const { queue, areas } = this;
-    for (let step = 0; step < steps; step++) {
+    while (++this.steps % STEPS_PER_SLICE > 0) {
       if (queue.length === 0 || queue.peekValue()! >= this.best.meters) return 'finished';
       const state = queue.peek()!;
       const slot = state & SLOT_MASK;
@@ -132,7 +127,7 @@ export class AStar {
     area.meters[slot] = meters;
     area.arc[slot] = arc;
     area.previous[slot] = previous;
-    this.queue.push(area.firstState + slot, meters + this.estimate(tile, head));
+    this.queue.push(area.firstState + slot, meters + leastMetersTo(this.goal, tile, head));
   }
 
   private tryArriving(area: Area, leg: number, metersToTail: number, state: number): void {
@@ -141,13 +136,5 @@ export class AStar {
       const meters = metersToTail + metersAlong(arrival.before);
       if (meters < this.best.meters) this.best = { meters, state, arrival };
     }
-  }
-
-  /** The straight distance to the goal, with longitude scaled at the latitude halfway there. */
-  private estimate(tile: Tile, vertex: number): number {
-    const { lat, lng, cos, cosSlope } = this.goal;
-    const north = tile.vertexLat[vertex]! - lat;
-    const east = (tile.vertexLng[vertex]! - lng) * (cos + (cosSlope * north) / 2);
-    return Math.sqrt(north * north + east * east) * METERS_PER_UNIT * ESTIMATE_MARGIN;
   }
 }

@@ -1,16 +1,17 @@
 import { setImmediate as letOthersRun } from 'node:timers/promises';
 import type { TravelMode } from '@lab/core/api/route';
 import { metersAlong, metersBetween, type Position } from '@lab/core/rules/distance';
+import { lowerBound } from '../lower-bound';
 import { reverseOf, type Tile } from '../tile';
 import type { StoredTile, TileSource } from '../tile-cache';
 import { AStar, MAX_AREAS, type UTurns } from './a-star';
+import { goalAt, type Goal } from './estimate';
 import { cutLegs, joinShapes, legShape, type CutLeg } from './shapes';
 import { snapEnds, type Snap } from './snap';
 
 const MAX_ROUTE_METERS = { walking: 100_000, driving: 300_000 };
 /** Of tiles and of notes on them. This bounds a search's time as well as its memory. */
 const MAX_SEARCH_BYTES = 128 * 1024 ** 2;
-const STEPS_PER_SLICE = 4000;
 
 export interface Trip {
   from: Position;
@@ -18,15 +19,36 @@ export interface Trip {
   mode: TravelMode;
 }
 
+/** With the first arc that takes it. */
+interface LegalLeg extends CutLeg {
+  tile: Tile;
+  arc: number;
+}
+
 interface Plan {
   tileAt: (cell: number) => Promise<StoredTile>;
-  departures: (CutLeg & { tile: Tile; arc: number })[];
-  arrivals: CutLeg[];
-  goal: Position;
+  departures: LegalLeg[];
+  arrivals: LegalLeg[];
+  goal: Goal;
 }
 
 /** An import replaced the tiles under a running search. */
 export class RoadsChangedError extends Error {}
+
+/** Those with the shortest `part` first, as a ring through a junction has its legs twice. */
+async function legalLegs(
+  tileAt: Plan['tileAt'],
+  snaps: Snap[],
+  part: 'before' | 'after',
+): Promise<LegalLeg[]> {
+  const legs = [];
+  for (const cut of snaps.flatMap(cutLegs)) {
+    const { tile } = await tileAt(cut.tailCell);
+    const arc = tile.arcLeg.indexOf(cut.leg);
+    if (arc !== -1) legs.push({ ...cut, tile, arc });
+  }
+  return legs.sort((a, b) => metersAlong(a[part]) - metersAlong(b[part]));
+}
 
 async function planBetween(tiles: TileSource, starts: Snap[], ends: Snap[]): Promise<Plan> {
   const tileAt = async (cell: number): Promise<StoredTile> => {
@@ -34,23 +56,20 @@ async function planBetween(tiles: TileSource, starts: Snap[], ends: Snap[]): Pro
     if (stored?.build !== starts[0]!.build) throw new RoadsChangedError();
     return stored;
   };
-  const departures = [];
-  for (const cut of starts.flatMap(cutLegs)) {
-    const { tile } = await tileAt(cut.tailCell);
-    const arc = tile.arcLeg.indexOf(cut.leg);
-    if (arc !== -1) departures.push({ ...cut, tile, arc });
-  }
-  // A ring that starts at the junction also ends there, so its leg comes twice.
-  departures.sort((a, b) => metersAlong(a.after) - metersAlong(b.after));
-  return { tileAt, departures, arrivals: ends.flatMap(cutLegs), goal: ends[0]!.position };
+  const departures = await legalLegs(tileAt, starts, 'after');
+  const arrivals = await legalLegs(tileAt, ends, 'before');
+  const { tile, arc, before } = arrivals[0]!;
+  const vertex = lowerBound(tile.firstArc, arc + 1) - 1;
+  const goal = goalAt(ends[0]!.position, { tile, vertex, metersAway: metersAlong(before) });
+  return { tileAt, departures, arrivals, goal };
 }
 
 /** The way that passes no junction, if the goal lies ahead on a leg that one sets off on. */
-function straightOn({ departures, arrivals, goal }: Plan): Position[] | undefined {
+function straightOn({ departures, arrivals }: Plan): Position[] | undefined {
   const lines = departures.flatMap(({ leg, before, after }) =>
     arrivals
       .filter((end) => end.leg === leg && metersAlong(end.before) >= metersAlong(before))
-      .map((end) => joinShapes([[after[0]!], end.before.slice(before.length - 1, -1), [goal]])),
+      .map((end) => joinShapes([after.slice(0, 1), end.before.slice(before.length - 1)])),
   );
   return lines.sort((a, b) => metersAlong(a) - metersAlong(b))[0];
 }
@@ -67,13 +86,14 @@ async function search(
   }
 
   const used = { tiles: departures.length, bytes: 0 };
-  for (let outcome; (outcome = aStar.advance(STEPS_PER_SLICE)) !== 'finished';) {
-    if (outcome !== 'paused') {
+  for (let outcome; (outcome = aStar.advance()) !== 'finished';) {
+    if (outcome === 'paused') {
+      await letOthersRun();
+    } else {
       const { tile, bytes } = await tileAt(outcome.missingCell);
       used.bytes += bytes + aStar.addTile(outcome.missingCell, tile);
       if (++used.tiles > MAX_AREAS || used.bytes > MAX_SEARCH_BYTES) return undefined;
     }
-    await letOthersRun();
   }
 
   const found = aStar.result();

@@ -3,7 +3,8 @@ import { cellsUnder, METERS_PER_UNIT, UNITS_PER_DEGREE } from '../grid';
 import { ISLAND, type Tile } from '../tile';
 import type { StoredTile, TileSource } from '../tile-cache';
 
-const MAX_METERS_TO_ROAD = 500;
+/** How far from an end a road may be. Most ends are near one, and a short look reads fewer tiles. */
+const RADII_METERS = [60, 500];
 const TIE_METERS = 0.01;
 
 /** A place on a road. */
@@ -22,19 +23,19 @@ const isSamePlace = (a: Snap, b: Snap): boolean =>
   a.position.lat === b.position.lat && a.position.lng === b.position.lng;
 
 /** The tile's nearest place on each network: once for each road, where it is a junction. */
-function snapInTile({ tile, build }: StoredTile, { lat, lng }: Position): Snap[] {
+function snapInTile({ tile, build }: StoredTile, { lat, lng }: Position, radius: number): Snap[] {
   const { firstPoint, shapeNetwork, lat: lats, lng: lngs } = tile;
   const latUnits = lat * UNITS_PER_DEGREE;
   const lngUnits = lng * UNITS_PER_DEGREE;
   const eastScale = METERS_PER_UNIT * Math.cos(lat * RADIANS_PER_DEGREE);
   const nearest = new Map<number, Snap[]>();
   let network = ISLAND;
-  let reach = MAX_METERS_TO_ROAD;
+  let reach = radius;
 
   for (let shape = 0; shape < shapeNetwork.length; shape++) {
     if (shapeNetwork[shape] !== network) {
       network = shapeNetwork[shape]!;
-      reach = nearest.get(network)?.[0]!.metersAway ?? MAX_METERS_TO_ROAD;
+      reach = nearest.get(network)?.[0]!.metersAway ?? radius;
     }
     for (let point = firstPoint[shape]!; point < firstPoint[shape + 1]! - 1; point++) {
       const latStep = lats[point + 1]! - lats[point]!;
@@ -65,18 +66,36 @@ function snapInTile({ tile, build }: StoredTile, { lat, lng }: Position): Snap[]
   return [...nearest.values()].flat();
 }
 
-async function snapsNear(tiles: TileSource, position: Position): Promise<Snap[]> {
+async function snapsNear(tiles: TileSource, position: Position, radius: number): Promise<Snap[]> {
   const lat = position.lat * UNITS_PER_DEGREE;
   const lng = position.lng * UNITS_PER_DEGREE;
-  const height = MAX_METERS_TO_ROAD / METERS_PER_UNIT;
+  const height = radius / METERS_PER_UNIT;
   // Near a pole the box would otherwise go round the world.
   const width = height / Math.max(0.1, Math.cos(position.lat * RADIANS_PER_DEGREE));
   const snaps = [];
   for (const cell of cellsUnder(lat - height, lng - width, lat + height, lng + width)) {
     const stored = await tiles(cell);
-    if (stored) snaps.push(...snapInTile(stored, position));
+    if (stored) snaps.push(...snapInTile(stored, position, radius));
   }
   return snaps;
+}
+
+const shareNetwork = (a: Snap, b: Snap): boolean => a.build === b.build && a.network === b.network;
+
+interface Ends {
+  starts: Snap[];
+  ends: Snap[];
+}
+
+function bestEnds({ starts, ends }: Ends): Ends | undefined {
+  const pairs = starts
+    .flatMap((start) => ends.map((end) => ({ start, end })))
+    .filter(({ start, end }) => shareNetwork(start, end))
+    .sort((a, b) => a.start.metersAway + a.end.metersAway - b.start.metersAway - b.end.metersAway);
+  const best = pairs.find(({ start }) => start.network !== ISLAND) ?? pairs[0];
+  const like = (snap: Snap) => (other: Snap) =>
+    isSamePlace(snap, other) && shareNetwork(snap, other);
+  return best && { starts: starts.filter(like(best.start)), ends: ends.filter(like(best.end)) };
 }
 
 /**
@@ -87,17 +106,12 @@ export async function snapEnds(
   tiles: TileSource,
   from: Position,
   to: Position,
-): Promise<{ starts: Snap[]; ends: Snap[] } | undefined> {
-  const starts = await snapsNear(tiles, from);
-  const ends = await snapsNear(tiles, to);
-  const pairs = starts
-    .flatMap((start) => ends.map((end) => ({ start, end })))
-    .filter(({ start, end }) => start.build === end.build && start.network === end.network)
-    .sort((a, b) => a.start.metersAway + a.end.metersAway - b.start.metersAway - b.end.metersAway);
-  const best = pairs.find(({ start }) => start.network !== ISLAND) ?? pairs[0];
-  if (!best) return undefined;
-  return {
-    starts: starts.filter((start) => isSamePlace(start, best.start)),
-    ends: ends.filter((end) => isSamePlace(end, best.end)),
-  };
+): Promise<Ends | undefined> {
+  let best;
+  for (const radius of RADII_METERS) {
+    const starts = await snapsNear(tiles, from, radius);
+    best = bestEnds({ starts, ends: await snapsNear(tiles, to, radius) });
+    if (best && best.starts[0]!.network !== ISLAND) break;
+  }
+  return best;
 }
