@@ -103,6 +103,7 @@ const useStyles = makeStyles((colors) => ({
   sheet: {
     flexShrink: 1,
     overflow: 'hidden',
+    boxShadow: `0 0 0 1px ${colors.hairline}`,
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
     backgroundColor: colors.canvas,
