@@ -36,7 +36,7 @@ beforeAll(async () => {
 });
 
 beforeEach(async () => {
-  lab.clock.set('2030-03-05T08:00:00Z');
+  lab.clock.set('2030-03-05T18:00:00Z');
   [operator, patient] = [await lab.operator(), await lab.patient()];
 });
 
@@ -147,7 +147,6 @@ describe('correcting the patient', () => {
   });
 
   test('nobody is born after their sample', async () => {
-    lab.clock.set('2030-03-05T18:00:00Z');
     const order = await newOrder();
     lab.clock.set('2030-03-05T22:00:00Z');
     expect(await refusal(correct(order, { birthDate: '2030-03-06', reason }))).toBe(

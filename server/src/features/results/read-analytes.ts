@@ -21,6 +21,7 @@ interface AnalyteRow {
 
 export type PatientAnalyte = AnalyteRow & { ranges: RangeChoice<Range> };
 
+// A band with no bounds holds only the causes of deviation.
 const findAnalytes = preparedQuery<{ analytes: AnalyteRow[] }>(
   `select coalesce(json_agg(analyte), '[]') as analytes from (
      select id::text, code, name, name_en as "nameEn", unit, unit_en as "unitEn",
@@ -29,7 +30,8 @@ const findAnalytes = preparedQuery<{ analytes: AnalyteRow[] }>(
        (select coalesce(json_agg(band), '[]') from (
           select sex, age_min_years as "ageMinYears", age_max_years as "ageMaxYears",
             low::text, high::text, condition, condition_en as "conditionEn"
-          from reference_ranges where analyte_id = analytes.id) band) as bands
+          from reference_ranges
+          where analyte_id = analytes.id and num_nonnulls(low, high) > 0) band) as bands
      from analytes where id = any (:ids::bigint[])) analyte`,
 );
 
@@ -50,12 +52,10 @@ export async function readAnalytes(
   const [found] = await findAnalytes(db, { ids });
   return new Map(
     found?.analytes.map((analyte) => {
-      // A band may hold only the causes of deviation.
-      const bounded = ({ low, high }: Omit<Range, 'text'>): boolean => (low ?? high) !== null;
       const { applied, conditional } = chooseRange(analyte.bands, subject);
       const ranges = {
-        applied: applied && bounded(applied) ? toRange(applied) : null,
-        conditional: conditional.filter(bounded).map(toRange),
+        applied: applied && toRange(applied),
+        conditional: conditional.map(toRange),
       };
       return [analyte.id, { ...analyte, ranges }];
     }),
