@@ -3,4 +3,4 @@ import { register } from 'tsx/esm/api';
 
 register();
 
-export default await import('@lab/server/worker');
+export const { renderReportPdf } = await import('@lab/server/worker');
