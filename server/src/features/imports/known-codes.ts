@@ -6,13 +6,13 @@ export type CodedTable = 'cities' | 'tests' | 'analytes' | 'promotions' | 'offic
 interface Codes {
   idOf: ReadonlyMap<string, string>;
   codeOf: ReadonlyMap<string, string>;
-  /** A stored code that differs only in case, in alphabet, or as a number's spellings do. */
   lookAlikeOf(code: string): string | undefined;
 }
 
 export type KnownCodes = Record<CodedTable, Codes>;
 
-function appearance(code: string): string {
+/** Equal for codes that differ only in case, in alphabet, or as a number's spellings do. */
+export function appearance(code: string): string {
   const number = code.replace(/\s/g, '').replace(',', '.');
   return /^\d{1,15}(\.\d+)?$/.test(number) ? String(Number(number)) : withLatinLetters(code);
 }

@@ -29,10 +29,10 @@ function digitsOf(cell: string): string {
   return signed.startsWith('-') && Number(digits) !== 0 ? `-${digits}` : digits;
 }
 
-function refuseIfAmbiguous(cell: string): void {
+function refuseIfAmbiguous(cell: string, advice: string): void {
   if (!THOUSANDS_OR_DECIMALS.test(cell)) return;
   const readings = `${cell.replace(/[.,]/, '')} or ${Number(digitsOf(cell))}`;
-  refuse(cell, `is ambiguous: it may be ${readings}; write it without a thousands separator`);
+  refuse(cell, `is ambiguous: it may be ${readings}; ${advice}`);
 }
 
 function within(cell: string, digits: string, min: number, max: number): string {
@@ -46,7 +46,7 @@ const writeDecimal = (digits: string, { decimalComma }: CellContext): string =>
 export const wholeNumber = (max: number): Cell<number> => ({
   holds: 'number',
   read(cell) {
-    refuseIfAmbiguous(cell);
+    refuseIfAmbiguous(cell, 'write only digits');
     const value = Number(within(cell, digitsOf(cell), 0, max));
     return Number.isInteger(value) ? value : refuse(cell, 'is not a whole number');
   },
@@ -80,7 +80,7 @@ export const years: Cell<string> = {
 export const bound: Cell<string> = {
   holds: 'number',
   read(cell, { decimalComma }) {
-    if (!decimalComma && cell.includes(',')) refuseIfAmbiguous(cell);
+    if (!decimalComma && cell.includes(',')) refuseIfAmbiguous(cell, 'write one of those');
     return parseBound(digitsOf(cell)) ?? refuse(cell, 'has too many digits');
   },
   write: writeDecimal,
@@ -114,7 +114,7 @@ export const money: Cell<Money> = {
     const number = sign && SIGNS.has(sign) ? cell.replace(CURRENCY_SIGN, '').trim() : cell;
     const digits = digitsOf(number);
     if (digits.startsWith('-')) refuse(cell, 'is negative');
-    refuseIfAmbiguous(number);
+    refuseIfAmbiguous(number, 'write it with two decimals');
     const [whole, decimals = ''] = within(cell, digits, 0, MAX_AMOUNT).split('.');
     if (/[1-9]/.test(decimals.slice(2))) refuse(cell, 'has more than two decimals; round it');
     return { amount: `${whole}.${decimals.padEnd(2, '0').slice(0, 2)}`, sign };

@@ -69,10 +69,10 @@ function wrongUnit(
   hasRanges: boolean,
 ): string | undefined {
   const { unit = before.unit, unitAliases, unitEn } = given;
-  if (isUnitOf(before, unit)) return undefined;
+  if (isUnitOf(before, unit) || unitAliases?.includes(before.unit)) return undefined;
   const change = `the unit of ${quoted(before.code)} would change from ${quoted(before.unit)} to ${quoted(unit)}`;
   if (hasRanges) {
-    return `${change} under its ranges; give it a new code or, for another spelling of the same unit, first add that to unit_aliases`;
+    return `${change} under its ranges; give it a new code or, for another spelling of the same unit, list the old one in unit_aliases`;
   }
   const keepsOldSpellings =
     (!unitAliases && before.unitAliases.length > 0) || (unitEn === undefined && before.unitEn);

@@ -1,8 +1,8 @@
 import type { Transaction } from '../../../infra/database';
 import { quoted } from '../cells/cell';
-import { emptyRow, listColumns, writeCell } from '../columns';
+import { emptyRow, writeCell, type Column } from '../columns';
 import { count, describePlace, type Findings } from '../findings';
-import type { CodedTable } from '../known-codes';
+import { appearance, type CodedTable } from '../known-codes';
 import type { FileRow } from '../read-rows';
 import type { Counts, Importing } from './kind';
 
@@ -15,11 +15,15 @@ export interface Merged<Row> extends FileRow<Row> {
 type Spelling<Row> = Pick<Importing<Row>, 'columns' | 'context'>;
 
 /** The header of the first column in which an export of the two rows would differ. */
-const difference = <Row>({ columns, context }: Spelling<Row>, a: Row, b: Row): string | undefined =>
-  listColumns(columns).find(
-    (column) =>
-      writeCell(column, a[column.field], context) !== writeCell(column, b[column.field], context),
-  )?.header;
+function difference<Row>({ columns, context }: Spelling<Row>, a: Row, b: Row): string | undefined {
+  for (const field in columns) {
+    if (a[field] === b[field]) continue;
+    const column = columns[field] as Column;
+    const written = (row: Row) => writeCell(column, row[field], context);
+    if (written(a) !== written(b)) return column.header;
+  }
+  return undefined;
+}
 
 /** Node 20 has no Map.groupBy. */
 export function groupBy<Item>(
@@ -100,11 +104,19 @@ export function refuseMangledCodes<Row extends { code: string }>(
 ): void {
   const known = context.codes[table];
   const inFile = new Set(rows.map(({ row }) => row.code));
-  for (const given of rows.filter(({ row }) => !known.idOf.has(row.code))) {
+  const added = rows.filter(({ row }) => !known.idOf.has(row.code));
+  for (const given of added) {
     const similar = known.lookAlikeOf(given.row.code);
     if (!similar || inFile.has(similar)) continue;
     const cause = `${quoted(given.row.code)} is new, but looks like the stored ${quoted(similar)}`;
     findings.wrong(given, 'code', `${cause}; write that as text, or list both if they are two`);
+  }
+  for (const alike of groupBy(
+    added.map(({ row }) => row.code),
+    appearance,
+  ).values()) {
+    if (alike.length === 1) continue;
+    findings.notes.push(`${alike.map(quoted).join(' and ')} look alike, but are different codes.`);
   }
 }
 
@@ -124,8 +136,10 @@ export async function saveByCode(
   table: string,
   records: object[],
 ): Promise<void> {
+  // Setting a key, even to the value that it has, would hold up the orders that refer to its row.
+  const fields = Object.keys(records[0] ?? {}).filter((field) => field !== 'code');
   for (let start = 0; start < records.length; start += ROWS_PER_STATEMENT) {
     const some = records.slice(start, start + ROWS_PER_STATEMENT);
-    await trx(table).insert(some).onConflict('code').merge();
+    await trx(table).insert(some).onConflict('code').merge(fields);
   }
 }

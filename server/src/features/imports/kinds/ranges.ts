@@ -26,8 +26,9 @@ type Band = RowOf<typeof columns>;
 
 const stored = (db: Database): Promise<Band[]> =>
   db('referenceRanges')
+    .join('analytes', 'analytes.id', 'analyteId')
     .select<Band[]>(Object.keys(columns))
-    .orderBy(['analyteId', 'sex', 'ageMinYears', 'ageMaxYears', 'condition']);
+    .orderBy(['analytes.code', 'sex', 'ageMinYears', 'ageMaxYears', 'condition']);
 
 const peopleOf = (band: Band): string =>
   `sex ${band.sex}, ages ${Number(band.ageMinYears)}-${Number(band.ageMaxYears)}`;
