@@ -73,6 +73,13 @@ describe('the entry sheet', () => {
     expect((await sheetOf(order)).rows[0].previous.display).toBe('122');
   });
 
+  test('the previous value is found behind many later orders', async () => {
+    await ok(publishValues(operator, await newOrder(), [[glucose, 4.8]]));
+    for (let value = 121; value <= 131; value += 1) await published(value);
+    const { rows } = await sheetOf(await newOrder());
+    expect(rows.map(({ previous }) => previous.display)).toEqual(['131', '4.8']);
+  });
+
   test("an office's operator sees no value from another office", async () => {
     await published(121);
     await published(122, { officeId: (await lab.add.office(lab.city)).id });

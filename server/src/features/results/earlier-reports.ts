@@ -1,4 +1,4 @@
-import type { Report } from '@lab/core/api/results';
+import type { Report, Result } from '@lab/core/api/results';
 import { seriesOf } from '@lab/core/rules/result-history';
 import type { Deps } from '../../infra/deps';
 import type { Actor } from '../access/actor';
@@ -6,36 +6,54 @@ import { audit, visibleOrders } from '../access/order-access';
 import { readLedgers } from './read-ledger';
 import { toReports } from './read-report';
 
+interface LastSeen {
+  id: string;
+  series: string;
+  unit: string;
+}
+
+// Whatever is measured often is found among these, so a long history is rarely read whole.
+const RECENT_ORDERS = 10;
+
 /**
- * The few reports of the same person that `previousFinder` needs, out of a history of any
- * length: for each analyte and unit, the last one that shows it unveiled.
+ * The few reports of the same person that `previousFinder` needs for `wanted`: for each analyte
+ * and unit, the last one that shows it unveiled.
  */
 export async function earlierReports(
   deps: Pick<Deps, 'db' | 'now'>,
   actor: Actor,
-  { orderId, dependantId, takenAt, groups }: Report,
+  { orderId, dependantId, takenAt }: Report,
+  wanted: Pick<Result, 'key' | 'analyteId' | 'unit'>[],
 ): Promise<Report[]> {
   const { db } = deps;
-  const series = groups
-    .flatMap(({ results, notPerformed, awaited }) => [...results, ...notPerformed, ...awaited])
-    .map(seriesOf);
-  const earlier = visibleOrders(db, actor)
+  const history = visibleOrders(db, actor)
     .select('id', 'takenAt')
     .where('userId', db('orders').select('userId').where({ id: orderId }))
     .where({ dependantId })
     .where('takenAt', '<', takenAt);
-  const { rows } = await db.raw<{ rows: { id: string }[] }>(
-    `select distinct on (series, unit) earlier.id
-     from :earlier as earlier, lateral (
-       select distinct on (key) coalesce(analyte_id::text, key) as series, unit, state, test_id
-       from results
-       where order_id = earlier.id and coalesce(analyte_id::text, key) = any (:series)
-       order by key, seq desc) as latest
-     where state = 'final' and not (select sensitive from tests where id = test_id)
-     order by series, unit, taken_at desc`,
-    { earlier, series },
+
+  async function lastSeen(earlier: typeof history, sought: typeof wanted): Promise<LastSeen[]> {
+    if (sought.length === 0) return [];
+    const { rows } = await db.raw<{ rows: LastSeen[] }>(
+      `select distinct on (series, unit) earlier.id, series, unit
+       from :earlier as earlier, lateral (
+         select distinct on (key) coalesce(analyte_id::text, key) as series, unit, state, test_id
+         from results
+         where order_id = earlier.id and coalesce(analyte_id::text, key) = any (:series)
+         order by key, seq desc) as latest
+       where state = 'final' and not (select sensitive from tests where id = test_id)
+       order by series, unit, taken_at desc`,
+      { earlier, series: sought.map(seriesOf) },
+    );
+    return rows;
+  }
+
+  const recent = history.clone().orderBy('takenAt', 'desc').limit(RECENT_ORDERS);
+  const found = await lastSeen(recent, wanted);
+  const missing = wanted.filter(
+    (each) => !found.some(({ series, unit }) => series === seriesOf(each) && unit === each.unit),
   );
-  const ids = [...new Set(rows.map(({ id }) => id))];
+  const ids = [...new Set([...found, ...(await lastSeen(history, missing))].map(({ id }) => id))];
   await audit(deps, actor, 'read previous values', ids);
   return toReports(db, await readLedgers(db, ids));
 }

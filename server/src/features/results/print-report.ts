@@ -33,7 +33,7 @@ export async function printReport(
   const [{ office, cityId }, cities, earlier] = await Promise.all([
     readOrder(deps.db, report.orderId),
     allCities(deps),
-    earlierReports(deps, actor, report),
+    earlierReports(deps, actor, report, resultsOf(report)),
   ]);
   const city = cities.get(cityId);
   const street = inLanguage(locale, office.address, office.addressEn);

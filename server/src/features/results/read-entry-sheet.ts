@@ -38,13 +38,11 @@ export async function readEntrySheet(
   const [report] = (await toReports(db, [ledger])) as [Report];
   const items = itemsOf(report, ledger);
   const analyteIds = items.map(({ analyteId }) => analyteId);
-  const [order, draft, analytes, earlier] = await Promise.all([
+  const [order, draft, analytes] = await Promise.all([
     readOrder(db, orderId),
     readDraft(db, ledger),
     readAnalytes(db, analyteIds, ledger.heading),
-    earlierReports(deps, actor, report),
   ]);
-  const previousOf = previousFinder(earlier, report);
 
   const rows = items.map(({ key, analyteId, testId, name, nameEn, current, notPerformed }) => {
     const analyte = analytes.get(analyteId);
@@ -66,8 +64,13 @@ export async function readEntrySheet(
       conditionalRanges: ranges?.conditional ?? [],
       current,
       notPerformed,
-      previous: previousOf({ key, analyteId, unit }),
     };
   });
-  return { order, version: report.version, rows, draft };
+  const previousOf = previousFinder(await earlierReports(deps, actor, report, rows), report);
+  return {
+    order,
+    version: report.version,
+    rows: rows.map((row) => ({ ...row, previous: previousOf(row) })),
+    draft,
+  };
 }
