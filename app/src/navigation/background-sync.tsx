@@ -3,6 +3,8 @@ import { useCities } from '../features/cities/use-cities';
 import { useRecordsSync } from '../features/records/use-records';
 import { useOffices } from '../features/offices/use-offices';
 import { useAccountLanguage } from '../features/profile/use-account-language';
+import { useStaleFilesDropped } from '../features/results/report/report-files';
+import { useVeilsLoweredOnLeaving } from '../features/results/veil';
 import { usePush } from '../infra/push';
 import { useLab } from '../infra/use-lab';
 import { useRefreshedMe } from '../infra/use-me';
@@ -16,6 +18,8 @@ export function BackgroundSync(): null {
   useAccountLanguage();
   usePush();
   useRecordsSync();
+  useStaleFilesDropped();
+  useVeilsLoweredOnLeaving();
   useCatalogueSync();
   return null;
 }

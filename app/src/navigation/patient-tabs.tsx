@@ -6,6 +6,7 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useNewReportCount } from '../features/results/use-new-reports';
 import { TabBar } from '../ui/tab-bar';
 
 const ICONS = {
@@ -18,6 +19,7 @@ const ICONS = {
 
 export function PatientTabs(): ReactNode {
   const { t } = useTranslation();
+  const newReports = useNewReportCount();
   return (
     <Tabs
       screenOptions={{ headerShown: false }}
@@ -25,7 +27,7 @@ export function PatientTabs(): ReactNode {
     >
       <Tabs.Screen name="catalogue" options={{ title: t('tabs.catalogue') }} />
       <Tabs.Screen name="orders" options={{ title: t('tabs.orders') }} />
-      <Tabs.Screen name="results" options={{ title: t('tabs.results') }} />
+      <Tabs.Screen name="results" options={{ title: t('tabs.results'), tabBarBadge: newReports }} />
       <Tabs.Screen name="offices" options={{ title: t('tabs.offices') }} />
       <Tabs.Screen name="profile" options={{ title: t('tabs.profile') }} />
     </Tabs>

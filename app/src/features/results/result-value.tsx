@@ -1,0 +1,53 @@
+import type { Result } from '@lab/core/api/results';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useFormat } from '../../i18n/use-format';
+import { Badge } from '../../ui/badge';
+import { Row } from '../../ui/layout';
+import { Text } from '../../ui/text';
+import { FlagBadge } from './flag-badge';
+import { useReadingText } from './use-reading-text';
+
+/** Past this length an answer is a description, which reads badly in bold. */
+const SHORT_ANSWER = 60;
+
+/** The flag, then whatever else the lab says of the value. */
+export function ResultBadges({ result: { flag, marks } }: { result: Result }): ReactNode {
+  const { t } = useTranslation('results');
+  return (
+    <>
+      <FlagBadge flag={flag} marks={marks} />
+      {marks
+        .filter((mark) => mark !== 'abnormal')
+        .map((mark) =>
+          mark === 'critical' ? (
+            <Badge key={mark} label={t('marks.critical')} tone="high" icon={TriangleAlert} />
+          ) : (
+            <Badge key={mark} label={t(`marks.${mark}`)} tone="neutral" />
+          ),
+        )}
+    </>
+  );
+}
+
+export function ResultValue({ result }: { result: Result }): ReactNode {
+  const format = useFormat();
+  const unit = useReadingText().unit(result);
+  return (
+    <Row wrap gap="xs">
+      <Text
+        variant={result.value === null ? 'body' : 'value'}
+        strong={result.display.length <= SHORT_ANSWER}
+        style={styles.value}
+      >
+        {format.decimal(result.display)}
+        {!!unit && <Text variant="secondary" color="muted">{` ${unit}`}</Text>}
+      </Text>
+      <ResultBadges result={result} />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ value: { flexGrow: 1 } });

@@ -1,0 +1,67 @@
+import { shownFlag } from '@lab/core/rules/flag';
+import { memo, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import Svg, { G, Path, Text } from 'react-native-svg';
+import { useFormat } from '../../../i18n/use-format';
+import { fonts, typography, useColors } from '../../../ui/theme';
+import { flagColor } from '../flag-badge';
+import type { ChartLayout, Point } from './chart-layout';
+import { pointLabels } from './point-labels';
+
+/** Each flag has a shape, so that none is told by colour alone. */
+function outline({ x, y, result }: Point, r: number): string {
+  switch (shownFlag(result)) {
+    case 'normal':
+      return `M${x - r} ${y}a${r} ${r} 0 1 0 ${2 * r} 0a${r} ${r} 0 1 0 ${-2 * r} 0z`;
+    case 'high':
+      return `M${x} ${y - r}l${r * 1.15} ${2 * r}h${-r * 2.3}z`;
+    case 'low':
+      return `M${x} ${y + r}l${r * 1.15} ${-2 * r}h${-r * 2.3}z`;
+    case 'abnormal':
+      return `M${x} ${y - r}l${r} ${r}l${-r} ${r}l${-r} ${-r}z`;
+    case 'none':
+      return `M${x - r * 0.8} ${y - r * 0.8}h${r * 1.6}v${r * 1.6}h${-r * 1.6}z`;
+  }
+}
+
+export const ChartMarkers = memo(function ChartMarkers({
+  layout,
+  small,
+}: {
+  layout: ChartLayout;
+  small: boolean;
+}): ReactNode {
+  const colors = useColors();
+  const format = useFormat();
+  return (
+    <Svg width={layout.width} height={layout.height} style={StyleSheet.absoluteFill}>
+      <G strokeWidth={small ? 1 : 2} strokeLinejoin="round">
+        {layout.points.map((point) => {
+          const { id, comparator } = point.result;
+          const ink = colors[flagColor(point.result)];
+          return (
+            <Path
+              key={id}
+              testID="chart-point"
+              d={outline(point, small ? 2 : 4.5)}
+              stroke={ink}
+              fill={comparator ? colors.surface : ink}
+            />
+          );
+        })}
+      </G>
+      <G fontFamily={fonts.strong} fontSize={typography.label.fontSize} textAnchor="middle">
+        {pointLabels(layout).map(({ x, y, result }) => (
+          <Text
+            key={result.id}
+            x={x}
+            y={y + 4}
+            fill={shownFlag(result) === 'normal' ? colors.text : colors[flagColor(result)]}
+          >
+            {format.decimal(result.display)}
+          </Text>
+        ))}
+      </G>
+    </Svg>
+  );
+});

@@ -1,0 +1,113 @@
+import type { Result } from '@lab/core/api/results';
+import { isOutOfRange } from '@lab/core/rules/flag';
+import { useMemo, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View, type GestureResponderEvent } from 'react-native';
+import { useFormat } from '../../../i18n/use-format';
+import { Column } from '../../../ui/layout';
+import { Text } from '../../../ui/text';
+import { makeStyles } from '../../../ui/theme';
+import { useReadingText } from '../use-reading-text';
+import { ChartGround } from './chart-ground';
+import { CHART_HEIGHT, hasOneRange, layOutChart, type Measured } from './chart-layout';
+import { ChartLine } from './chart-line';
+import { ChartMarkers } from './chart-markers';
+
+/** The width that a full-size marker needs. */
+const MARKER_ROOM = 10;
+
+interface Props {
+  /** Two or more, oldest first. */
+  results: Measured[];
+  timezone: string;
+  picked: Result | undefined;
+  onPick: (result: Result) => void;
+}
+
+function useSpokenSummary(results: Measured[], timezone: string): string {
+  const { t } = useTranslation('results');
+  const format = useFormat();
+  const text = useReadingText();
+  const [first, latest] = [results[0], results.at(-1)];
+  if (!first || !latest) return '';
+  return t('trend.summary', {
+    name: format.name(latest),
+    results: t('measured', { count: results.length }),
+    from: format.day(first.takenAt, timezone, 'long'),
+    to: format.day(latest.takenAt, timezone, 'long'),
+    lowest: text.amount(results.reduce((a, b) => (b.value < a.value ? b : a))),
+    highest: text.amount(results.reduce((a, b) => (b.value > a.value ? b : a))),
+    latest: text.amount(latest),
+    outOfRange: results.filter(isOutOfRange).length,
+  });
+}
+
+export function TrendChart({ results, timezone, picked, onPick }: Props): ReactNode {
+  const { t } = useTranslation('results');
+  const styles = useStyles();
+  const summary = useSpokenSummary(results, timezone);
+  const [width, setWidth] = useState(0);
+  const layout = useMemo(() => (width > 0 ? layOutChart(results, width) : null), [results, width]);
+  const isCrowded = results.length * MARKER_ROOM > width;
+  const cursor = layout?.points.find(({ result }) => result === picked);
+  const notes = [
+    !hasOneRange(results) && t('trend.rangeChanged'),
+    results.some(({ comparator }) => comparator) && t('trend.hollow'),
+    layout?.logarithmic && t('trend.logarithmic'),
+  ].filter(Boolean);
+
+  function pickNearest({ nativeEvent: { locationX, locationY } }: GestureResponderEvent): void {
+    // Height counts a little, to tell apart the results of one day.
+    const distance = ({ x, y }: { x: number; y: number }): number =>
+      Math.hypot(x - locationX, (y - locationY) / 10);
+    const nearest = layout?.points.reduce((a, b) => (distance(b) < distance(a) ? b : a));
+    if (nearest) onPick(nearest.result);
+  }
+
+  return (
+    <Column gap="xs">
+      <View
+        accessible
+        role="img"
+        aria-label={summary}
+        style={styles.frame}
+        // A screen further back in a browser's stack has no width.
+        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || width)}
+        onStartShouldSetResponder={() => true}
+        onResponderMove={pickNearest}
+        onResponderRelease={pickNearest}
+      >
+        {layout && (
+          <View aria-hidden style={styles.layers}>
+            <ChartGround layout={layout} timezone={timezone} />
+            {cursor && (
+              <View
+                style={[
+                  styles.cursor,
+                  {
+                    left: cursor.x - 1,
+                    top: layout.plot.top,
+                    height: layout.plot.bottom - layout.plot.top,
+                  },
+                ]}
+              />
+            )}
+            <ChartLine layout={layout} thin={isCrowded} />
+            <ChartMarkers layout={layout} small={isCrowded} />
+          </View>
+        )}
+      </View>
+      {notes.length > 0 && (
+        <Text variant="label" color="muted">
+          {notes.join(' ')}
+        </Text>
+      )}
+    </Column>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  frame: { height: CHART_HEIGHT, userSelect: 'none' },
+  layers: { flex: 1, pointerEvents: 'none' },
+  cursor: { position: 'absolute', width: 2, backgroundColor: colors.accent },
+}));
