@@ -1,5 +1,6 @@
 import { execFile } from 'node:child_process';
 import { existsSync } from 'node:fs';
+import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { promisify } from 'node:util';
 import { chromium } from 'playwright-core';
@@ -106,3 +107,13 @@ export const see = (page, text) => page.getByText(text).filter({ visible: true }
 /** Taps the control with exactly this accessible name, or one that matches a pattern. */
 export const tap = (page, name, role = 'button') =>
   page.getByRole(role, { name, exact: true }).last().click();
+
+/** What axe finds against WCAG 2.2 AA on the screen as it stands. */
+export async function accessProblems(page) {
+  await page.evaluate(await readFile(require.resolve('axe-core/axe.min.js'), 'utf8'));
+  const { violations } = await page.evaluate(
+    (runOnly) => globalThis.axe.run({ runOnly }),
+    ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'],
+  );
+  return violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
+}

@@ -142,6 +142,6 @@ export function usePush(): void {
     if (!orderId) return;
     Notifications.clearLastNotificationResponse();
     void queries.invalidateQueries();
-    router.push(`/report/${orderId}`);
+    router.push(`/report/${orderId}?from=push`);
   }, [tapped, queries]);
 }
