@@ -1,7 +1,7 @@
 import { metersAlong } from '@lab/core/rules/distance';
 import { findRoute } from '@lab/server/features/routing/find-route';
 import { createImportCache } from '@lab/server/infra/import-cache';
-import { openDatabase } from '@lab/server/infra/database';
+import { connectDatabase } from '@lab/server/infra/database';
 import { ok } from '../support/client';
 import { useLab } from '../support/lab';
 import { askRoute, importMap, streetGrid } from '../support/osm-file';
@@ -91,7 +91,7 @@ test('starts from the street, not from a nearer road that leads nowhere', async 
 
 test('a server that has not yet heard of an import does not mix old roads with new', async () => {
   const [west, east] = [at(55.76, 37.5), at(55.76, 37.9)];
-  const db = openDatabase(lab.databaseUrl, 1);
+  const db = await connectDatabase(lab.databaseUrl, 1);
   const unaware = { db, cache: createImportCache(db) };
   try {
     await importMap(lab, road(west, CENTRE, east));
