@@ -11,6 +11,7 @@ import { Column } from '../../ui/layout';
 import { QueryState } from '../../ui/query-state';
 import { Text } from '../../ui/text';
 import { useToday } from '../cities/use-cities';
+import { givenName } from '../people/given-name';
 import { useChosenPerson } from '../people/use-people';
 import { PreparationCard } from './preparation-card';
 import { TestRanges } from './test-ranges';
@@ -65,7 +66,7 @@ function Topics({ texts, analytes, subject }: TopicsProps): ReactNode {
 export function TestGuide({ test }: { test: IndexedTest }): ReactNode {
   const person = useChosenPerson('order');
   const subject = subjectOn(person, useToday());
-  const reader = { ...subject, name: person.dependantId ? person.name : null };
+  const reader = { ...subject, name: person.dependantId ? givenName(person.name) : null };
   return (
     <QueryState query={useTestDetails()}>
       {(details) => {

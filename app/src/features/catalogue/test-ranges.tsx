@@ -6,6 +6,7 @@ import { Accordion } from '../../ui/accordion';
 import { Card, RowsCard } from '../../ui/card';
 import { SectionHeader } from '../../ui/section-header';
 import { PersonChips } from '../people/person-chips';
+import { usePeople } from '../people/use-people';
 import { hasBounds, RangeTable, type Reader } from './range-table';
 
 interface Props {
@@ -17,11 +18,13 @@ interface Props {
 export function TestRanges({ analytes, reader }: Props): ReactNode {
   const { t } = useTranslation('catalogue');
   const format = useFormat();
+  const hasFamily = usePeople('order').length > 1;
+  const hasRanges = analytes.some(({ ranges }) => ranges.some(hasBounds));
   const [first] = analytes;
   if (!first) return null;
   return (
     <>
-      {analytes.some(({ ranges }) => ranges.some(hasBounds)) && <PersonChips purpose="order" />}
+      {hasFamily && hasRanges && <PersonChips purpose="order" />}
       {analytes.length === 1 ? (
         <Card>
           <RangeTable standsAlone analyte={first} reader={reader} />
