@@ -18,3 +18,10 @@ export function highlight(name: string, matched: ReadonlySet<string>): TextPart[
   parts.push({ text: name.slice(from), isMatch: false });
   return parts.filter((part) => part.text);
 }
+
+export const highlightsAlike = (
+  name: string,
+  one: ReadonlySet<string> | undefined,
+  other: ReadonlySet<string> | undefined,
+): boolean =>
+  one === other || wordsOf(name).every(({ text }) => !one?.has(text) === !other?.has(text));

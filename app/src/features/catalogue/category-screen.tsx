@@ -3,13 +3,15 @@ import { useLocalSearchParams } from 'expo-router';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../i18n/use-format';
+import { List } from '../../ui/list';
 import { OfflineBanner } from '../../ui/offline-banner';
 import { QueryState } from '../../ui/query-state';
 import { SearchField } from '../../ui/search-field';
 import { categoryOf, UNCATEGORISED } from './categories';
 import { CorrectionNotice } from './correction-notice';
+import { ListedTest } from './listed-test';
+import { MatchList } from './match-list';
 import { ShoppingScreen } from './shopping-screen';
-import { TestList } from './test-list';
 import { useCatalogue } from './use-catalogue';
 import { useSearchIndex } from './use-search-index';
 
@@ -30,6 +32,7 @@ export function CategoryScreen(): ReactNode {
     [index, query],
   );
 
+  const banner = <OfflineBanner query={catalogue} />;
   const englishName = tests.find((test) => test.categoryEn)?.categoryEn;
   return (
     <ShoppingScreen
@@ -44,20 +47,36 @@ export function CategoryScreen(): ReactNode {
       }
     >
       <QueryState query={catalogue}>
-        {(data) => (
-          <TestList
-            catalogue={data}
-            tests={answer ? bestMatches(answer) : tests}
-            words={answer?.words}
-            onRefresh={catalogue.refetch}
-            header={
-              <>
-                <OfflineBanner query={catalogue} />
-                {answer && <CorrectionNotice found={answer} />}
-              </>
-            }
-          />
-        )}
+        {(data) =>
+          answer || tests.length === 0 ? (
+            <MatchList
+              catalogue={data}
+              query={query}
+              tests={answer ? bestMatches(answer) : []}
+              words={answer?.words}
+              header={
+                <>
+                  {banner}
+                  {answer && <CorrectionNotice found={answer} />}
+                </>
+              }
+            />
+          ) : (
+            <List
+              data={tests}
+              header={banner}
+              onRefresh={catalogue.refetch}
+              renderItem={({ item, index: at }) => (
+                <ListedTest
+                  test={item}
+                  catalogue={data}
+                  first={at === 0}
+                  last={at === tests.length - 1}
+                />
+              )}
+            />
+          )
+        }
       </QueryState>
     </ShoppingScreen>
   );

@@ -8,9 +8,10 @@ import { RowsCard } from '../../ui/card';
 import { ListRow } from '../../ui/list-row';
 import { Sheet } from '../../ui/sheet';
 import { TextField } from '../../ui/text-field';
+import { setSearchQuery } from './search-query';
 
 /** Takes a list with its line breaks, which the one-line search field would lose. */
-export function PasteListButton({ onSearch }: { onSearch: (query: string) => void }): ReactNode {
+export function PasteListButton(): ReactNode {
   const { t } = useTranslation('catalogue');
   /** Null while the sheet is closed. */
   const [text, setText] = useState<string | null>(null);
@@ -18,7 +19,7 @@ export function PasteListButton({ onSearch }: { onSearch: (query: string) => voi
 
   function search(): void {
     setText(null);
-    onSearch(items.join('; '));
+    setSearchQuery(items.join('; '));
   }
 
   return (
