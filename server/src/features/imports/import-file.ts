@@ -48,12 +48,15 @@ export async function importFile(
   }
 
   const { columns } = kindNamed(name);
-  const sheet =
-    format === 'xlsx'
-      ? await readXlsx(file, (rows) => hasWholeHeader(rows, columns), options.sheet)
-      : await readCsv(file, (rows) => mostColumnsNamed(rows, columns), {
-          encoding: options.encoding,
-          onProgress: (bytes) => options.onProgress?.(Math.min(1, bytes / size)),
-        });
+  const { encoding, onProgress } = options;
+  if (format === 'xlsx') {
+    const sheet = await readXlsx(file, (rows) => hasWholeHeader(rows, columns), options.sheet);
+    onProgress?.(1);
+    return importSheet(db, name, sheet, options);
+  }
+  const sheet = await readCsv(file, (rows) => mostColumnsNamed(rows, columns), {
+    encoding,
+    onProgress: (bytes) => onProgress?.(Math.min(1, bytes / size)),
+  });
   return importSheet(db, name, sheet, options);
 }

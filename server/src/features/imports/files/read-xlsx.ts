@@ -11,7 +11,8 @@ interface Table {
   data: unknown[][];
 }
 
-const MAX_UNPACKED_MEGABYTES = 200;
+// Reading takes about fifteen times this much memory.
+const MAX_UNPACKED_MEGABYTES = 80;
 // A spreadsheet stores 8.7 as 8.6999999999999993, and shows no more digits than this.
 const SHOWN_DIGITS = 15;
 
