@@ -1,12 +1,12 @@
 import type { ReportSource } from '@lab/core/rules/derive-report';
 import { ApiError } from '../../http/api-error';
 import { preparedQuery, type Database } from '../../infra/database';
+import { instant, PACKED_ROW, unpackRow, type PackedRow } from './packed-rows';
 
 /** All that the lab holds on a sampled order's results, withdrawn values included. */
 export type Ledger = Omit<ReportSource, 'analyteNames'>;
 
-const instant = (column: string): string =>
-  `to_char(${column} at time zone 'UTC', 'YYYY-MM-DD"T"HH24":"MI":"SS.MS"Z"')`;
+type PackedLedger = Omit<Ledger, 'rows'> & { rows: PackedRow[] };
 
 const list = (query: string): string =>
   `(select coalesce(json_agg(item), '[]') from (${query}) item)`;
@@ -17,22 +17,7 @@ const TESTS = `
     turnaround_days as "turnaroundDays", analyte_ids::text[] as "analyteIds"
   from order_lines line where order_id = orders.id order by position`;
 
-const ROWS = `
-  select seq, version, ${instant('published_at')} as "publishedAt", key, state,
-    test_id::text as "testId", analyte_id::text as "analyteId", name, name_en as "nameEn",
-    case
-      when digits is not null
-        then json_build_object('kind', 'number', 'comparator', comparator, 'digits', digits)
-      when text_value is not null then json_build_object('kind', 'text', 'text', text_value)
-    end as value,
-    case when num_nonnulls(range_low, range_high, range_text) > 0 then json_build_object(
-      'low', range_low::text, 'high', range_high::text, 'text', range_text,
-      'condition', range_condition, 'conditionEn', range_condition_en)
-    end as range,
-    unit, unit_en as "unitEn", own_range as "ownRange", conditional_ranges as "conditionalRanges",
-    flag, marks, expected_text as "expectedText", expected_text_en as "expectedTextEn",
-    loinc, method, comment, reason
-  from results where order_id = orders.id order by seq`;
+const ROWS = `select ${PACKED_ROW} from results where order_id = orders.id order by seq`;
 
 const MAILS = `
   select recipient as to, ${instant('at')} as "sentAt", report_version as version
@@ -48,19 +33,21 @@ const LEDGERS = `
       'timezone', (select timezone from cities where id = orders.city_id),
       'orderedAt', ${instant('created_at')}, 'takenAt', ${instant('taken_at')},
       'version', report_version) as heading,
-    ${list(TESTS)} as tests, ${list(ROWS)} as rows, ${list(MAILS)} as mails
+    ${list(TESTS)} as tests, to_json(array(${ROWS})) as rows, ${list(MAILS)} as mails
   from orders where taken_at is not null`;
 
 // PostgreSQL keeps the plan of the first, and plans the second anew for each list.
-const findOne = preparedQuery<Ledger>(`${LEDGERS} and id = :orderId`);
-const findMany = preparedQuery<Ledger>(`${LEDGERS} and id = any (:orderIds::uuid[])`);
+const findOne = preparedQuery<PackedLedger>(`${LEDGERS} and id = :orderId`);
+const findMany = preparedQuery<PackedLedger>(`${LEDGERS} and id = any (:orderIds::uuid[])`);
+
+const unpack = (packed: PackedLedger): Ledger => ({ ...packed, rows: packed.rows.map(unpackRow) });
 
 export const noReport = (): ApiError =>
   new ApiError(404, 'no_report', 'This order has no results yet');
 
 /** Undefined until the sample is taken. The caller has checked access. */
 export async function findLedger(db: Database, orderId: string): Promise<Ledger | undefined> {
-  return (await findOne(db, { orderId }))[0];
+  return (await findOne(db, { orderId })).map(unpack)[0];
 }
 
 export async function readLedger(db: Database, orderId: string): Promise<Ledger> {
@@ -70,5 +57,5 @@ export async function readLedger(db: Database, orderId: string): Promise<Ledger>
 }
 
 export async function readLedgers(db: Database, orderIds: readonly string[]): Promise<Ledger[]> {
-  return orderIds.length === 0 ? [] : findMany(db, { orderIds });
+  return orderIds.length === 0 ? [] : (await findMany(db, { orderIds })).map(unpack);
 }

@@ -11,15 +11,16 @@ const en = {
   atSampling: 'at sampling',
   orderOf: 'Order of',
   order: 'order',
-  number: (number: string) => `#${number}`,
+  number: (number: string): string => `#${number}`,
   taken: 'Sample taken',
   published: 'Results issued',
   changed: 'Report corrected',
   version: 'version',
   correctedReport: 'Corrected report',
-  partialReport: (ready: number, total: number) => `Partial report: ${ready} of ${total} ready`,
-  outOfRange: (count: number, total: number) => `Out of range: ${count} of ${total}`,
-  andMore: (count: number) => `and ${count} more`,
+  partialReport: (ready: number, total: number): string =>
+    `Partial report: ${ready} of ${total} ready`,
+  outOfRange: (count: number, total: number): string => `Out of range: ${count} of ${total}`,
+  andMore: (count: number): string => `and ${count} more`,
   critical: 'The lab has marked a value as critical. Contact a doctor now.',
   columns: {
     name: 'Analyte',
@@ -43,19 +44,19 @@ const en = {
   comment: 'Comment',
   conditionalRanges: 'The range depends on a condition:',
   notPerformed: 'Not performed',
-  expectedOn: (date: string) => `Expected by ${date}`,
+  expectedOn: (date: string): string => `Expected by ${date}`,
   awaited: 'Not ready yet',
   otherValues: 'Other values',
-  correction: (when: string) => `* Correction of ${when}`,
-  wasAndIs: (was: string, is: string) => `was ${was}; now ${is}`,
+  correction: (when: string): string => `* Correction of ${when}`,
+  wasAndIs: (was: string, is: string): string => `was ${was}; now ${is}`,
   reason: 'Reason',
-  withdrawal: (when: string) =>
+  withdrawal: (when: string): string =>
     `On ${when} the lab withdrew a value issued in error. Do not use earlier copies of this report.`,
-  legend: (offset: string) =>
+  legend: (offset: string): string =>
     `Ranges are for the day of sampling. Previous is the last result in the same unit. Times are UTC${offset}.`,
   noDiagnosis: 'Results are not a diagnosis. Discuss them with a doctor.',
-  page: (page: number, pages: number) => `Page ${page} of ${pages}`,
-  mail: (patient: string, order: string) =>
+  page: (page: number, pages: number): string => `Page ${page} of ${pages}`,
+  mail: (patient: string, order: string): string =>
     `The laboratory results of ${patient} (order ${order}) are attached. They were sent at the request of the patient or their representative.`,
 };
 
