@@ -14,7 +14,7 @@ import { Text } from '../../ui/text';
 import { space } from '../../ui/theme';
 import { useCart } from '../cart/use-cart';
 import { ListItemCard, type Choice } from './list-item-card';
-import { TestSection } from './test-list';
+import { TestSection } from './test-section';
 import type { Catalogue } from './use-catalogue';
 
 const MAX_PANELS = 3;
