@@ -28,11 +28,12 @@ export async function listOrders(
   const orders = visibleOrders(deps.db, actor);
   if (status) orders.where({ status });
   if (officeId) orders.where('orders.officeId', officeId);
-  const found = await searchOrders(
-    deps.db,
-    { typed: q, officeId: actor.officeId ?? officeId },
-    { orders, after: cursor && readCursor(cursor, recordId), count: limit + 1 },
-  );
+  const found = await searchOrders(deps.db, q, {
+    orders,
+    limitedTo: { officeId: actor.officeId ?? officeId, status },
+    after: cursor && readCursor(cursor, recordId),
+    count: limit + 1,
+  });
   return readPage(deps, actor, 'list orders', { found, limit });
 }
 

@@ -90,7 +90,7 @@ export function placeOrder(
     const lines = await priceLines(trx, { cityId: city.id, date, testIds });
     const bill = { total: sumOf(lines.map(({ amount }) => amount)), currency: city.currency };
     if (expectedTotal && !sameAmount(expectedTotal, bill.total)) {
-      throw new ApiError(409, 'total_changed', 'The total has changed', { ...bill, lines });
+      throw new ApiError(409, 'total_changed', 'The total has changed', bill);
     }
 
     const orderId = await insertOrder(trx, {

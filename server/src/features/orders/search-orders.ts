@@ -1,4 +1,5 @@
 import { readOrderNumber } from '@lab/core/rules/order-number';
+import type { OrderStatus } from '@lab/core/rules/order-status';
 import type { Knex } from 'knex';
 import type { Database } from '../../infra/database';
 import { normalisePhone } from '../auth/phone-number';
@@ -6,6 +7,8 @@ import { normalisePhone } from '../auth/phone-number';
 interface Search {
   /** The orders to look among. */
   orders: Knex.QueryBuilder;
+  /** What `orders` is already limited to, which decides the index to read. */
+  limitedTo: { officeId?: string; status?: OrderStatus };
   /** The id of the previous page's last order. */
   after: string | undefined;
   count: number;
@@ -49,15 +52,15 @@ function byNumberOrPhone(typed: string, search: Search) {
  * Steps through the distinct words that begin as typed, and takes the newest orders of each. The
  * work depends on how many such words there are, not on how many orders bear them.
  */
-async function byName(db: Database, typed: string, officeId: string | undefined, search: Search) {
+async function byName(db: Database, typed: string, search: Search) {
+  const { officeId, status } = search.limitedTo;
   const [first, ...others] = await db
     .from(db.raw('unnest(name_words(?)) as word', [typed]))
     .pluck<string[]>('word');
   if (!first) return [];
-  const indexed = db('orderNameWords as named').where(
-    officeId ? { 'named.officeId': officeId } : {},
-  );
-  const nextWord = indexed
+  const inOffice = officeId ? { 'named.officeId': officeId } : {};
+  const nextWord = db('orderNameWords as named')
+    .where(inOffice)
     .where('named.word', '<=', first.length < SHORTEST_BEGINNING ? first : first + LAST_CHARACTER)
     .orderBy('named.word')
     .limit(1)
@@ -66,7 +69,10 @@ async function byName(db: Database, typed: string, officeId: string | undefined,
   search.orders
     .join('orderNameWords as named', 'named.orderId', 'orders.id')
     .whereRaw('named.word = words.word')
-    .where(officeId ? { 'named.officeId': officeId } : {});
+    .where(inOffice);
+  // Few orders have these statuses. This lets their index be read side by side with the name's.
+  if (status && status !== 'completed')
+    search.orders.whereRaw('named.created_at = orders.created_at');
   for (const other of others) search.orders.whereRaw('strpos(all_words, ?) > 0', [` ${other}`]);
   const { rows } = await db.raw<{ rows: { id: string }[] }>(
     `with recursive words (word) as (
@@ -86,13 +92,13 @@ async function byName(db: Database, typed: string, officeId: string | undefined,
 /** The ids of the newest orders that fit what was typed: a number, a phone, a name or nothing. */
 export async function searchOrders(
   db: Database,
-  { typed, officeId }: { typed: string | undefined; officeId: string | undefined },
+  typed: string | undefined,
   search: Search,
 ): Promise<string[]> {
   const found = !typed
     ? await newest(search)
     : /\p{L}/u.test(typed)
-      ? await byName(db, typed, officeId, search)
+      ? await byName(db, typed, search)
       : await byNumberOrPhone(typed, search);
   return found.map(({ id }) => id);
 }
