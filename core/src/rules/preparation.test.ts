@@ -21,9 +21,11 @@ test('each distinct instruction appears once, with its tests', () => {
     blood: 'Не есть 4 часа.',
   };
   expect(mergePreparation(Object.keys(texts), (test) => texts[test])).toEqual([
-    { text: 'Не есть 8–12 часов.', tests: ['glucose', 'ferritin'] },
-    { text: 'Приём лекарств обсудить с врачом.', tests: ['glucose', 'ferritin'] },
-    { text: 'Не есть 4 часа.', tests: ['blood'] },
+    {
+      instructions: ['Не есть 8–12 часов.', 'Приём лекарств обсудить с врачом.'],
+      tests: ['glucose', 'ferritin'],
+    },
+    { instructions: ['Не есть 4 часа.'], tests: ['blood'] },
   ]);
 });
 

@@ -50,23 +50,36 @@ const wordingOf = (instruction: string): string =>
     .replace(/\s*[-–—]\s*/g, '-')
     .replace(/[.;!\s]+$/, '');
 
-export interface Instruction<Test> {
-  text: string;
+interface InstructionGroup<Test> {
   tests: Test[];
+  instructions: string[];
 }
 
-/** Each distinct instruction once, with the tests that it is for. None is dropped or reworded. */
+/**
+ * Each distinct instruction once, grouped by the tests that it is for, the most widely shared
+ * first. None is dropped or reworded: only the lab can say that one makes another needless.
+ */
 export function mergePreparation<Test>(
   tests: readonly Test[],
   preparationOf: (test: Test) => string | null | undefined,
-): Instruction<Test>[] {
-  const merged = new Map<string, Instruction<Test>>();
-  for (const test of tests) {
+): InstructionGroup<Test>[] {
+  const distinct = new Map<string, { text: string; places: Set<number> }>();
+  tests.forEach((test, place) => {
     for (const text of instructionsOf(preparationOf(test))) {
-      const instruction = merged.get(wordingOf(text)) ?? { text, tests: [] };
-      if (!instruction.tests.includes(test)) instruction.tests.push(test);
-      merged.set(wordingOf(text), instruction);
+      const instruction = distinct.get(wordingOf(text)) ?? { text, places: new Set() };
+      instruction.places.add(place);
+      distinct.set(wordingOf(text), instruction);
     }
+  });
+  const groups = new Map<string, InstructionGroup<Test>>();
+  for (const { text, places } of distinct.values()) {
+    const key = [...places].join();
+    const group = groups.get(key) ?? {
+      tests: tests.filter((_, place) => places.has(place)),
+      instructions: [],
+    };
+    group.instructions.push(text);
+    groups.set(key, group);
   }
-  return [...merged.values()];
+  return [...groups.values()].sort((a, b) => b.tests.length - a.tests.length);
 }

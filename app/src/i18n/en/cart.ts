@@ -17,7 +17,7 @@ export const cart = {
   place: 'Place order',
   placeFor: 'Place order for {{total}}',
   newTotal: 'The total has changed',
-  newTotalHint: 'It was {{was}} and is now {{total}}. The order is not placed yet.',
+  newTotalHint: 'It is now {{total}}. The order is not placed yet.',
   alreadyPlaced: {
     title: 'Your earlier try went through',
     message: 'That order was placed before you changed the cart. Check it before placing another.',

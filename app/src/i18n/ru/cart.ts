@@ -20,7 +20,7 @@ export const cart: Translation<typeof english> = {
   place: 'Оформить с оплатой на месте',
   placeFor: 'Оформить за {{total}}',
   newTotal: 'Сумма изменилась',
-  newTotalHint: 'Было {{was}}, стало {{total}}. Заказ ещё не оформлен.',
+  newTotalHint: 'Теперь анализы стоят {{total}}. Заказ ещё не оформлен.',
   alreadyPlaced: {
     title: 'Прошлая попытка удалась',
     message:

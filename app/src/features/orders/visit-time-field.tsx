@@ -1,0 +1,59 @@
+import { MAX_PAGE_SIZE } from '@lab/core/api/fields';
+import { listHomeSlots } from '@lab/core/api/orders';
+import { useQuery } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useErrorText } from '../../i18n/use-error-text';
+import { useApi } from '../../infra/services';
+import { Banner } from '../../ui/banner';
+import { Chip } from '../../ui/chip';
+import { Field } from '../../ui/field';
+import { useBoundField } from '../../ui/form';
+import { Row } from '../../ui/layout';
+import { Skeleton } from '../../ui/skeleton';
+import { size } from '../../ui/theme';
+import { slotText } from './slot-text';
+
+export function VisitTimeField({ cityId, date }: { cityId: string; date: string }): ReactNode {
+  const { t } = useTranslation(['orders', 'common']);
+  const api = useApi();
+  const errorText = useErrorText();
+  const { value, onChange, error } = useBoundField<string>();
+  const slots = useQuery({
+    queryKey: ['home-slots', cityId, date],
+    queryFn: () => api.call(listHomeSlots, { query: { cityId, date, limit: MAX_PAGE_SIZE } }),
+    staleTime: 0,
+  });
+
+  if (!slots.data) {
+    if (!slots.error) return <Skeleton height={size.touch} />;
+    const retry = { label: t('common:tryAgain'), onPress: slots.refetch };
+    return <Banner message={errorText(slots.error)} action={retry} />;
+  }
+  const { items, homeService } = slots.data;
+  if (items.every(({ available }) => available === 0)) {
+    const message = t(homeService ? 'visit.noSlots' : 'errors.no_home_service');
+    return <Banner tone={error ? 'high' : 'notice'} message={message} />;
+  }
+  return (
+    <Field label={t('visit.time')} hideLabel error={error}>
+      <Row role="radiogroup" aria-label={t('visit.time')} wrap>
+        {items.map(({ slotWindow, available }) => {
+          const places = available > 0 ? t('visit.places', { count: available }) : t('visit.full');
+          return (
+            <Chip
+              key={slotWindow}
+              grow
+              label={slotText(slotWindow)}
+              caption={places}
+              aria-label={`${slotText(slotWindow)}, ${places}`}
+              disabled={available === 0}
+              selected={slotWindow === value && available > 0}
+              onPress={() => onChange(slotWindow)}
+            />
+          );
+        })}
+      </Row>
+    </Field>
+  );
+}
