@@ -1,5 +1,5 @@
 import { shownFlag } from '@lab/core/rules/flag';
-import { memo, type ReactNode } from 'react';
+import { Fragment, memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Svg, { G, Path, Text } from 'react-native-svg';
 import { useFormat } from '../../../i18n/use-format';
@@ -51,16 +51,27 @@ export const ChartMarkers = memo(function ChartMarkers({
         })}
       </G>
       <G fontFamily={fonts.strong} fontSize={typography.label.fontSize} textAnchor="middle">
-        {pointLabels(layout).map(({ x, y, result }) => (
-          <Text
-            key={result.id}
-            x={x}
-            y={y + 4}
-            fill={shownFlag(result) === 'normal' ? colors.text : colors[flagColor(result)]}
-          >
-            {format.decimal(result.display)}
-          </Text>
-        ))}
+        {pointLabels(layout).map(({ x, y, result }) => {
+          const label = { x, y: y + 4, children: format.decimal(result.display) };
+          const isOnBand = layout.bands.some(
+            (band) => x >= band.left && x <= band.right && y >= band.top && y <= band.bottom,
+          );
+          return (
+            <Fragment key={result.id}>
+              {/* A halo, so that no line runs through the digits. */}
+              <Text
+                {...label}
+                stroke={isOnBand ? colors.normalTint : colors.surface}
+                strokeWidth={5}
+                strokeLinejoin="round"
+              />
+              <Text
+                {...label}
+                fill={shownFlag(result) === 'normal' ? colors.text : colors[flagColor(result)]}
+              />
+            </Fragment>
+          );
+        })}
       </G>
     </Svg>
   );

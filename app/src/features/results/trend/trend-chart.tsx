@@ -1,12 +1,12 @@
 import type { Result } from '@lab/core/api/results';
 import { isOutOfRange } from '@lab/core/rules/flag';
-import { useMemo, useState, type ReactNode } from 'react';
+import { useMemo, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type GestureResponderEvent } from 'react-native';
 import { useFormat } from '../../../i18n/use-format';
 import { Column } from '../../../ui/layout';
 import { Text } from '../../../ui/text';
-import { makeStyles } from '../../../ui/theme';
+import { makeStyles, space } from '../../../ui/theme';
 import { useReadingText } from '../use-reading-text';
 import { ChartGround } from './chart-ground';
 import { CHART_HEIGHT, hasOneRange, layOutChart, type Measured } from './chart-layout';
@@ -48,6 +48,7 @@ export function TrendChart({ results, timezone, picked, onPick }: Props): ReactN
   const summary = useSpokenSummary(results, timezone);
   const [width, setWidth] = useState(0);
   const layout = useMemo(() => (width > 0 ? layOutChart(results, width) : null), [results, width]);
+  const touchStart = useRef({ pageX: 0, pageY: 0 });
   const isCrowded = results.length * MARKER_ROOM > width;
   const cursor = layout?.points.find(({ result }) => result === picked);
   const notes = [
@@ -64,6 +65,13 @@ export function TrendChart({ results, timezone, picked, onPick }: Props): ReactN
     if (nearest) onPick(nearest.result);
   }
 
+  function pickIfSideways(event: GestureResponderEvent): void {
+    const { pageX, pageY } = event.nativeEvent;
+    const start = touchStart.current;
+    if (Math.abs(pageX - start.pageX) > Math.abs(pageY - start.pageY) + space.xs)
+      pickNearest(event);
+  }
+
   return (
     <Column gap="xs">
       <View
@@ -74,7 +82,10 @@ export function TrendChart({ results, timezone, picked, onPick }: Props): ReactN
         // A screen further back in a browser's stack has no width.
         onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || width)}
         onStartShouldSetResponder={() => true}
-        onResponderMove={pickNearest}
+        onResponderGrant={({ nativeEvent: { pageX, pageY } }) =>
+          void (touchStart.current = { pageX, pageY })
+        }
+        onResponderMove={pickIfSideways}
         onResponderRelease={pickNearest}
       >
         {layout && (
@@ -109,5 +120,5 @@ export function TrendChart({ results, timezone, picked, onPick }: Props): ReactN
 const useStyles = makeStyles((colors) => ({
   frame: { height: CHART_HEIGHT, userSelect: 'none' },
   layers: { flex: 1, pointerEvents: 'none' },
-  cursor: { position: 'absolute', width: 2, backgroundColor: colors.accent },
+  cursor: { position: 'absolute', width: 2, opacity: 0.5, backgroundColor: colors.accent },
 }));

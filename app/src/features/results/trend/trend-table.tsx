@@ -10,7 +10,7 @@ import { Touchable } from '../../../ui/touchable';
 import { ResultBadges } from '../result-value';
 import { useReadingText } from '../use-reading-text';
 
-export function TableHead({ unit }: { unit: string }): ReactNode {
+export function TableHead({ unit, withFlags }: { unit: string; withFlags: boolean }): ReactNode {
   const { t } = useTranslation('results');
   return (
     <View style={[styles.cells, styles.head]}>
@@ -20,9 +20,11 @@ export function TableHead({ unit }: { unit: string }): ReactNode {
       <Text variant="label" color="muted" align="right">
         {unit || t('trend.columns.value')}
       </Text>
-      <Text variant="label" color="muted" style={styles.flag}>
-        {t('trend.columns.flag')}
-      </Text>
+      {withFlags && (
+        <Text variant="label" color="muted" style={styles.flag}>
+          {t('trend.columns.flag')}
+        </Text>
+      )}
     </View>
   );
 }
@@ -33,6 +35,7 @@ interface Props {
   /** Where another sample was taken within a day. */
   withTime: boolean;
   withRange: boolean;
+  withFlags: boolean;
 }
 
 export const TableRow = memo(function TableRow({
@@ -40,6 +43,7 @@ export const TableRow = memo(function TableRow({
   timezone,
   withTime,
   withRange,
+  withFlags,
 }: Props): ReactNode {
   const { t } = useTranslation('results');
   const format = useFormat();
@@ -63,9 +67,11 @@ export const TableRow = memo(function TableRow({
         <Text strong align="right">
           {format.decimal(result.display)}
         </Text>
-        <View style={styles.flag}>
-          <ResultBadges result={result} />
-        </View>
+        {withFlags && (
+          <View style={styles.flag}>
+            <ResultBadges result={result} />
+          </View>
+        )}
       </View>
       {remarks.length > 0 && (
         <Text variant="label" color="muted">

@@ -54,6 +54,7 @@ export function TrendView({ trend, latest, reports, header, onUnit, onRefresh }:
   const timezoneOf = ({ orderId }: Result): string =>
     (reports.find((report) => report.orderId === orderId) ?? latest.report).timezone;
   const withRange = !hasOneRange(results);
+  const withFlags = results.some(({ flag, marks }) => flag !== 'none' || marks.length > 0);
   const name = format.name(latest.result);
 
   return (
@@ -101,13 +102,14 @@ export function TrendView({ trend, latest, reports, header, onUnit, onRefresh }:
         renderItem={({ item: line, index }) => (
           <CardSlice first={index === 0} last={index === lines.length - 1}>
             {line === 'head' ? (
-              <TableHead unit={text.unit(latest.result)} />
+              <TableHead unit={text.unit(latest.result)} withFlags={withFlags} />
             ) : (
               <TableRow
                 result={line}
                 timezone={timezoneOf(line)}
                 withTime={areClose(line, lines[index - 1]) || areClose(line, lines[index + 1])}
                 withRange={withRange}
+                withFlags={withFlags}
               />
             )}
           </CardSlice>
