@@ -85,6 +85,7 @@ test('a report that changed after it was sent offers to go again, and its PDF is
   await tap(page, 'Back');
   await ok(publishValues(operator, order, [[analytes[0], 6.222]], { reason: 'Typing error' }));
 
+  await tap(page, /Results/, 'tab');
   await tap(page, new RegExp(order.number));
   await tap(page, 'Send again');
   await page.getByText('The report has changed since it was sent').waitFor({ state: 'detached' });
@@ -155,7 +156,7 @@ test('awkward values read the same in the API, on screen, in the PDF, the mail a
       words(name, shown, unit, WORDS[flag], range ? `Range ${range}` : 'No range given'),
     );
 
-    const printed = words(name, shown, unit, range ?? 'Not set', PRINTED[flag]);
+    const printed = words(name, shown, PRINTED[flag], unit, range ?? 'Not set');
     expect(saved).toContain(printed);
     expect(mailed).toContain(printed);
 
