@@ -83,6 +83,8 @@ function Submit(props: Omit<ComponentProps<typeof Button>, 'onPress'>): ReactNod
 interface FormSheetProps {
   title: string;
   saving: boolean;
+  /** Saves without the network. */
+  local?: boolean;
   /** The button's label, where it does more than save. */
   action?: string;
   /** Says why the last save failed. */
@@ -92,13 +94,13 @@ interface FormSheetProps {
 }
 
 /** A form in a sheet, with a Save button. It asks before it drops what was typed. */
-function FormSheet({ saving, action, failure, ...sheet }: FormSheetProps): ReactNode {
+function FormSheet({ saving, local, action, failure, ...sheet }: FormSheetProps): ReactNode {
   const { t } = useTranslation();
   const form = useFormContext();
   const footer = (
     <>
       {failure}
-      <Submit label={action ?? t('save')} loading={saving} />
+      <Submit label={action ?? t('save')} loading={saving} needsNetwork={!local} />
     </>
   );
   return (

@@ -14,6 +14,8 @@ export interface PickerFieldProps extends FieldProps {
   icon?: LucideIcon;
   /** Marks a filter that is in force. */
   active?: boolean;
+  /** One line of smaller text, for filters side by side. */
+  compact?: boolean;
   onPress: () => void;
   ref?: Ref<View>;
 }
@@ -24,6 +26,7 @@ export function PickerField({
   placeholder,
   icon,
   active,
+  compact,
   onPress,
   ref,
   ...field
@@ -47,7 +50,13 @@ export function PickerField({
         ]}
       >
         {icon && <Icon icon={icon} />}
-        <Text grow strong={active} color={active ? 'accent' : text ? 'text' : 'muted'}>
+        <Text
+          grow
+          variant={compact ? 'secondary' : 'body'}
+          numberOfLines={compact ? 1 : undefined}
+          strong={active}
+          color={active ? 'accent' : text ? 'text' : 'muted'}
+        >
           {text ?? placeholder}
         </Text>
         <Icon icon={ChevronDown} color={active ? 'accent' : 'muted'} />

@@ -131,7 +131,7 @@ export const listOrderPeople = endpoint({
   }),
 });
 
-const reason = requiredLine(MAX_REASON_LENGTH);
+export const reason = requiredLine(MAX_REASON_LENGTH);
 
 export const correctPatient = endpoint({
   method: 'PATCH',

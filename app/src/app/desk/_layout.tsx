@@ -1,3 +1,3 @@
-export { PlainStack as default } from '../../ui/plain-stack';
+export { DeskLayout as default } from '../../features/operator/desk-layout';
 
-export const unstable_settings = { anchor: 'index' };
+export const unstable_settings = { anchor: '(sections)' };

@@ -1,0 +1,1 @@
+export { DeskTabs as default } from '../../../features/operator/desk-tabs';

@@ -1,0 +1,1 @@
+export { DeskOrderScreen as default } from '../../../features/operator/order/desk-order-screen';

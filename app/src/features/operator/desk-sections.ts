@@ -1,0 +1,8 @@
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import House from 'lucide-react-native/icons/house';
+
+/** The rail's items, and a phone's tabs. `route` names a file of `app/desk/(sections)`. */
+export const DESK_SECTIONS = [
+  { route: 'index', href: '/desk', label: 'sections.orders', icon: ClipboardList },
+  { route: 'visits', href: '/desk/visits', label: 'sections.visits', icon: House },
+] as const;

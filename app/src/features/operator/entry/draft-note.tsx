@@ -1,0 +1,70 @@
+import { isSaved } from '@lab/core/rules/working-draft';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useFormat } from '../../../i18n/use-format';
+import { Icon } from '../../../ui/icon';
+import { Column, Row } from '../../../ui/layout';
+import { Text } from '../../../ui/text';
+import { size } from '../../../ui/theme';
+import { Touchable } from '../../../ui/touchable';
+import { useDeskWidth } from '../desk-width';
+import type { DraftStore } from './draft-store';
+
+type Props = DraftStore['state'] & {
+  timezone: string;
+  isDone: boolean;
+  /** What stands in the way of the review. A press leads to it. */
+  obstacle: string | undefined;
+  onPress: () => void;
+};
+
+export function DraftNote({
+  draft,
+  saveFailed,
+  timezone,
+  isDone,
+  obstacle,
+  onPress,
+}: Props): ReactNode {
+  const { t } = useTranslation('operator');
+  const format = useFormat();
+  const { table } = useDeskWidth();
+
+  function words(): string {
+    if (saveFailed) return t('draft.failed');
+    if (isDone) return t('draft.howToCorrect');
+    if (!isSaved(draft)) return t('draft.saving');
+    if (!draft.savedAt || draft.entries.size === 0) return t('draft.publishAny');
+    const saved = t('draft.saved', { time: format.time(draft.savedAt, timezone) });
+    return table ? `${saved} ${t('draft.unseen')}` : saved;
+  }
+
+  const note = (
+    <Text
+      variant="label"
+      color={saveFailed ? 'high' : 'muted'}
+      strong={saveFailed}
+      role={saveFailed ? 'alert' : undefined}
+    >
+      {words()}
+    </Text>
+  );
+  if (!obstacle) return note;
+  return (
+    <Touchable onPress={onPress}>
+      <Row gap="md" style={styles.obstacle}>
+        <Icon icon={TriangleAlert} color="notice" size={22} />
+        <Column grow>
+          <Text variant="secondary" strong numberOfLines={2}>
+            {obstacle}
+          </Text>
+          {note}
+        </Column>
+      </Row>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({ obstacle: { minHeight: size.touch } });

@@ -1,0 +1,101 @@
+import type { EntrySheet } from '@lab/core/api/results-entry';
+import { blocksReview, changesIn } from '@lab/core/rules/draft-entry';
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '../../../i18n/use-format';
+import { Button } from '../../../ui/button';
+import { Row } from '../../../ui/layout';
+import { useDeskWidth } from '../desk-width';
+import { KeyHint } from '../key-hint';
+import { enterField } from '../keyboard';
+import { ActionBar } from '../order/action-bar';
+import { OrderFrame } from '../order/order-frame';
+import { useSettled } from '../use-settled';
+import { DraftNote } from './draft-note';
+import type { DraftStore } from './draft-store';
+import { EntryRow, TYPING_PAUSE_MS } from './entry-row';
+import { PanelHeading, SheetCard } from './sheet-layout';
+import { StepHeading } from './step-heading';
+import { useEntryKeys } from './use-entry-keys';
+
+type Props = DraftStore['state'] & {
+  sheet: EntrySheet;
+  store: DraftStore;
+  action: ReactNode;
+  onReview: () => void;
+};
+
+export function EntryStep({ sheet, store, draft, saveFailed, action, onReview }: Props): ReactNode {
+  const { t } = useTranslation(['operator', 'results']);
+  const format = useFormat();
+  const { wide, table } = useDeskWidth();
+  const { order, rows } = sheet;
+  const { timezone } = order;
+  const changes = changesIn(rows, draft.entries);
+  const contested = rows.find(({ key }) => draft.conflicts.has(key));
+  const blocker = contested ?? changes.find(({ outcome }) => blocksReview(outcome))?.row;
+  const shownBlocker = useSettled(blocker, TYPING_PAUSE_MS) && blocker;
+  const fields = useEntryKeys(rows, store, finish);
+
+  function finish(): void {
+    if (blocker) enterField(fields.inputs.get(blocker.key));
+    else if (changes.length > 0) onReview();
+  }
+
+  const published = rows.filter((row) => row.current ?? row.notPerformed);
+  const filled = new Set([...published, ...changes.map(({ row }) => row)]).size;
+  const isDone = published.length === rows.length && changes.length === 0;
+  const hasPanel = rows.length > new Set(rows.map(({ testId }) => testId)).size;
+  const lines = rows.flatMap((row, place) => {
+    const { key, testId } = row;
+    const line = (
+      <EntryRow
+        key={key}
+        {...{ row, timezone, table, store, fields }}
+        entry={draft.entries.get(key)}
+        contested={draft.conflicts.has(key)}
+        theirs={draft.conflicts.get(key)}
+      />
+    );
+    if (!hasPanel || testId === rows[place - 1]?.testId) return [line];
+    const test = order.lines.find((each) => each.testId === testId);
+    const title = test ? format.name(test) : t('results:report.otherValues');
+    return [<PanelHeading key={`test ${testId}`} title={title} table={table} />, line];
+  });
+
+  const obstacle =
+    shownBlocker &&
+    t(contested ? 'entry.settleFirst' : 'entry.fixFirst', { name: format.name(shownBlocker) });
+  const footer = (
+    <ActionBar
+      note={<DraftNote {...{ draft, saveFailed, timezone, obstacle, isDone }} onPress={finish} />}
+    >
+      <Button
+        label={t('entry.review')}
+        trailingIcon={ArrowRight}
+        disabled={changes.length === 0 || !!shownBlocker}
+        onPress={finish}
+      />
+    </ActionBar>
+  );
+
+  return (
+    <OrderFrame order={order} action={action} footer={footer}>
+      <StepHeading
+        step={isDone ? 'done' : 'entry'}
+        title={t(isDone ? 'entry.allPublished' : 'entry.title')}
+        note={t('entry.filled', { filled, total: rows.length })}
+      />
+      <SheetCard order={order}>{lines}</SheetCard>
+      {wide && (
+        <Row wrap gap="xl">
+          <KeyHint keys={['Enter']} label={t('keys.next')} />
+          <KeyHint keys={['Shift + Enter']} label={t('keys.previous')} />
+          <KeyHint keys={['Esc']} label={t('keys.reset')} />
+          <KeyHint keys={['Ctrl + Enter']} label={t('keys.review')} />
+        </Row>
+      )}
+    </OrderFrame>
+  );
+}

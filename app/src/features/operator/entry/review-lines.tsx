@@ -1,0 +1,51 @@
+import type { Order } from '@lab/core/api/orders';
+import type { Change } from '@lab/core/rules/draft-entry';
+import { displayOf } from '@lab/core/rules/value';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '../../../i18n/use-format';
+import { Row } from '../../../ui/layout';
+import { Text } from '../../../ui/text';
+import { useDeskWidth } from '../desk-width';
+import { Aside, FlagCell, NameCell, PreviousCell, RangeCell, Remark } from './sheet-cells';
+import { SheetCard, SheetLine } from './sheet-layout';
+
+export function ReviewLines({ order, changes }: { order: Order; changes: Change[] }): ReactNode {
+  const { t } = useTranslation('operator');
+  const format = useFormat();
+  const { table } = useDeskWidth();
+  return (
+    <SheetCard order={order}>
+      {changes.map(({ row, entry, outcome }) => {
+        const measured = outcome.kind === 'value' && outcome;
+        return (
+          <SheetLine
+            key={row.key}
+            table={table}
+            name={<NameCell row={row} outcome={outcome} />}
+            value={
+              measured && (
+                <Row wrap align="baseline">
+                  <Text variant={measured.value.kind === 'text' ? 'body' : 'heading'} strong>
+                    {format.decimal(displayOf(measured.value))}
+                  </Text>
+                  <Aside>{format.pick(row.unit, row.unitEn)}</Aside>
+                </Row>
+              )
+            }
+            flag={<FlagCell row={row} outcome={outcome} />}
+            range={measured && <RangeCell row={row} outcome={outcome} range={measured.range} />}
+            previous={<PreviousCell row={row} timezone={order.timezone} table={table} />}
+          >
+            <Remark outcome={outcome} />
+            {measured && entry.confirmed && (
+              <Text variant="secondary" color="notice">
+                {t('review.confirmed')}
+              </Text>
+            )}
+          </SheetLine>
+        );
+      })}
+    </SheetCard>
+  );
+}

@@ -1,0 +1,123 @@
+import type { Order } from '@lab/core/api/orders';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Column, Row } from '../../../ui/layout';
+import { Text } from '../../../ui/text';
+import { makeStyles, radius, size, space } from '../../../ui/theme';
+import { useDeskWidth } from '../desk-width';
+import { usePatientAge } from '../order/use-patient-age';
+
+interface LineProps extends Record<'name' | 'value' | 'flag' | 'range' | 'previous', ReactNode> {
+  table: boolean;
+  more?: ReactNode;
+  /** Stands out until the operator has dealt with it. */
+  alert?: boolean;
+  heading?: boolean;
+  /** Beneath the cells. */
+  children?: ReactNode;
+}
+
+/** One analyte: a line of a table where there is room, and stacked on a phone. */
+export function SheetLine(props: LineProps): ReactNode {
+  const { table, name, value, flag, range, previous, more, children } = props;
+  const styles = useStyles();
+  return (
+    <View
+      style={[
+        styles.line,
+        table && styles.roomy,
+        props.alert && styles.alert,
+        props.heading && styles.first,
+      ]}
+    >
+      {table ? (
+        <Row gap="lg">
+          <Column grow>{name}</Column>
+          <View style={styles.value}>{value}</View>
+          <View style={styles.flag}>{flag}</View>
+          <View style={styles.range}>{range}</View>
+          <View style={styles.previous}>{previous}</View>
+          <View style={styles.more}>{more}</View>
+        </Row>
+      ) : (
+        <>
+          <Row align="flex-start">
+            <Column grow>{name}</Column>
+            <View style={styles.half}>{flag}</View>
+          </Row>
+          <Row>
+            <Column grow>{value}</Column>
+            {more}
+          </Row>
+          <Row gap="xl" align="flex-start">
+            <Column grow>{range}</Column>
+            <View style={styles.half}>{previous}</View>
+          </Row>
+        </>
+      )}
+      {children}
+    </View>
+  );
+}
+
+export function PanelHeading({ title, table }: { title: string; table: boolean }): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={[styles.line, table && styles.roomy]}>
+      <Text role="heading" aria-level={4} variant="secondary" color="accent" strong>
+        {title}
+      </Text>
+    </View>
+  );
+}
+
+export function SheetCard({ order, children }: { order: Order; children: ReactNode }): ReactNode {
+  const { t } = useTranslation('operator');
+  const styles = useStyles();
+  const { table } = useDeskWidth();
+  const whose = { sex: t(`patient.shortSex.${order.patient.sex}`), age: usePatientAge(order) };
+  const title = (column: 'name' | 'value' | 'flag' | 'range' | 'previous'): ReactNode => (
+    <Text variant="label" color="muted" align={column === 'previous' ? 'right' : undefined}>
+      {t(`columns.${column}`, whose)}
+    </Text>
+  );
+  return (
+    <View style={styles.card}>
+      {table && (
+        <SheetLine
+          table
+          heading
+          name={title('name')}
+          value={title('value')}
+          flag={title('flag')}
+          range={title('range')}
+          previous={title('previous')}
+        />
+      )}
+      <View style={!table && styles.underEdge}>{children}</View>
+    </View>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  card: { borderRadius: radius.card, overflow: 'hidden', backgroundColor: colors.surface },
+  // Hides the first line's rule.
+  underEdge: { marginTop: -1 },
+  line: {
+    gap: space.sm,
+    padding: space.lg,
+    paddingVertical: space.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.hairline,
+  },
+  roomy: { paddingLeft: space.xl, paddingRight: space.xs, paddingVertical: 14, gap: space.md },
+  first: { borderTopWidth: 0, paddingVertical: space.md },
+  alert: { backgroundColor: colors.noticeTint },
+  value: { width: 204 },
+  flag: { width: 128 },
+  range: { width: 144 },
+  previous: { width: 88 },
+  more: { width: size.touch, marginLeft: -space.md },
+  half: { maxWidth: '50%' },
+}));

@@ -1,0 +1,108 @@
+import { MAX_TEXT_LENGTH, MAX_VALUE_LENGTH, type SheetRow } from '@lab/core/api/results-entry';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import { useState, type ReactNode, type Ref } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform, StyleSheet, View, type TextInput, type TextInputProps } from 'react-native';
+import { useFormat } from '../../../i18n/use-format';
+import { IconButton } from '../../../ui/icon-button';
+import { Row } from '../../../ui/layout';
+import { OptionsSheet } from '../../../ui/select';
+import { Text } from '../../../ui/text';
+import { TextField } from '../../../ui/text-field';
+import { fonts, space, typography } from '../../../ui/theme';
+
+export const NUMBER_INPUT = {
+  // The decimal keypads have no "<" and no minus. These have them, and show the digits at once.
+  keyboardType: Platform.select({
+    ios: 'numbers-and-punctuation',
+    android: 'visible-password',
+  } as const),
+  autoCapitalize: 'none',
+  autoComplete: 'off',
+  autoCorrect: false,
+} satisfies TextInputProps;
+
+interface Props {
+  row: SheetRow;
+  text: string;
+  /** Takes words as well as numbers. */
+  wordy: boolean;
+  invalid: boolean;
+  onChange: (text: string) => void;
+  onSubmit: () => void;
+  ref: Ref<TextInput>;
+}
+
+export function ValueField({
+  row,
+  text,
+  wordy,
+  invalid,
+  onChange,
+  onSubmit,
+  ref,
+}: Props): ReactNode {
+  const { t } = useTranslation('operator');
+  const format = useFormat();
+  const [choosing, setChoosing] = useState(false);
+  const name = format.name(row);
+  const unit = format.pick(row.unit, row.unitEn);
+  const chooser = row.answers.length > 0 && (
+    <View style={styles.chooser}>
+      <IconButton
+        icon={ChevronDown}
+        color="muted"
+        label={t('entry.answers', { name })}
+        onPress={() => setChoosing(true)}
+      />
+    </View>
+  );
+  return (
+    <Row gap="md">
+      <View style={wordy ? styles.wide : styles.narrow}>
+        <TextField
+          ref={ref}
+          hideLabel
+          label={name}
+          aria-invalid={invalid}
+          value={text}
+          {...NUMBER_INPUT}
+          {...(wordy && { keyboardType: 'default' })}
+          maxLength={wordy ? MAX_TEXT_LENGTH : MAX_VALUE_LENGTH}
+          enterKeyHint="next"
+          submitBehavior="submit"
+          // react-native-web knows only this older name of `submitBehavior`.
+          blurOnSubmit={false}
+          selectTextOnFocus={Platform.OS !== 'web'}
+          trailing={chooser}
+          style={wordy ? styles.words : styles.number}
+          // A pasted cell of a spreadsheet brings control characters, which no draft may hold.
+          onChangeText={(typed) => onChange(typed.replace(/\p{Cc}/gu, ' '))}
+          onSubmitEditing={onSubmit}
+        />
+      </View>
+      {!!unit && (
+        <Text variant="secondary" color="muted">
+          {unit}
+        </Text>
+      )}
+      {choosing && (
+        <OptionsSheet
+          label={name}
+          options={row.answers.map((answer) => ({ value: answer, label: answer }))}
+          value={text}
+          onChange={onChange}
+          onClose={() => setChoosing(false)}
+        />
+      )}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  narrow: { width: 112 },
+  wide: { flex: 1, minWidth: 112 },
+  number: { fontFamily: fonts.strong, fontSize: typography.heading.fontSize, textAlign: 'right' },
+  words: { fontFamily: fonts.strong },
+  chooser: { marginVertical: -1, marginHorizontal: -space.md },
+});

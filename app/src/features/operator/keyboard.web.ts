@@ -1,0 +1,52 @@
+import { useIsFocused } from 'expo-router';
+import { useEffectEvent, useLayoutEffect } from 'react';
+import type { TextInput } from 'react-native';
+import type { Focus, Shortcuts, UseShortcuts } from './shortcuts';
+
+function shortcutOf({ key, code, ctrlKey, metaKey, shiftKey, altKey }: KeyboardEvent): string {
+  if (altKey) return `Alt+${key}`;
+  if (ctrlKey || metaKey) return `Ctrl+${key}`;
+  // In a Russian layout the slash key types a full stop.
+  if (key === '/' || code === 'Slash') return 'Slash';
+  if (/^\d$/.test(key)) return 'Digit';
+  return shiftKey ? `Shift+${key}` : key;
+}
+
+function focusOf(element: Element | null): Focus {
+  if (element?.matches('[role=searchbox]')) return 'search';
+  if (element?.matches('input, textarea')) return 'field';
+  return element?.matches('button, a, [tabindex="0"]') ? 'control' : 'nothing';
+}
+
+/** An open sheet takes the keys away from whatever lies under it. */
+export const useShortcuts: UseShortcuts = (shortcuts, where = 'screen') => {
+  const inFront = useIsFocused();
+  const onKey = useEffectEvent((event: KeyboardEvent) => {
+    const handle = shortcuts[shortcutOf(event) as keyof Shortcuts];
+    if (!handle || !inFront || event.isComposing || event.defaultPrevented) return;
+    if (document.querySelectorAll('[aria-modal]').length !== (where === 'sheet' ? 1 : 0)) return;
+    // A key that is held down must not run through the review and publish.
+    const held = event.repeat && event.key === 'Enter';
+    if (held || handle(focusOf(document.activeElement)) !== false) {
+      event.preventDefault();
+      event.stopPropagation();
+    }
+  });
+  useLayoutEffect(() => {
+    const listener = (event: KeyboardEvent): void => onKey(event);
+    // Captured, because react-native-web's text fields stop keys from bubbling.
+    document.addEventListener('keydown', listener, true);
+    return () => document.removeEventListener('keydown', listener, true);
+  }, []);
+};
+
+/** Selects at once: `selectTextOnFocus` waits for a timer, and so can swallow a typed digit. */
+export function enterField(field: TextInput | null | undefined): void {
+  if (!(field instanceof HTMLInputElement)) return;
+  field.focus();
+  field.select();
+}
+
+export function dropFocus(): void {
+  if (document.activeElement instanceof HTMLElement) document.activeElement.blur();
+}

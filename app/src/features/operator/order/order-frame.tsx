@@ -1,0 +1,124 @@
+import type { Order } from '@lab/core/api/orders';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { useFormat } from '../../../i18n/use-format';
+import { Column, Row } from '../../../ui/layout';
+import { Screen } from '../../../ui/screen';
+import { Text } from '../../../ui/text';
+import { makeStyles, space } from '../../../ui/theme';
+import { StatusBadge } from '../../orders/status-badge';
+import { useDeskWidth } from '../desk-width';
+import { usePatientAge } from './use-patient-age';
+
+export function Fact({
+  label,
+  value,
+  large,
+}: {
+  label: string;
+  value: string;
+  large?: boolean;
+}): ReactNode {
+  return (
+    <Column accessible>
+      <Text variant="label" color="muted">
+        {label}
+      </Text>
+      <Text variant={large ? 'heading' : 'body'} strong>
+        {value}
+      </Text>
+    </Column>
+  );
+}
+
+interface Props {
+  order: Order;
+  action?: ReactNode;
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+/** Every step of the work on an order, under its patient's pinned identity. */
+export function OrderFrame({ order, action, footer, children }: Props): ReactNode {
+  const { t } = useTranslation(['operator', 'orders']);
+  const styles = useStyles();
+  const format = useFormat();
+  const { wide } = useDeskWidth();
+  const { patient, takenAt, timezone } = order;
+  const number = t('orders:number', { number: order.number });
+  const status = <StatusBadge status={order.status} />;
+  const about = [
+    format.date(patient.birthDate, 'numeric'),
+    usePatientAge(order),
+    t(`patient.sex.${patient.sex}`),
+  ];
+  const identity = (
+    <View style={wide && styles.patient}>
+      <Text
+        role="heading"
+        aria-level={2}
+        variant={wide ? 'value' : 'heading'}
+        maxFontSizeMultiplier={1.3}
+      >
+        {patient.name}
+      </Text>
+      <Text variant={wide ? 'body' : 'secondary'} maxFontSizeMultiplier={1.3}>
+        {about.join(' · ')}
+      </Text>
+    </View>
+  );
+
+  if (!wide) {
+    return (
+      <Screen
+        wide
+        alignStart
+        back="/desk"
+        title={number}
+        subtitle={t(`orders:status.${order.status}`)}
+        action={action}
+        pinned={identity}
+        footer={footer}
+      >
+        {children}
+      </Screen>
+    );
+  }
+  return (
+    <Screen wide scroll={false} footer={footer && <View style={styles.footer}>{footer}</View>}>
+      <Row wrap justify="space-between" style={styles.bar}>
+        {identity}
+        <Row gap="xl">
+          <Fact label={t('orders:order')} value={number} />
+          {!!takenAt && (
+            <Fact
+              label={t('orders:status.sample_taken')}
+              value={format.dateTime(takenAt, timezone, 'numeric')}
+            />
+          )}
+          <Row>
+            {status}
+            {action}
+          </Row>
+        </Row>
+      </Row>
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+        {children}
+      </ScrollView>
+    </Screen>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  bar: {
+    paddingHorizontal: space.xl,
+    paddingVertical: space.lg,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.hairline,
+    backgroundColor: colors.surface,
+  },
+  patient: { flexShrink: 1, gap: space.xs },
+  content: { gap: space.lg, padding: space.xl },
+  footer: { paddingHorizontal: space.sm },
+}));

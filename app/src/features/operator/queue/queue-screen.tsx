@@ -1,0 +1,46 @@
+import { useRouter } from 'expo-router';
+import ScanLine from 'lucide-react-native/icons/scan-line';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '../../../ui/empty-state';
+import { Column } from '../../../ui/layout';
+import { OfflineBanner } from '../../../ui/offline-banner';
+import { Screen } from '../../../ui/screen';
+import { AccountButton } from '../account-button';
+import { useDeskWidth } from '../desk-width';
+import { QueueControls } from './queue-controls';
+import { QueueList } from './queue-list';
+import { useQueue } from './use-queue';
+
+function PhoneQueue(): ReactNode {
+  const { t } = useTranslation('operator');
+  const router = useRouter();
+  const queue = useQueue();
+  const open = (id: string): void => router.navigate(`/desk/order/${id}`);
+  return (
+    <Screen
+      title={t('sections.orders')}
+      action={<AccountButton />}
+      scroll={false}
+      pinned={
+        <>
+          <QueueControls onOpen={open} />
+          <OfflineBanner query={queue} />
+        </>
+      }
+    >
+      <QueueList queue={queue} onOpen={open} />
+    </Screen>
+  );
+}
+
+/** In a wide window the queue has a pane of its own, and this is the place of the order. */
+export function QueueScreen(): ReactNode {
+  const { t } = useTranslation('operator');
+  if (!useDeskWidth().wide) return <PhoneQueue />;
+  return (
+    <Column grow justify="center">
+      <EmptyState icon={ScanLine} title={t('queue.choose')} message={t('queue.chooseHint')} />
+    </Column>
+  );
+}

@@ -1,0 +1,152 @@
+import type { Range } from '../api/results';
+import {
+  MAX_VALUE_LENGTH,
+  type DraftEntry,
+  type ResultEntry,
+  type SheetRow,
+} from '../api/results-entry';
+import { flagOf, isInverted, type Flag } from './flag';
+import { doubtAbout, type Doubt } from './plausibility';
+import { displayOf, parseBound, parseValue, type Value } from './value';
+
+interface Measured {
+  value: Value;
+  range: Range | null;
+  flag: Flag;
+  comment: string | null;
+}
+
+/** What a row of the entry sheet would say if its draft were published. */
+export type Outcome = {
+  /** Whether that differs from what the patient sees now. */
+  changed: boolean;
+} & (
+  | { kind: 'empty' | 'withdrawn' }
+  | { kind: 'refused'; message: string }
+  | { kind: 'not_performed'; reason: string | null }
+  | ({ kind: 'value'; doubt: Doubt | null } & Measured)
+);
+
+type RangeFields = Pick<DraftEntry, 'rangeLow' | 'rangeHigh' | 'acceptCondition'>;
+
+/** Why a typed range can't be used, if it can't. */
+export function rangeProblem({ rangeLow, rangeHigh }: RangeFields): string | undefined {
+  const [low, high] = [rangeLow, rangeHigh].map((end) =>
+    end?.trim() ? parseBound(end) : undefined,
+  );
+  if (low === null || high === null) return 'Enter the range as plain numbers';
+  return isInverted({ low: low ?? null, high: high ?? null })
+    ? 'The range starts above its end'
+    : undefined;
+}
+
+/** As the server chooses: a published range stays until the entry speaks of one. */
+export function rangeOf(
+  row: SheetRow,
+  { rangeLow, rangeHigh, acceptCondition }: RangeFields = {},
+): Range | null {
+  const [low, high] = [parseBound(rangeLow ?? ''), parseBound(rangeHigh ?? '')];
+  if (low ?? high) return { low, high, text: null, condition: null, conditionEn: null };
+  const accepted = row.conditionalRanges.find(({ condition }) => condition === acceptCondition);
+  const staysAsPublished = row.current && rangeLow === undefined && rangeHigh === undefined;
+  return accepted ?? (staysAsPublished ? (row.current?.range ?? null) : row.range);
+}
+
+/** Whether words are a usual answer. Elsewhere they are a slip, and are refused. */
+export const takesText = (row: SheetRow, entry?: DraftEntry): boolean =>
+  row.answers.length > 0 ||
+  !!(entry?.textValue ?? row.expectedText ?? row.current?.textValue) ||
+  (!row.unit && !row.range && row.conditionalRanges.length === 0);
+
+/** Sorts what is typed into a row's one field into a number or a text. */
+export function typedValue(
+  row: SheetRow,
+  typed: string,
+  before?: DraftEntry,
+): Pick<DraftEntry, 'value' | 'textValue'> {
+  const meansNumber = /^[\s\d.,<>=≤≥]*$/.test(typed) || parseValue(typed).kind === 'number';
+  const isText = row.answers.includes(typed.trim()) || typed.length > MAX_VALUE_LENGTH;
+  return isText || (takesText(row, before) && !meansNumber)
+    ? { textValue: typed }
+    : { value: typed };
+}
+
+/** The one usual answer that begins with these letters. */
+export function completedAnswer(row: SheetRow, typed = ''): string | undefined {
+  const beginning = typed.trim().toLowerCase();
+  const [answer, another] = row.answers.filter((each) => each.toLowerCase().startsWith(beginning));
+  return /\p{L}/u.test(beginning) && !another && answer !== typed ? answer : undefined;
+}
+
+export function outcomeOf(row: SheetRow, entry: Partial<DraftEntry> = {}): Outcome {
+  const { current, previous } = row;
+  const reason = entry.notPerformed?.trim();
+  if (reason)
+    return { kind: 'not_performed', reason, changed: reason !== row.notPerformed?.reason };
+
+  const typed = entry.textValue ?? entry.value;
+  const given = (typed ?? current?.display ?? '').trim();
+  if (!given) {
+    if (current) return { kind: 'withdrawn', changed: true };
+    if (row.notPerformed) return { kind: 'not_performed', ...row.notPerformed, changed: false };
+    return { kind: 'empty', changed: false };
+  }
+
+  const isText = typed === undefined ? current?.value === null : entry.textValue !== undefined;
+  const value = isText ? ({ kind: 'text', text: given } as const) : parseValue(given);
+  if (value.kind === 'refused') return { ...value, changed: true };
+  const message = rangeProblem(entry);
+  if (message) return { kind: 'refused', message, changed: true };
+
+  const range = rangeOf(row, entry);
+  const kept = displayOf(value) === current?.display ? current : null;
+  const comment = (entry.comment ?? kept?.comment)?.trim() || null;
+  const sameRange = (['low', 'high', 'text', 'condition'] as const).every(
+    (field) => range?.[field] === kept?.range?.[field],
+  );
+  return {
+    kind: 'value',
+    value,
+    range,
+    comment,
+    flag: flagOf(value, range),
+    doubt: kept || entry.confirmed ? null : doubtAbout(value, range, previous?.value ?? null),
+    changed: !kept || !sameRange || comment !== (kept.comment?.trim() || null),
+  };
+}
+
+export const blocksReview = (outcome: Outcome): boolean =>
+  outcome.kind === 'refused' || (outcome.kind === 'value' && outcome.doubt !== null);
+
+export interface Change {
+  row: SheetRow;
+  entry: DraftEntry;
+  outcome: Outcome;
+}
+
+/** What a draft would change, in the sheet's order. */
+export function changesIn(
+  rows: readonly SheetRow[],
+  entries: ReadonlyMap<string, DraftEntry>,
+): Change[] {
+  return rows.flatMap((row) => {
+    const entry = entries.get(row.key);
+    const outcome = entry && outcomeOf(row, entry);
+    return entry && outcome?.changed ? [{ row, entry, outcome }] : [];
+  });
+}
+
+/** Another patient's value is taken back, not replaced. The right one follows by itself. */
+export const asWithdrawal = (change: Change): Change =>
+  change.row.current ? { ...change, outcome: { kind: 'withdrawn', changed: true } } : change;
+
+export function toResultEntry({ entry, outcome }: Change): ResultEntry {
+  const { key, notPerformed, rangeLow, rangeHigh, comment } = entry;
+  if (outcome.kind === 'withdrawn') return { key, withdraw: true };
+  if (outcome.kind !== 'value') return { key, notPerformed };
+  const { value, range } = outcome;
+  // After a change of patient, the accepted condition may be gone.
+  const acceptCondition = entry.acceptCondition && range?.condition;
+  const reading = value.kind === 'text' ? { textValue: value.text } : { value: displayOf(value) };
+  return { key, ...reading, rangeLow, rangeHigh, acceptCondition, comment };
+}
