@@ -95,19 +95,19 @@ test('a server that has not yet heard of an import does not mix old roads with n
   const unaware = { db, cache: createImportCache(db) };
   try {
     await importMap(lab, road(west, CENTRE, east));
-    await findRoute(unaware, { from: CENTRE, to: at(55.8, 37.62), mode: 'walking' }).catch(
+    await findRoute(unaware, 'anna', { from: CENTRE, to: at(55.8, 37.62), mode: 'walking' }).catch(
       () => {},
     );
     await importMap(lab, road(east, at(55.77, 37.63), CENTRE, west));
     const trip = { from: CENTRE, to: at(55.76, 37.61), mode: 'walking' };
-    expect(await findRoute(unaware, trip)).toEqual([trip.from, trip.to]);
+    expect(await findRoute(unaware, 'anna', trip)).toEqual([trip.from, trip.to]);
     expect(unaware.cache.version('roads')).toBe(lab.deps.cache.version('roads'));
   } finally {
     await db.destroy();
   }
 });
 
-test('a long search lets other work run, and many at once all finish', async () => {
+test('long searches hold up neither other work nor the routes of other patients', async () => {
   const town = streetGrid(CENTRE, 101);
   // The way in is by the far corner only, which no estimate foresees.
   const ways = town.ways.map((way) => {
@@ -117,11 +117,18 @@ test('a long search lets other work run, and many at once all finish', async () 
   });
   await importMap(lab, { ...town, ways });
   const trip = { from: at(55.71, 37.66), to: at(55.71, 37.661), mode: 'driving' };
-  const lines = await Promise.all(Array.from({ length: 10 }, () => findRoute(lab.deps, trip)));
+  const finished = jest.fn();
+  const searches = Array.from({ length: 10 }, () =>
+    findRoute(lab.deps, 'anna', trip).finally(finished),
+  );
+  await searches[0];
+  await findRoute(lab.deps, 'boris', { ...trip, to: trip.from });
+  expect(finished).toHaveBeenCalledTimes(1);
+  const lines = await Promise.all(searches);
   expect(lines.map((line) => Math.round(metersAlong(line) / 1000))).toEqual(Array(10).fill(22));
 
   const otherWork = jest.fn();
   setImmediate(otherWork);
-  await findRoute(lab.deps, trip);
+  await findRoute(lab.deps, 'anna', trip);
   expect(otherWork).toHaveBeenCalled();
 });

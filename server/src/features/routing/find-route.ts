@@ -1,17 +1,13 @@
 import type { Position } from '@lab/core/rules/distance';
-import pLimit from 'p-limit';
 import { ApiError } from '../../http/api-error';
 import type { Database } from '../../infra/database';
 import type { Deps } from '../../infra/deps';
-import { WorkersBusyError } from '../../infra/workers';
+import { createSearchQueue, type SearchQueue } from './search-queue';
 import { RoadsChangedError, shortestRoute, type Trip } from './search/shortest-route';
 import { createTileCache } from './tile-cache';
 
-const MAX_RUNNING_SEARCHES = 4;
-const MAX_WAITING_SEARCHES = 500;
-
 interface Router {
-  inTurn: ReturnType<typeof pLimit>;
+  inTurn: SearchQueue;
   tiles: ReturnType<typeof createTileCache>;
   version: string;
 }
@@ -22,18 +18,21 @@ function routerOf({ db, cache }: Pick<Deps, 'db' | 'cache'>): Router {
   const version = cache.version('roads');
   let router = routers.get(db);
   if (router?.version !== version) {
-    const inTurn = router?.inTurn ?? pLimit(MAX_RUNNING_SEARCHES);
+    const inTurn = router?.inTurn ?? createSearchQueue();
     router = { inTurn, tiles: createTileCache(db), version };
     routers.set(db, router);
   }
   return router;
 }
 
-export async function findRoute(deps: Pick<Deps, 'db' | 'cache'>, trip: Trip): Promise<Position[]> {
+export async function findRoute(
+  deps: Pick<Deps, 'db' | 'cache'>,
+  userId: string,
+  trip: Trip,
+): Promise<Position[]> {
   const { inTurn } = routerOf(deps);
-  if (inTurn.pendingCount >= MAX_WAITING_SEARCHES) throw new WorkersBusyError();
   const search = (): Promise<Position[] | undefined> =>
-    inTurn(() => shortestRoute(routerOf(deps).tiles(trip.mode), trip));
+    inTurn(userId, () => shortestRoute(routerOf(deps).tiles(trip.mode), trip));
 
   const line = await search().catch(async (error: unknown) => {
     if (!(error instanceof RoadsChangedError)) throw error;

@@ -3,8 +3,8 @@ import { route } from '../../http/route';
 import { findRoute } from './find-route';
 
 export const routingRoutes = [
-  route(getRoute, async (deps, { query, reply }) =>
+  route(getRoute, async (deps, { actor, query, reply }) =>
     // Checking hundreds of points against the schema would take as long as finding them.
-    reply.type('application/json').send(JSON.stringify(await findRoute(deps, query))),
+    reply.type('application/json').send(JSON.stringify(await findRoute(deps, actor.id, query))),
   ),
 ];

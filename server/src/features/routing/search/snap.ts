@@ -3,7 +3,7 @@ import { cellsUnder, METERS_PER_UNIT, UNITS_PER_DEGREE } from '../grid';
 import { ISLAND, type Tile } from '../tile';
 import type { StoredTile, TileSource } from '../tile-cache';
 
-/** How far from an end a road may be. Most ends are near one, and a short look reads fewer tiles. */
+/** How far from an end a road may be. A short look reads fewer tiles, and mostly suffices. */
 const RADII_METERS = [60, 500];
 const TIE_METERS = 0.01;
 
