@@ -145,10 +145,12 @@ describe('correcting the patient', () => {
 
   test('a new name is a new version of the report, once', async () => {
     const order = await published(125);
+    lab.clock.advance(60_000);
     await ok(correct(order, { name: 'Соколова Анна', reason }));
     await ok(correct(order, { name: 'Соколова Анна', reason }));
     expect(await reportOf(patient, order)).toMatchObject({
       version: 2,
+      correctedAt: lab.clock.now().toISOString(),
       patient: { name: 'Соколова Анна' },
     });
   });

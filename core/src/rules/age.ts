@@ -3,7 +3,7 @@ import { DateTime } from 'luxon';
 
 const MILLISECONDS_A_DAY = 86_400_000;
 
-export function ageInMonths(birthDate: string, onDate: string): number {
+function ageInMonths(birthDate: string, onDate: string): number {
   const month = (date: string): number => Number(date.slice(0, 4)) * 12 + Number(date.slice(5, 7));
   const dayReached = onDate.slice(8) >= birthDate.slice(8);
   return month(onDate) - month(birthDate) - (dayReached ? 0 : 1);

@@ -19,6 +19,8 @@ type Heading = Pick<
 export interface ReportSource {
   heading: Heading;
   seenVersion: number;
+  /** When an operator last changed who the patient is. */
+  patientCorrectedAt: string | null;
   tests: readonly OrderedTest[];
   /** Oldest first. */
   rows: readonly ResultRow[];
@@ -135,8 +137,12 @@ const sizeOf = ({ results, notPerformed, awaited }: ReportGroup): number =>
 
 /** The one report that the screens, the PDF, the mail and the export all show. */
 export function deriveReport(source: ReportSource): Report {
-  const { heading, mails } = source;
-  const { standing, dates } = replay(source.rows);
+  const { heading, rows, mails, patientCorrectedAt } = source;
+  const { standing, dates } = replay(rows);
+  const issuedAt = dates.correctedAt ?? rows[0]?.publishedAt;
+  if (issuedAt && patientCorrectedAt && patientCorrectedAt > issuedAt) {
+    dates.correctedAt = patientCorrectedAt;
+  }
   const groups = groupByTest(source, standing).filter((group) => sizeOf(group) > 0);
   return {
     ...heading,

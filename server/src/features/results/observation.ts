@@ -34,7 +34,7 @@ export type Observation = {
   reason?: string | null;
 } & ({ state: 'final'; value: Value } | { state: 'not_performed' | 'withdrawn' });
 
-export interface Surroundings {
+interface Surroundings {
   /** The last row with the observation's key. */
   before: ResultContent | undefined;
   slot: Slot | undefined;

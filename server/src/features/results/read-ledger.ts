@@ -26,6 +26,8 @@ const MAILS = `
 // One statement, so that a report's patient and version always agree with its values.
 const LEDGERS = `
   select seen_report_version as seen_version,
+    (select ${instant('max(at)')} from patient_corrections where order_id = orders.id)
+      as patient_corrected_at,
     json_build_object(
       'orderId', id, 'orderNumber', number, 'dependantId', dependant_id,
       'patient', json_build_object(

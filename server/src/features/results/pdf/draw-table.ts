@@ -4,6 +4,7 @@ import { isOutOfRange, shownFlag } from '@lab/core/rules/flag';
 import { formatDecimal, formatNumericDate } from '@lab/core/rules/format';
 import { inLanguage } from '@lab/core/rules/language';
 import { rangeText } from '@lab/core/rules/range-text';
+import { resultText } from '@lab/core/rules/result-text';
 import { REPORT_WORDS } from '../report-words';
 import { BODY, SMALL, SMALL_STRONG, STRONG, type PrintedReport } from './printed-report';
 import { fullWidth, heightOf, LEFT, type Cell, type Paragraph, type Sheet } from './sheet';
@@ -37,7 +38,7 @@ function resultRow({ locale, previous }: PrintedReport, result: Result, test: Pa
   const { range, conditionalRanges, comment } = result;
   const outside = isOutOfRange(result);
   const emphasis = outside ? STRONG : BODY;
-  const shown = formatDecimal(locale, result.display);
+  const shown = resultText(locale, result);
   const isLong = shown.length > MAX_LENGTH_IN_CELL;
   const value: Paragraph = [shown, { ...emphasis, size: result.value === null ? BODY.size : 11 }];
   const expected = inLanguage(locale, result.expectedText, result.expectedTextEn);
