@@ -1,3 +1,4 @@
+import crypto from 'node:crypto';
 import { ok } from '../support/client';
 import { useLab } from '../support/lab';
 import { atOffice, refusal } from '../support/orders';
@@ -154,6 +155,14 @@ describe('refusals', () => {
     lab.clock.advance(24 * 3_600_000);
     await ok(place(tests));
   });
+});
+
+test('a number that is taken is followed by a longer one', async () => {
+  const tests = [await priced('1')];
+  const sameDraw = jest.spyOn(crypto, 'randomInt').mockImplementation((lowest) => lowest);
+  const orders = [await ok(place(tests)), await ok(place(tests))];
+  sameDraw.mockRestore();
+  expect(orders.map(({ number }) => number)).toEqual(['1000-0008', '1000-00009']);
 });
 
 describe('Idempotency-Key', () => {

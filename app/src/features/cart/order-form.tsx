@@ -39,7 +39,7 @@ export function OrderForm({ offices, homeCity }: { offices: Office[]; homeCity: 
   const { t } = useTranslation(['cart', 'orders']);
   const format = useFormat();
   const me = useMe();
-  const { dependantId } = useChosenPerson('order');
+  const person = useChosenPerson('order');
   const { place, error } = usePlaceOrder();
   const billPinned = useRoomForBill();
   const scroll = useRef<ScrollView>(null);
@@ -73,7 +73,7 @@ export function OrderForm({ offices, homeCity }: { offices: Office[]; homeCity: 
     await place({
       ...(mode === 'office' ? { mode, officeId } : { mode, cityId: city.id, ...visit }),
       testIds: priced.lines.map(({ item }) => item.testId),
-      dependantId,
+      dependantId: person.dependantId,
       expectedTotal: priced.total,
     });
   }
@@ -109,7 +109,13 @@ export function OrderForm({ offices, homeCity }: { offices: Office[]; homeCity: 
     { value: 'home', label: t('orders:mode.home'), icon: House },
   ] as const;
   return (
-    <Screen title={t('title')} back="/catalogue" scrollRef={scroll} footer={footer}>
+    <Screen
+      title={t('title')}
+      subtitle={person.name}
+      back="/catalogue"
+      scrollRef={scroll}
+      footer={footer}
+    >
       <Column gap="md" onLayout={({ nativeEvent }) => setFieldsTop(nativeEvent.layout.height)}>
         <OfflineBanner query={catalogue} />
         <PersonChips purpose="order" />

@@ -53,10 +53,10 @@ export function Fees({ currency, collectionFee, homeVisitFee }: FeeProps): React
   const entry = (label: string, fee: string | null) =>
     !!fee && !sameAmount(fee, '0') && <Entry label={label} sum={money(fee, currency)} />;
   return (
-    <>
+    <Column gap="xs">
       {entry(t('bill.collectionFee'), collectionFee)}
       {entry(t('bill.homeVisitFee'), homeVisitFee)}
-    </>
+    </Column>
   );
 }
 

@@ -1,10 +1,8 @@
 import { cancelOrder, type Order } from '@lab/core/api/orders';
-import { canBecomeHomeVisit } from '@lab/core/rules/home-visits';
 import { BEFORE_SAMPLE } from '@lab/core/rules/order-status';
 import Headset from 'lucide-react-native/icons/headset';
-import House from 'lucide-react-native/icons/house';
 import Phone from 'lucide-react-native/icons/phone';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { dial } from '../../infra/open-link';
 import { useApi } from '../../infra/services';
@@ -13,16 +11,12 @@ import { ErrorBanner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { confirm } from '../../ui/confirm';
 import { Row } from '../../ui/layout';
-import { useCity } from '../cities/use-cities';
-import { HomeVisitSheet } from './home-visit-sheet';
 import { useOrderChange } from './use-order-change';
 
 export function OrderActions({ order }: { order: Order }): ReactNode {
   const { t } = useTranslation('orders');
   const api = useApi();
   const lab = useLab();
-  const city = useCity(order.cityId);
-  const [booking, setBooking] = useState(false);
   const cancel = useOrderChange(() => api.call(cancelOrder, { params: { id: order.id } }));
 
   async function askAndCancel(): Promise<void> {
@@ -49,16 +43,6 @@ export function OrderActions({ order }: { order: Order }): ReactNode {
           />
         )}
       </Row>
-      {city && canBecomeHomeVisit(order) && (
-        <Button
-          variant="tinted"
-          compact
-          needsNetwork
-          icon={House}
-          label={t('visit.change')}
-          onPress={() => setBooking(true)}
-        />
-      )}
       <ErrorBanner error={order.status !== 'cancelled' && cancel.error} />
       {BEFORE_SAMPLE.includes(order.status) && (
         <Button
@@ -69,9 +53,6 @@ export function OrderActions({ order }: { order: Order }): ReactNode {
           loading={cancel.isPending}
           onPress={askAndCancel}
         />
-      )}
-      {booking && city && (
-        <HomeVisitSheet order={order} city={city} onClose={() => setBooking(false)} />
       )}
     </>
   );

@@ -1,39 +1,59 @@
 import type { Order } from '@lab/core/api/orders';
+import { canBecomeHomeVisit } from '@lab/core/rules/home-visits';
 import { useRouter } from 'expo-router';
 import House from 'lucide-react-native/icons/house';
 import MapPin from 'lucide-react-native/icons/map-pin';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../i18n/use-format';
 import { RowsCard } from '../../ui/card';
 import { ListRow } from '../../ui/list-row';
+import { useCity } from '../cities/use-cities';
 import { useOffice } from '../offices/use-offices';
+import { HomeVisitSheet } from './home-visit-sheet';
 import { slotText } from './slot-text';
 
 /** Where and when the sample is taken. */
 export function OrderPlace({ order }: { order: Order }): ReactNode {
+  const { t } = useTranslation('orders');
   const format = useFormat();
   const router = useRouter();
   const { office, officeId, slotDate, slotWindow } = order;
   // An old order's office may have closed, and then has no page.
   const hasPage = useOffice(officeId) !== undefined;
+  const city = useCity(order.cityId);
+  const [booking, setBooking] = useState(false);
   return (
-    <RowsCard>
-      {slotDate && slotWindow ? (
-        <ListRow
-          icon={House}
-          title={`${format.date(slotDate, 'weekday')}, ${format.date(slotDate)}, ${slotText(slotWindow)}`}
-          subtitle={order.homeAddress}
-        />
-      ) : (
-        <ListRow
-          icon={MapPin}
-          title={format.pick(office.address, office.addressEn)}
-          subtitle={format.name(office)}
-          onPress={
-            hasPage ? () => router.push(`/offices/${officeId}`, { withAnchor: true }) : undefined
-          }
-        />
+    <>
+      <RowsCard>
+        {slotDate && slotWindow ? (
+          <ListRow
+            icon={House}
+            title={`${format.date(slotDate, 'weekday')}, ${format.date(slotDate)}, ${slotText(slotWindow)}`}
+            subtitle={order.homeAddress}
+          />
+        ) : (
+          <ListRow
+            icon={MapPin}
+            title={format.pick(office.address, office.addressEn)}
+            subtitle={format.name(office)}
+            onPress={
+              hasPage ? () => router.push(`/offices/${officeId}`, { withAnchor: true }) : undefined
+            }
+          />
+        )}
+        {city && canBecomeHomeVisit(order) && (
+          <ListRow
+            icon={House}
+            title={t('visit.change')}
+            needsNetwork
+            onPress={() => setBooking(true)}
+          />
+        )}
+      </RowsCard>
+      {booking && city && (
+        <HomeVisitSheet order={order} city={city} onClose={() => setBooking(false)} />
       )}
-    </RowsCard>
+    </>
   );
 }

@@ -1,10 +1,10 @@
 import type { OrderRecord } from '@lab/core/api/records';
 import { dateIn } from '@lab/core/rules/calendar';
 import { BEFORE_SAMPLE, isUnderWay } from '@lab/core/rules/order-status';
-import { useFocusEffect, useLocalSearchParams, useRouter } from 'expo-router';
+import { useLocalSearchParams, useRouter } from 'expo-router';
 import FileText from 'lucide-react-native/icons/file-text';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useCallback, useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
@@ -14,6 +14,7 @@ import { OfflineBanner } from '../../ui/offline-banner';
 import { QueryState } from '../../ui/query-state';
 import { Screen } from '../../ui/screen';
 import { useRecords } from '../records/use-records';
+import { liftVeil, useIsLifted } from '../results/veil';
 import { ExpectedDate } from './expected-date';
 import { OrderActions } from './order-actions';
 import { OrderCode } from './order-code';
@@ -27,9 +28,9 @@ import { Timeline } from './timeline';
 function OrderDetail({ order, report }: OrderRecord): ReactNode {
   const { t } = useTranslation('orders');
   const router = useRouter();
-  const [veiled, setVeiled] = useState(true);
-  useFocusEffect(useCallback(() => () => setVeiled(true), []));
-  const onReveal = veiled ? () => setVeiled(false) : undefined;
+  const veil = `order ${order.id}` as const;
+  const veiled = !useIsLifted(veil);
+  const onReveal = veiled ? () => liftVeil(veil) : undefined;
   const today = dateIn(order.timezone, new Date());
   const beforeSample = BEFORE_SAMPLE.includes(order.status);
   return (

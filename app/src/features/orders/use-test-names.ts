@@ -12,6 +12,6 @@ export function useTestNames(): (tests: readonly Named[], options: { veiled: boo
     const names = tests.filter(({ sensitive }) => !(veiled && sensitive)).map(format.name);
     const hidden = tests.length - names.length;
     if (hidden > 0) names.push(t('hiddenTests', { count: hidden }));
-    return names.join(' · ');
+    return names.join('\u00a0· ');
   };
 }

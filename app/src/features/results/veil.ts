@@ -3,8 +3,8 @@ import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { proxy, useSnapshot } from 'valtio';
 
-/** What one tap uncovers: a report, or all of one person's analytes, or one of their trends. */
-export type Veil = `${'report' | 'analytes' | 'trend'} ${string}`;
+/** What one tap uncovers: an order, a report, all of one person's analytes, or one of their trends. */
+export type Veil = `${'order' | 'report' | 'analytes' | 'trend'} ${string}`;
 
 // In memory alone: neither a link nor a restart may uncover a sensitive result.
 const state = proxy({ lifted: [] as Veil[] });

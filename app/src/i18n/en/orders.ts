@@ -4,7 +4,7 @@ export const orders = {
   chooseTests: 'Choose tests',
   earlier: 'Earlier',
   order: 'Order',
-  number: '#{{number}}',
+  number: 'No. {{number}}',
   missing: 'This order is not in your account',
   allOrders: 'All orders',
   tests_one: '{{count}} test',
