@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useColors, type ColorName } from './theme';
 
@@ -10,11 +10,15 @@ interface Props {
 }
 
 /** Always decoration: the words beside it, or its button's label, carry the meaning. */
-export function Icon({ icon: Glyph, color = 'muted', size = 20 }: Props): ReactNode {
+export const Icon = memo(function Icon({
+  icon: Glyph,
+  color = 'muted',
+  size = 20,
+}: Props): ReactNode {
   const colors = useColors();
   return (
     <View aria-hidden>
       <Glyph color={colors[color]} size={size} strokeWidth={size < 18 ? 2.25 : 1.75} />
     </View>
   );
-}
+});

@@ -1,4 +1,5 @@
-import { StyleSheet, useColorScheme } from 'react-native';
+import { createContext, use } from 'react';
+import { StyleSheet } from 'react-native';
 
 const light = {
   canvas: '#F4F6F7',
@@ -78,7 +79,10 @@ export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32, xxxl: 48 }
 export const radius = { chip: 8, card: 12, sheet: 20 } as const;
 export const size = { touch: 48, column: 720, dialog: 480 } as const;
 
-export const useScheme = (): 'light' | 'dark' => (useColorScheme() === 'dark' ? 'dark' : 'light');
+// Read once at the root: in a browser, `useColorScheme` subscribes anew on every render.
+export const SchemeContext = createContext<keyof typeof palettes>('light');
+
+export const useScheme = (): keyof typeof palettes => use(SchemeContext);
 
 export const useColors = (): Colors => palettes[useScheme()];
 
