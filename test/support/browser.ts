@@ -57,7 +57,7 @@ export function useBrowser(lab) {
 
   beforeAll(async () => {
     // Other hosts don't resolve, so a stray request is seen and goes nowhere.
-    const args = ['--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1'];
+    const args = ['--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost'];
     browser = await chromium.launch({ executablePath: findChromium(), args });
   });
   afterEach(async () => {
@@ -76,8 +76,10 @@ export function useBrowser(lab) {
       address,
       { as, locale = 'en', dark = false, width = 390, height = 844, ...options } = {},
     ) {
+      const appUrl = lab.appUrl ?? `${lab.url}/app`;
+      const ownOrigins = [lab.url, appUrl].map((url) => new URL(url).origin);
       const context = await browser.newContext({
-        baseURL: `${lab.url}/app/`,
+        baseURL: `${appUrl}/`,
         viewport: { width, height },
         locale,
         colorScheme: dark ? 'dark' : 'light',
@@ -91,11 +93,12 @@ export function useBrowser(lab) {
       });
       context.on('request', (request) => {
         const { protocol, origin } = new URL(request.url());
-        if (protocol.startsWith('http') && origin !== lab.url) problems.push(`Asked ${origin}`);
+        if (protocol.startsWith('http') && !ownOrigins.includes(origin))
+          problems.push(`Asked ${origin}`);
       });
       if (as) await context.addInitScript(seedSession, { token: as.token, user: as.user });
       const page = await context.newPage();
-      await page.goto(`${lab.url}/app${address}`);
+      await page.goto(appUrl + address);
       return page;
     },
   };

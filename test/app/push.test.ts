@@ -1,0 +1,28 @@
+import { ok } from '../support/client';
+import { usePhone } from '../support/phone';
+import { orderInProgress, publishValues } from '../support/results';
+
+const { lab, phone } = usePhone();
+
+const registeredTokens = () => lab.db('deviceTokens').pluck('token');
+
+test('a phone registers its token, follows its changes, and opens a tapped report from a cold start', async () => {
+  const [patient, operator] = [await lab.patient(), await lab.operator()];
+  const glucose = await lab.add.test(lab.city, { name: 'Глюкоза' });
+  const order = await orderInProgress(lab, { patient, operator, tests: [glucose] });
+
+  phone.launch();
+  await phone.signIn(patient.user.phone);
+  await phone.tap('Profile', 'tab');
+  await phone.tap(/^Notifications/);
+  await phone.until(async () => expect(await registeredTokens()).toEqual(['device-token']));
+  await phone.renewPushToken('second-token');
+  await phone.until(async () => expect(await registeredTokens()).toContain('second-token'));
+
+  phone.kill();
+  await ok(publishValues(operator, order, [[glucose.analytes[0], '7.531']]));
+  await lab.jobsDone();
+  await phone.tapPush(lab.inbox.pushes.find(({ to }) => to === 'second-token'));
+  await phone.see('7.531');
+  expect(['7.531', order.number].flatMap(phone.filesWith)).toEqual([]);
+});

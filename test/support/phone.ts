@@ -1,0 +1,125 @@
+import { startApp } from './phone/app-process';
+import { device, emit, newDevice } from './phone/device';
+
+const FIRST_LAUNCH_TIMEOUT_MS = 600_000;
+
+const wordsOf = (node) =>
+  typeof node === 'string' ? [node] : [node?.children ?? []].flat().flatMap(wordsOf);
+
+/**
+ * The app on a new phone for each test, and a real server for the file: `lab` is as `useLab` gives
+ * it, with the same options. A test fails if the app reports a crash or a 5xx.
+ */
+export function usePhone(labOptions) {
+  const faults = [];
+  const monitor = {
+    setUser: () => undefined,
+    reportCrash: (error) => faults.push(error),
+    reportFailedCall: ({ path }, status) => faults.push(`${path}: ${status}`),
+  };
+  let app;
+
+  // Babel's first pass over the app can block for a minute, which would time out a running server.
+  beforeAll(async () => {
+    device.online = false;
+    phone.launch();
+    await phone.screen.findByText('Get code', {}, { timeout: FIRST_LAUNCH_TIMEOUT_MS });
+    phone.kill();
+  }, FIRST_LAUNCH_TIMEOUT_MS);
+  beforeEach(() => void Object.assign(device, newDevice()));
+  afterEach(() => {
+    phone.kill();
+    expect(faults.splice(0)).toEqual([]);
+  });
+  const lab = globalThis.node.useLab(labOptions, { beforeAll, afterEach, afterAll, expect });
+
+  const patience = {
+    timeout: 30_000,
+    // In place of the whole tree, which runs to thousands of lines.
+    onTimeout(error) {
+      const words = [phone.screen.toJSON()].flat().flatMap(wordsOf).join(' | ');
+      return new Error(`${error.message.split(/\n\n\S*</)[0]}\nOn screen: ${words}`);
+    },
+  };
+  const happen = (event, value) => app?.testing.act(async () => emit(event, value));
+  // A sheet or dialog is drawn after the screen under it.
+  const topmost = async (matches) => (await matches).at(-1);
+
+  const phone = {
+    device,
+    /** Testing Library's queries for the running app. */
+    get screen() {
+      return app.testing.screen;
+    },
+
+    /** A cold start, after killing the app if it runs. */
+    launch(address = '/') {
+      phone.kill();
+      app = startApp({ server: lab.url, address, monitor });
+    },
+    kill() {
+      app?.kill();
+      app = undefined;
+    },
+
+    until: (check) => app.testing.waitFor(check, patience),
+    see: (text) => phone.screen.findAllByText(text, { exact: false }, patience),
+    async tap(name, role = 'button') {
+      app.testing.fireEvent.press(
+        await topmost(phone.screen.findAllByRole(role, { name, disabled: false }, patience)),
+      );
+    },
+    async type(label, text) {
+      app.testing.fireEvent.changeText(
+        await topmost(phone.screen.findAllByLabelText(label, {}, patience)),
+        text,
+      );
+    },
+    async toggle(name) {
+      const control = await phone.screen.findByRole('switch', { name }, patience);
+      app.testing.fireEvent(control, 'valueChange', !control.props.value);
+    },
+    /** Picks a YYYY-MM-DD date in the system's picker. */
+    async pickDate(label, date) {
+      await phone.tap(new RegExp(`^${label}`));
+      const ios = process.env.EXPO_OS === 'ios';
+      const picker = ios
+        ? phone.screen.UNSAFE_getByType('DateTimePicker').props
+        : device.datePicker;
+      await app.testing.act(async () => picker.onValueChange({}, new Date(`${date}T00:00:00Z`)));
+      if (ios) await phone.tap('Done');
+    },
+    /** Signs in from the sign-in screen. */
+    async signIn(number) {
+      await phone.type('Phone number', number);
+      await phone.tap('Get code');
+      await phone.see('Enter the code');
+      await phone.type('Code', lab.lastCode(number));
+    },
+
+    setOnline(online) {
+      device.online = online;
+      return happen('network');
+    },
+    leave: () => happen('app-change', 'background'),
+    comeBack: () => happen('app-change', 'active'),
+    renewPushToken(token) {
+      device.push.token = token;
+      return happen('push-token', { data: token });
+    },
+    /** Delivers one of `lab.inbox.pushes` while the app is open. */
+    receivePush: (content) => happen('push', { request: { content } }),
+    /** Taps one of `lab.inbox.pushes`, which starts the app if it was killed. */
+    tapPush(content) {
+      device.push.tapped = { notification: { request: { content } } };
+      return app ? happen('push-tap') : phone.launch();
+    },
+
+    /** The URIs of the files in which a text can be read. */
+    filesWith: (text) =>
+      [...device.disk]
+        .filter(([uri, content]) => content && (uri + content).includes(text))
+        .map(([uri]) => uri),
+  };
+  return { lab, phone };
+}

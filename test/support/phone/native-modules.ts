@@ -1,0 +1,88 @@
+// Stand-ins for the libraries that need a real phone. All of the app's own code runs unchanged.
+import { device as mockDevice, listen as mockListen } from './device';
+
+jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: () => false }));
+jest.mock('expo-crypto', () => jest.requireActual('./crypto'));
+jest.mock('expo-file-system', () => jest.requireActual('./file-system'));
+jest.mock('expo-notifications', () => jest.requireActual('./notifications'));
+
+jest.mock('expo-secure-store', () => ({
+  getItemAsync: async (key) => mockDevice.keychain.get(key) ?? null,
+  setItemAsync: async (key, value) => void mockDevice.keychain.set(key, value),
+  deleteItemAsync: async (key) => void mockDevice.keychain.delete(key),
+}));
+
+jest.mock('expo-sharing', () => ({
+  shareAsync: async (uri, options) =>
+    void mockDevice.shared.push({ uri, ...options, content: mockDevice.disk.get(uri) }),
+}));
+
+jest.mock('expo-localization', () => ({
+  getLocales: () => [{ languageCode: mockDevice.language }],
+}));
+
+jest.mock('expo-local-authentication', () => ({
+  SecurityLevel: { NONE: 0, SECRET: 1 },
+  getEnrolledLevelAsync: async () => Number(mockDevice.lock.set),
+  async authenticateAsync() {
+    mockDevice.lock.prompts++;
+    return { success: mockDevice.lock.passes };
+  },
+}));
+
+jest.mock('expo-screen-capture', () => {
+  const hide = async () => void (mockDevice.hiddenFromSwitcher = true);
+  const show = async () => void (mockDevice.hiddenFromSwitcher = false);
+  return process.env.EXPO_OS === 'ios'
+    ? { enableAppSwitcherProtectionAsync: hide, disableAppSwitcherProtectionAsync: show }
+    : { preventScreenCaptureAsync: hide, allowScreenCaptureAsync: show };
+});
+
+jest.mock('expo-location', () => {
+  const permission = async () => {
+    const granted = mockDevice.position !== null;
+    return { granted, status: granted ? 'granted' : 'denied', canAskAgain: granted };
+  };
+  const position = async () => ({ coords: mockDevice.position, timestamp: Date.now() });
+  return {
+    ...jest.requireActual('expo-location'),
+    getForegroundPermissionsAsync: permission,
+    requestForegroundPermissionsAsync: permission,
+    getLastKnownPositionAsync: position,
+    getCurrentPositionAsync: position,
+  };
+});
+
+jest.mock('@react-native-community/netinfo', () => ({
+  configure: () => undefined,
+  refresh: async () => undefined,
+  addEventListener(handle) {
+    const report = () => handle({ isInternetReachable: mockDevice.online });
+    report();
+    return mockListen('network', report).remove;
+  },
+}));
+
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: 'DateTimePicker',
+  DateTimePickerAndroid: { open: (picker) => void (mockDevice.datePicker = picker) },
+}));
+
+jest.mock('react-native-maps', () => ({
+  __esModule: true,
+  default: 'MapView',
+  Marker: 'Marker',
+  Polyline: 'Polyline',
+}));
+
+// Nothing is laid out under Jest, and FlashList draws only the rows that fit.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+  const box = (height) => () => ({ x: 0, y: 0, width: 390, height });
+  return {
+    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+    measureParentSize: box(844),
+    measureFirstChildLayout: box(844),
+    measureItemLayout: box(80),
+  };
+});
