@@ -3,7 +3,7 @@ import { ORDER_STATUSES, type OrderStatus } from '@lab/core/rules/order-status';
 import type { Actor } from '@lab/server/features/access/actor';
 import { addDependant } from '@lab/server/features/account/dependants';
 import { grantOperator } from '@lab/server/features/account/operator-role';
-import { DAY, HOUR, shifted } from '@lab/server/features/auth/lifetimes';
+import { HOUR, shifted } from '@lab/server/features/auth/lifetimes';
 import { moveOrder } from '@lab/server/features/orders/move-order';
 import { placeOrder } from '@lab/server/features/orders/place-order';
 import { enterResults } from '@lab/server/features/results/enter-results';
@@ -43,9 +43,9 @@ export async function loadHistory(db: Database, today: Date): Promise<void> {
   const date = dateIn(HOME.timezone, today);
   const bornYearsAgo = (years: number): string => addDays(date, Math.round(-years * 365.25));
 
-  let now = today;
+  let now = new Date(0);
   const deps = { db, now: () => now };
-  const operator = actor(await grantOperator(deps, SAMPLE_OPERATOR), 'operator');
+  const operator = actor(await grantOperator({ db, now: () => today }, SAMPLE_OPERATOR), 'operator');
   await db('users').where({ id: operator.id }).update({ name: 'Орлова Мария', cityId });
   const [{ id }] = (await db('users')
     .insert({
@@ -76,7 +76,8 @@ export async function loadHistory(db: Database, today: Date): Promise<void> {
   } as const;
 
   for (const { daysAgo, tests, forChild, atHome, status, values, corrected } of VISITS) {
-    now = shifted(today, -daysAgo * DAY);
+    const morning = new Date(`${addDays(date, -daysAgo)}T07:10+03:00`);
+    now = now > morning ? shifted(now, HOUR) : morning;
     const order = await placeOrder(deps, patient, {
       testIds: tests.map(testId),
       dependantId: forChild ? childId : null,
@@ -94,7 +95,7 @@ export async function loadHistory(db: Database, today: Date): Promise<void> {
       const correction = { results: entries(corrected), reason: 'Ошибка при вводе' };
       await enterResults(deps, operator, order.id, correction);
     }
-    if (daysAgo > 1) await markReportSeen(deps, patient, order.id);
+    if (daysAgo > 2) await markReportSeen(deps, patient, order.id);
   }
   // These pushes are long overdue, and would reach the first device to be registered.
   await db.raw('select graphile_worker.complete_jobs(array(select id from graphile_worker.jobs))');

@@ -58,8 +58,8 @@ export const VISITS: Visit[] = [
     values: { CHOL: '5.8', FERR: '9', GLU: '4.9', CRP: '<0.5', TSH: '2.41', RHD: 'Положительный' },
     corrected: { TSH: '2.14' },
   },
-  { daysAgo: 1, tests: ['1048', '1070', '1201'], values: { FE: '11.2', CREA: '68' } },
-  { daysAgo: 0.6, tests: ['1016', '1017', '1060'], status: 'sample_taken' },
-  { daysAgo: 0.2, tests: ['1005', '1045'], status: 'confirmed' },
-  { daysAgo: 0.1, tests: ['1201'], forChild: true, atHome: true, status: 'preliminary' },
+  { daysAgo: 2, tests: ['1048', '1070', '1204'], values: { FE: '11.2', CREA: '68' } },
+  { daysAgo: 1, tests: ['1016', '1017', '1060'], status: 'sample_taken' },
+  { daysAgo: 1, tests: ['1005', '1045'], status: 'confirmed' },
+  { daysAgo: 1, tests: ['1201'], forChild: true, atHome: true, status: 'preliminary' },
 ];

@@ -44,7 +44,8 @@ test('a conditional range never applies, and each condition is offered once', ()
     applied: null,
     conditional: [luteal, pregnant],
   });
-  expect(choose([pregnant, BANDS.adult], 'f', '2030-01-01').applied).toBe(BANDS.adult);
+  expect(choose([pregnant, BANDS.adult], 'f', '2030-01-01').applied).toBeNull();
+  expect(choose([pregnant, BANDS.woman], 'f', '2030-01-01').applied).toBe(BANDS.woman);
 });
 
 test('unless two bands tie, their order in the file does not matter', () => {

@@ -52,8 +52,10 @@ export function chooseRange<Range extends Band>(
   const covering = ranges.filter((range) => covers(range, subject)).sort(closestFirst);
   const isClosestOfItsCondition = (range: Range): boolean =>
     range === covering.find(({ condition }) => condition === range.condition);
+  // A broader band must not judge those for whom the lab has said that it depends.
+  const closest = covering.filter((range) => closestFirst(range, covering[0] ?? range) === 0);
   return {
-    applied: covering.find(({ condition }) => !condition) ?? null,
+    applied: closest.find(({ condition }) => !condition) ?? null,
     conditional: covering.filter((range) => range.condition && isClosestOfItsCondition(range)),
   };
 }

@@ -54,7 +54,13 @@ function openDatabase(url: string, poolSize = 10): Database {
   return knex({
     client: 'pg',
     connection: { connectionString: url, connectionTimeoutMillis: 5000 },
-    pool: { min: 0, max: poolSize },
+    pool: {
+      min: 0,
+      max: poolSize,
+      // On large tables, compiling one of our short queries takes far longer than running it.
+      afterCreate: (connection: pg.Client, done: (error: Error) => void) =>
+        connection.query('set jit = off', done),
+    },
     acquireConnectionTimeout: 8000,
     // Otherwise an error's message holds the query's values, and knex prints its own warnings.
     compileSqlOnError: false,

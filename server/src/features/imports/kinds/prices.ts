@@ -103,7 +103,7 @@ export const prices: Kind<Price> = {
   stored,
   async plan(importing) {
     const { trx } = importing;
-    await trx.raw(`set local work_mem = '64MB'; set local jit = off`);
+    await trx.raw(`set local work_mem = '64MB'`);
     await copyFile(importing);
     await dropRepeats(importing);
     const { rows } = await trx.raw<{ rows: [{ total: number; added: number; changed: number }] }>(`
