@@ -43,9 +43,9 @@ export async function loadHistory(db: Database, today: Date): Promise<void> {
   const date = dateIn(HOME.timezone, today);
   const bornYearsAgo = (years: number): string => addDays(date, Math.round(-years * 365.25));
 
-  let now = new Date(0);
+  let now = today;
   const deps = { db, now: () => now };
-  const operator = actor(await grantOperator({ db, now: () => today }, SAMPLE_OPERATOR), 'operator');
+  const operator = actor(await grantOperator(deps, SAMPLE_OPERATOR), 'operator');
   await db('users').where({ id: operator.id }).update({ name: 'Орлова Мария', cityId });
   const [{ id }] = (await db('users')
     .insert({
@@ -76,8 +76,8 @@ export async function loadHistory(db: Database, today: Date): Promise<void> {
   } as const;
 
   for (const { daysAgo, tests, forChild, atHome, status, values, corrected } of VISITS) {
-    const morning = new Date(`${addDays(date, -daysAgo)}T07:10+03:00`);
-    now = now > morning ? shifted(now, HOUR) : morning;
+    const day = addDays(date, -daysAgo);
+    now = dateIn(HOME.timezone, now) === day ? shifted(now, HOUR) : new Date(`${day}T07:10+03:00`);
     const order = await placeOrder(deps, patient, {
       testIds: tests.map(testId),
       dependantId: forChild ? childId : null,
