@@ -31,6 +31,7 @@ function splitInTwo(vocabulary: Vocabulary, word: string): string | undefined {
 }
 
 function byEar(vocabulary: Vocabulary, word: string): string | undefined {
+  if (word.length <= 3 && hasCyrillic(word)) return undefined;
   const heard = transliterate(word);
   // One Latin letter stands for both «е» and «э».
   const withHardE = heard.replace('е', 'э');

@@ -12,6 +12,8 @@ const FIELD_WEIGHT: Record<Field['kind'], number> = {
 const FOUND_ELSEWHERE = 0.3;
 /** The score of a match in a name that is mostly about something else. */
 const BARE_MATCH = 0.4;
+/** A match that the patient can see in the name beats one in a hidden synonym. */
+const NAME_SHARE = 0.2;
 const NOT_AT_START = 0.94;
 const OUT_OF_ORDER = 0.98;
 
@@ -91,7 +93,7 @@ function scoreTest(fields: Field[], wanted: Wanted): number {
     if (score > best) best = score;
     if (field.kind === 'name') ofName = score;
   }
-  return foundAnywhere === wanted.required ? 0.9 * best + 0.1 * ofName : 0;
+  return foundAnywhere === wanted.required ? (1 - NAME_SHARE) * best + NAME_SHARE * ofName : 0;
 }
 
 /** Gives each test that has all the required terms a score up to 1, which is an exact name. */

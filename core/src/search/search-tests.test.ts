@@ -4,7 +4,7 @@ import { MAX_LIST_ITEMS, searchTests } from './search-tests';
 import { buildIndex } from './test-index';
 
 const FERRITIN = 'Ферритин';
-const BLOOD_COUNT = 'Клинический анализ крови';
+const BLOOD_COUNT = 'Клинический анализ крови (без СОЭ)';
 const GLUCOSE = 'Исследование уровня глюкозы в крови';
 const TSH = 'Тиреотропный гормон';
 const VITAMIN_D = '25-OH витамин D';
@@ -81,6 +81,7 @@ test.each([
   ['прямой билирубин', ['Билирубин прямой']],
   ['гепатит в', ['Вирус гепатита B']],
   ['т4', [FREE_T4]],
+  ['соэ', []],
 ])('«%s» finds no test that merely looks like it', (query, expected) => {
   expect(names(query)).toEqual(expected);
 });

@@ -7,7 +7,7 @@ export const MAX_CHECKED_LENGTH = 40;
 const letterAt = (text: string, at: number): number => text.charCodeAt(at) & 127;
 
 /** Letters that sound alike, which is how most misspellings arise. */
-const ALIKE = 'ао еи ея ия еэ ий иы ую ая зс дт бп вф гк гх жш шщ чх цс ьъ ck cs sz iy ie ae';
+const ALIKE = 'ао еи ея ия еэ ий иы ую ая зс дт бп вф гк гх жз жш шщ чх цс ьъ ck cs sz iy ie ae';
 const SWAP_COSTS = new Float32Array(128 * 128).fill(1);
 for (const pair of ALIKE.split(' ')) {
   SWAP_COSTS[letterAt(pair, 0) * 128 + letterAt(pair, 1)] = SLIP;

@@ -45,7 +45,12 @@ function partOf(word: Word, isLast: boolean, before: Word | undefined): Term['pa
   return word.text.length < MIN_INNER_PART ? 'start' : 'anywhere';
 }
 
-export function termsOf(query: string): Term[] {
+/** A test «без СОЭ» is no answer to «СОЭ». */
+export const withoutDenied = (text: string): string =>
+  text.replace(/((?:^|[\s(])(?:без|without))\s[^,;()]*/gi, '$1');
+
+export function termsOf(typed: string): Term[] {
+  const query = withoutDenied(typed);
   const words = wordsOf(query).slice(0, MAX_TERMS);
   const terms = words.map((word, at): Term => {
     const before = words[at - 1];

@@ -1,7 +1,7 @@
 import type { IndexedTest } from '../api/catalogue-download';
 import { twinsToLatin } from './alphabets';
 import { dictionaryWords } from './dictionary/dictionary';
-import { isPreposition } from './terms';
+import { isPreposition, withoutDenied } from './terms';
 import { Vocabulary, type Entry } from './vocabulary';
 import { wordsOf, type Word } from './words';
 
@@ -30,7 +30,8 @@ export const codeKey = (code: string): string => twinsToLatin(code.trim().toLowe
 
 export const nameKey = (words: Word[]): string => words.map((word) => word.text).join(' ');
 
-function addField(index: TestIndex, position: number, kind: Field['kind'], text: string): Field {
+function addField(index: TestIndex, position: number, kind: Field['kind'], name: string): Field {
+  const text = withoutDenied(name);
   const field: Field = { kind, words: [], weights: [] };
   const words = wordsOf(text);
   const hasBrackets = text.includes('(');
@@ -47,7 +48,7 @@ function addField(index: TestIndex, position: number, kind: Field['kind'], text:
     field.weights.push(entry.weight * (isAside ? BRACKETED_WEIGHT / ++asides : 1));
   });
   if (kind === 'name' || kind === 'english') {
-    const key = nameKey(words);
+    const key = nameKey(text === name ? words : wordsOf(name));
     index.byName.set(key, [...(index.byName.get(key) ?? []), position]);
   }
   return field;

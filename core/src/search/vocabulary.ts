@@ -1,4 +1,4 @@
-import { MAX_CHECKED_LENGTH, spellingDistance } from './spelling-distance';
+import { lettersOf, nearestWord } from './nearest-word';
 import { stem } from './stem';
 import { weightOf, type Term } from './terms';
 
@@ -19,27 +19,6 @@ export type Matches = ReadonlyMap<Entry, number>;
 const MIN_ROOT = 5;
 /** Leads from «токсоплазмоз» to «токсоплазма», and from «фолатный» to «фолат». */
 const DERIVING_SUFFIX = /(?:и?озн?|ез|ийн|н|ов|ев)$/;
-
-function lettersOf(text: string): number {
-  let letters = 0;
-  for (let at = 0; at < text.length; at++) letters |= 1 << (text.charCodeAt(at) & 31);
-  return letters;
-}
-
-function countBits(bits: number): number {
-  let count = 0;
-  for (let rest = bits; rest; rest &= rest - 1) count++;
-  return count;
-}
-
-/** Nothing for abbreviations: one letter is all that tells АЛТ from АСТ. */
-function allowedSlips({ length }: string): number {
-  if (length < 4 || length > MAX_CHECKED_LENGTH) return 0;
-  if (length < 5) return 0.5;
-  if (length < 8) return 1;
-  if (length < 10) return 1.5;
-  return length < 13 ? 2 : 3;
-}
 
 function addTo(groups: Map<string, Entry[]>, key: string, entry: Entry): void {
   const group = groups.get(key);
@@ -117,29 +96,11 @@ export class Vocabulary {
     );
   }
 
-  /** The word that a misspelt one most likely stands for. */
+  /** The word that a misspelt one most likely stands for. People seldom miss the first letter. */
   nearest(typed: string): string | undefined {
-    const limit = allowedSlips(typed);
-    if (limit === 0) return undefined;
-    const typedStem = stem(typed);
-    const byStem = typedStem.length >= MIN_ROOT;
-    const letters = lettersOf(byStem ? typedStem : typed);
-    const alphabet = typed.charCodeAt(0) >> 8;
-    const opening = typed.slice(0, 2);
-    let best: { text: string; cost: number } | undefined;
-    for (const { text, stem: base, letters: has, tests } of this.entries) {
-      if (text.charCodeAt(0) >> 8 !== alphabet || text.length < typedStem.length - limit) continue;
-      if (!opening.includes(text.charAt(0)) && !opening.includes(text.charAt(1))) continue;
-      if (countBits(letters & ~has) > Math.min(2, limit * 2)) continue;
-      const distance = Math.min(
-        spellingDistance(typed, text, limit),
-        byStem && typedStem !== typed ? spellingDistance(typedStem, base, limit) + 0.25 : Infinity,
-      );
-      // People seldom miss the first letter.
-      const slips = distance + (text[0] === typed[0] ? 0 : 0.25);
-      const cost = slips + Math.abs(text.length - typed.length) / 50 + 0.2 / (2 + tests.length);
-      if (slips <= limit && (!best || cost < best.cost)) best = { text, cost };
-    }
-    return best?.text;
+    return (
+      nearestWord(typed, this.byInitial.get(typed.charAt(0)) ?? []) ??
+      nearestWord(typed, this.entries)
+    );
   }
 }

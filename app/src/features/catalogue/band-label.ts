@@ -31,7 +31,7 @@ function ages(t: Translate, { ageMinYears: from, ageMaxYears: to }: Band): strin
   return from > 0 ? t('band.between', { from: exactAge(t, from), end }) : t('band.under', { end });
 }
 
-function ageGroup({ ageMinYears, ageMaxYears }: Band): 'children' | 'adults' | 'all' {
+export function ageGroup({ ageMinYears, ageMaxYears }: Band): 'children' | 'adults' | 'all' {
   if (ageMinYears >= ADULT_AGE) return 'adults';
   return ageMaxYears <= ADULT_AGE ? 'children' : 'all';
 }

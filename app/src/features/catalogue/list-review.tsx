@@ -53,6 +53,7 @@ export function ListReview({ catalogue, items, leftOut, panels }: Props): ReactN
   return (
     <>
       <List
+        key={items.length}
         spaced
         data={items}
         keyExtractor={({ query }) => query}

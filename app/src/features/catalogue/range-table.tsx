@@ -10,7 +10,7 @@ import { Button } from '../../ui/button';
 import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { makeStyles, radius, space } from '../../ui/theme';
-import { ADULT_AGE, bandLabel } from './band-label';
+import { ADULT_AGE, ageGroup, bandLabel } from './band-label';
 
 const ROWS_UNFOLDED = 6;
 const SEX_ORDER = ['any', 'f', 'm'];
@@ -22,7 +22,7 @@ export interface Reader extends Subject {
 
 export const hasBounds = ({ low, high }: CatalogueRange): boolean => low !== null || high !== null;
 
-const isChildrens = (range: CatalogueRange): boolean => range.ageMaxYears < ADULT_AGE;
+const isChildrens = (range: CatalogueRange): boolean => ageGroup(range) === 'children';
 
 const childrenWomenMen = (a: CatalogueRange, b: CatalogueRange): number =>
   Number(isChildrens(b)) - Number(isChildrens(a)) ||
@@ -72,8 +72,8 @@ export function RangeTable({ analyte, reader, standsAlone }: Props): ReactNode {
   const bands = analyte.ranges.filter(hasBounds).sort(childrenWomenMen);
   const { applied, conditional } = chooseRange(analyte.ranges, reader);
   const isChild = reader.wholeYears < ADULT_AGE;
-  const near = bands.filter((band) =>
-    isChild ? band.ageMinYears < ADULT_AGE : !isChildrens(band),
+  const near = bands.filter(
+    (band) => band === applied || ageGroup(band) !== (isChild ? 'adults' : 'children'),
   );
   const shown = showsAll || bands.length <= ROWS_UNFOLDED || near.length === 0 ? bands : near;
   const expected = format.pick(analyte.expectedText, analyte.expectedTextEn);
