@@ -1,6 +1,7 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import type { ReactNode, Ref } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useIsFocused } from 'expo-router';
+import { Activity, Fragment, type ReactNode, type Ref } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
 import { GutterContext, useGutter } from './gutter';
 import { space } from './theme';
 import { useRefreshControl } from './use-refresh-control';
@@ -18,31 +19,40 @@ interface Props<Item> extends Omit<FlashListProps<Item>, 'onRefresh'> {
 
 const Gap = (): ReactNode => <View style={styles.gap} />;
 
+/** A browser gives a covered screen no size, and its list would mount every row to fill that. */
+function PausedWhenCovered({ children }: { children: ReactNode }): ReactNode {
+  return <Activity mode={useIsFocused() ? 'visible' : 'hidden'}>{children}</Activity>;
+}
+
+const Frame = Platform.OS === 'web' ? PausedWhenCovered : Fragment;
+
 /** A list of any length, for a `Screen` with `scroll={false}` or a tall `Sheet`. */
 export function List<Item>({ header, spaced, flush, onRefresh, ...list }: Props<Item>): ReactNode {
   const { paddingHorizontal, ...column } = useGutter();
   return (
     <View style={[styles.list, column]}>
       <GutterContext value="applied">
-        <FlashList
-          keyboardShouldPersistTaps="handled"
-          // Otherwise a new first row, or a new search's best match, lands above the screen.
-          maintainVisibleContentPosition={{ disabled: true }}
-          refreshControl={useRefreshControl(onRefresh)}
-          ItemSeparatorComponent={spaced ? Gap : undefined}
-          ListHeaderComponent={
-            // The empty last child gives a gap under the header only when it draws something.
-            <View style={styles.header}>
-              {header}
-              <View />
-            </View>
-          }
-          contentContainerStyle={{
-            paddingHorizontal: flush ? 0 : paddingHorizontal,
-            paddingBottom: space.lg,
-          }}
-          {...list}
-        />
+        <Frame>
+          <FlashList
+            keyboardShouldPersistTaps="handled"
+            // Otherwise a new first row, or a new search's best match, lands above the screen.
+            maintainVisibleContentPosition={{ disabled: true }}
+            refreshControl={useRefreshControl(onRefresh)}
+            ItemSeparatorComponent={spaced ? Gap : undefined}
+            ListHeaderComponent={
+              // The empty last child gives a gap under the header only when it draws something.
+              <View style={styles.header}>
+                {header}
+                <View />
+              </View>
+            }
+            contentContainerStyle={{
+              paddingHorizontal: flush ? 0 : paddingHorizontal,
+              paddingBottom: space.lg,
+            }}
+            {...list}
+          />
+        </Frame>
       </GutterContext>
     </View>
   );
