@@ -3,7 +3,6 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useFormat } from '../../i18n/use-format';
 import { Badge } from '../../ui/badge';
 import { Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
@@ -33,8 +32,8 @@ export function ResultBadges({ result: { flag, marks } }: { result: Result }): R
 }
 
 export function ResultValue({ result }: { result: Result }): ReactNode {
-  const format = useFormat();
-  const unit = useReadingText().unit(result);
+  const text = useReadingText();
+  const unit = text.unit(result);
   return (
     <Row wrap gap="xs">
       <Text
@@ -42,7 +41,7 @@ export function ResultValue({ result }: { result: Result }): ReactNode {
         strong={result.display.length <= SHORT_ANSWER}
         style={styles.value}
       >
-        {format.decimal(result.display)}
+        {text.value(result)}
         {!!unit && <Text variant="secondary" color="muted">{` ${unit}`}</Text>}
       </Text>
       <ResultBadges result={result} />

@@ -23,7 +23,8 @@ export function Corrections({ corrections, current, timezone }: Props): ReactNod
 
   /** The replaced value, with as much of its unit, range and flag as changed with it. */
   function replaced(was: Reading, next: Reading | undefined): string {
-    const value = was.unit === next?.unit ? format.decimal(was.display) : text.amount(was);
+    const unit = was.unit === next?.unit ? '' : text.unit(was);
+    const value = `${format.decimal(was.display)} ${unit}`.trim();
     const parts = [t('report.was', { value })];
     const flag = shownFlag(was);
     const range = text.range(was.range);

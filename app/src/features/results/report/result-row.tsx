@@ -56,7 +56,7 @@ export const ResultRow = memo(function ResultRow({
         {previous && previous.display.length <= MAX_PREVIOUS_LENGTH && (
           <Text variant="label" color="muted">
             {t('report.previous', {
-              value: format.decimal(previous.display),
+              value: text.value(previous),
               date: format.day(previous.takenAt, report.timezone, 'monthYear'),
             })}
           </Text>

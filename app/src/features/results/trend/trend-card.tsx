@@ -1,6 +1,6 @@
 import type { Result } from '@lab/core/api/results';
 import ChartLineIcon from 'lucide-react-native/icons/chart-line';
-import { useMemo, useState, type ReactNode } from 'react';
+import { memo, useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../../i18n/use-format';
 import { Banner } from '../../../ui/banner';
@@ -20,7 +20,7 @@ interface Props {
 }
 
 /** The chart, under the latest result or the one that was touched. */
-export function TrendCard({ results, timezoneOf }: Props): ReactNode {
+export const TrendCard = memo(function TrendCard({ results, timezoneOf }: Props): ReactNode {
   const { t } = useTranslation('results');
   const format = useFormat();
   const text = useReadingText();
@@ -65,4 +65,4 @@ export function TrendCard({ results, timezoneOf }: Props): ReactNode {
       )}
     </Card>
   );
-}
+});

@@ -65,7 +65,7 @@ export const TableRow = memo(function TableRow({
           {format.day(takenAt, timezone, 'numeric')}
         </Text>
         <Text strong align="right">
-          {format.decimal(result.display)}
+          {text.value(result)}
         </Text>
         {withFlags && (
           <View style={styles.flag}>

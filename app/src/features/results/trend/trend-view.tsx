@@ -2,7 +2,7 @@ import type { Report, Result } from '@lab/core/api/results';
 import type { Trend } from '@lab/core/rules/result-history';
 import Info from 'lucide-react-native/icons/info';
 import Ruler from 'lucide-react-native/icons/ruler';
-import { useMemo, useState, type ReactNode } from 'react';
+import { useCallback, useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useFormat } from '../../../i18n/use-format';
@@ -51,8 +51,11 @@ export function TrendView({ trend, latest, reports, header, onUnit, onRefresh }:
     (): TableLine[] => (results.length > 0 ? ['head', ...[...results].reverse()] : []),
     [results],
   );
-  const timezoneOf = ({ orderId }: Result): string =>
-    (reports.find((report) => report.orderId === orderId) ?? latest.report).timezone;
+  const timezoneOf = useCallback(
+    ({ orderId }: Result) =>
+      (reports.find((report) => report.orderId === orderId) ?? latest.report).timezone,
+    [reports, latest.report],
+  );
   const withRange = !hasOneRange(results);
   const withFlags = results.some(({ flag, marks }) => flag !== 'none' || marks.length > 0);
   const name = format.name(latest.result);
