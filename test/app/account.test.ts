@@ -1,4 +1,5 @@
 import { ok } from '../support/client';
+import { atOffice } from '../support/orders';
 import { usePhone } from '../support/phone';
 
 const { lab, phone } = usePhone();
@@ -60,9 +61,12 @@ test('a session that was ended elsewhere wipes the phone, and an operator then s
   );
 
   const operator = await lab.operator();
+  const order = await ok(
+    patient.post('/orders', atOffice(lab.office, [await lab.add.test(lab.city)])),
+  );
   phone.device.disk.clear();
   await phone.signIn(operator.user.phone);
-  await phone.until(() => expect(phone.screen.queryByText('Enter the code')).toBeNull());
+  await phone.see(order.number);
   expect([...phone.device.keychain.keys(), ...phone.device.disk.keys()]).toEqual(['token']);
 });
 

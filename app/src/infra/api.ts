@@ -66,7 +66,10 @@ export function createApi(url: string, monitor: Monitor): Api {
       authorization: token && `Bearer ${token}`,
     };
     try {
-      return await sendRequest(url, endpoint, { ...request, query, headers }, reader);
+      const answer = await sendRequest(url, endpoint, { ...request, query, headers }, reader);
+      // What arrives after a sign-out must not be saved to a device that was just wiped.
+      if (token && token !== session.account?.token) throw new ApiError(401, 'unauthorized');
+      return answer;
     } catch (error) {
       const { status } = error as ApiError;
       // A late answer to an earlier session must not end the present one.

@@ -9,6 +9,7 @@ import { useServices } from '../infra/services';
 import { session } from '../infra/session';
 import { useLaunch } from '../infra/use-launch';
 import { UserContext } from '../infra/use-me';
+import { dismissQuestion } from '../ui/confirm';
 import { Column } from '../ui/layout';
 import { Overlays } from '../ui/overlays';
 import { useColors } from '../ui/theme';
@@ -22,6 +23,8 @@ export function RootLayout(): ReactNode {
   const user = account?.user as User | undefined;
 
   useEffect(() => monitor.setUser(user?.id), [monitor, user?.id]);
+  // An open question may name a person or an address of the session that has just ended.
+  useEffect(dismissQuestion, [user?.id]);
   useEffect(() => {
     if (ready) hideSplash();
   }, [ready]);

@@ -23,9 +23,11 @@ function answer(yes: boolean): void {
   dialog.open = undefined;
 }
 
+export const dismissQuestion = (): void => answer(false);
+
 /** Asks a yes-or-no question. React Native's own `Alert` does nothing in a browser. */
 export function confirm(question: Question): Promise<boolean> {
-  answer(false);
+  dismissQuestion();
   Keyboard.dismiss();
   return new Promise((resolve) => (dialog.open = { ...question, resolve }));
 }
@@ -41,7 +43,7 @@ export function ConfirmDialog(): ReactNode {
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={open.title}
-      onRequestClose={() => answer(false)}
+      onRequestClose={dismissQuestion}
     >
       <ScrollView style={styles.scrim} contentContainerStyle={styles.centred}>
         <View style={styles.dialog}>
@@ -54,7 +56,7 @@ export function ConfirmDialog(): ReactNode {
               grow
               variant="outline"
               label={open.cancel ?? t('cancel')}
-              onPress={() => answer(false)}
+              onPress={dismissQuestion}
             />
             <Button
               grow

@@ -3,6 +3,7 @@ import { useIsFocused } from 'expo-router';
 import { Activity, Fragment, type ReactNode, type Ref } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { GutterContext, useGutter } from './gutter';
+import { ListCell } from './list-cell';
 import { space } from './theme';
 import { useRefreshControl } from './use-refresh-control';
 
@@ -34,6 +35,7 @@ export function List<Item>({ header, spaced, flush, onRefresh, ...list }: Props<
       <GutterContext value="applied">
         <Frame>
           <FlashList
+            CellRendererComponent={ListCell}
             keyboardShouldPersistTaps="handled"
             // Otherwise a new first row, or a new search's best match, lands above the screen.
             maintainVisibleContentPosition={{ disabled: true }}
