@@ -2,19 +2,16 @@ import * as Sentry from '@sentry/react-native';
 import { allowedEvent } from './allowed-event';
 import type { Monitor } from './monitor';
 
-/** Sends nothing without a DSN. */
-export function sentryMonitor(dsn: string | undefined): Monitor {
-  if (dsn) {
-    Sentry.init({
-      dsn,
-      // The native SDKs send events of their own, which never pass through `beforeSend`.
-      enableNative: false,
-      enableAutoSessionTracking: false,
-      sendClientReports: false,
-      maxBreadcrumbs: 0,
-      beforeSend: allowedEvent,
-    });
-  }
+export function sentryMonitor(dsn: string): Monitor {
+  Sentry.init({
+    dsn,
+    // The native SDKs send events of their own, which never pass through `beforeSend`.
+    enableNative: false,
+    enableAutoSessionTracking: false,
+    sendClientReports: false,
+    maxBreadcrumbs: 0,
+    beforeSend: allowedEvent,
+  });
   return {
     setUser: (id) => Sentry.setUser(id ? { id } : null),
     reportCrash: (error) => void Sentry.captureException(error),
