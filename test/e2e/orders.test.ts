@@ -135,6 +135,25 @@ test('a total that changes behind the cart is placed only once accepted', async 
   expect(await placed()).toMatchObject([{ total: '1390.00' }]);
 });
 
+test('an office in another city brings its prices, and a test that it lacks must be removed', async () => {
+  const kazan = await lab.add.city({ name: 'Kazan' });
+  await lab
+    .db('prices')
+    .insert({ cityId: kazan.id, testId: blood.id, validFrom: '2000-01-01', amount: '410' });
+  await lab.add.office(kazan, { address: 'ул. Баумана, 3' });
+  const page = await cartWith([blood, ferritin]);
+  await tap(page, /^Office:/);
+  await page.getByRole('dialog').getByRole('searchbox').fill('Kazan');
+  await tap(page, /Баумана/, 'radio');
+  await see(page, 'Prices are now for Kazan');
+  await see(page, 'Not available in this city');
+  expect(await page.getByRole('button', { name: 'Place order' }).isDisabled()).toBe(true);
+  await tap(page, 'Remove Ferritin');
+  await tap(page, 'Place order');
+  await orderOpens(page);
+  expect(await placed()).toMatchObject([{ cityId: kazan.id, total: '410.00' }]);
+});
+
 test('after a refused home visit and a lost answer, trying again makes one order', async () => {
   const page = await cartWith([blood]);
   await tap(page, 'At home', 'radio');
@@ -166,7 +185,10 @@ test('a test that staff added stays veiled until tapped, and the order becomes a
   await tap(page, /Blood count · 1 hidden test/);
   await see(page, 'Changed by the lab');
   await see(page, 'Bring a passport');
+  await tap(page, 'Repeat order');
+  await see(page, 'Place order');
   expect(await page.content()).not.toContain(hiv.name);
+  await tap(page, 'Back');
   await tap(page, /Hidden test/);
   await see(page, hiv.name);
 

@@ -14,7 +14,7 @@ import { Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { size, space } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
-import { LinePrice } from '../orders/bill';
+import { PricedRow } from '../orders/bill';
 import { useCart } from './use-cart';
 import type { CartLine, PricedCart } from './use-priced-cart';
 
@@ -24,11 +24,12 @@ interface Props {
 }
 
 function Line({ item, test, sold, priced, city }: CartLine & Props): ReactNode {
-  const { t } = useTranslation('cart');
+  const { t } = useTranslation(['cart', 'orders']);
   const format = useFormat();
   const router = useRouter();
   const { remove } = useCart();
-  const name = test ? format.name(test) : t('unknownTest');
+  const reveal = test?.sensitive ? priced.reveal : undefined;
+  const name = reveal ? t('orders:reveal') : test ? format.name(test) : t('unknownTest');
   const panel = sold && panelHolding(sold, priced.sold);
   const repriced = sold && item.cityId === city.id && !sameAmount(item.amount, sold.amount);
   const notes = [
@@ -40,15 +41,12 @@ function Line({ item, test, sold, priced, city }: CartLine & Props): ReactNode {
     <Row gap="xs" align="flex-start" style={styles.line}>
       <Touchable
         disabled={!test}
-        onPress={() => router.push(`/test/${item.testId}`)}
+        onPress={reveal ?? (() => router.push(`/test/${item.testId}`))}
         style={styles.words}
       >
-        <Row align="flex-start">
-          <Text grow color={sold ? 'text' : 'muted'}>
-            {name}
-          </Text>
-          {sold && <LinePrice price={sold.price} amount={sold.amount} currency={sold.currency} />}
-        </Row>
+        <PricedRow line={sold} currency={city.currency}>
+          <Text color={reveal ? 'accent' : sold ? 'text' : 'muted'}>{name}</Text>
+        </PricedRow>
         {notes.length > 0 && (
           <Text variant="label" color={sold ? 'notice' : 'high'}>
             {notes.join('\n')}

@@ -19,6 +19,8 @@ export interface Place {
 
 export const cart = accountState('cart', {
   items: [] as CartItem[],
+  /** The id of the order that is being repeated. Its sensitive tests stay under its veil. */
+  repeats: null as string | null,
   draft: null as { madeFor: string; place: Partial<Place> } | null,
   /** Typed once, and offered for every later visit. */
   homeAddress: '',
@@ -26,8 +28,8 @@ export const cart = accountState('cart', {
 });
 
 /** Starts a new order with these tests. */
-export function refillCart(items: CartItem[]): void {
-  Object.assign(cart, { items, draft: null, idempotencyKey: null });
+export function refillCart(items: CartItem[], repeats: string | null = null): void {
+  Object.assign(cart, { items, repeats, draft: null, idempotencyKey: null });
 }
 
 // Choosing another city or usual office outranks what was left in the form.

@@ -140,7 +140,7 @@ export function OrderForm({ offices, homeCity }: { offices: Office[]; homeCity: 
       )}
       {!!priced?.sold.length && (
         <>
-          <Preparation tests={priced.sold} veiled={false} />
+          <Preparation tests={priced.sold} veiled={!!priced.reveal} />
           <Card>
             <ExpectedDate
               tests={priced.sold}

@@ -2,6 +2,7 @@ import type { TestSummary } from '@lab/core/api/catalogue';
 import { sumOf } from '@lab/core/rules/money';
 import { useSnapshot } from 'valtio';
 import type { Catalogue, Price } from '../catalogue/use-catalogue';
+import { liftVeil, useIsLifted } from '../results/veil';
 import { cart, type CartItem } from './cart-state';
 
 type SoldTest = TestSummary & Price & { testId: string };
@@ -19,11 +20,15 @@ export interface PricedCart {
   /** The tests that can be ordered. */
   sold: SoldTest[];
   total: string;
+  /** Given while sensitive tests are veiled. */
+  reveal: (() => void) | undefined;
 }
 
 /** The cart at a catalogue's prices of today. */
 export function usePricedCart(catalogue: Catalogue | undefined): PricedCart | undefined {
-  const { items } = useSnapshot(cart);
+  const { items, repeats } = useSnapshot(cart);
+  const veil = `order ${repeats}` as const;
+  const reveal = useIsLifted(veil) || !repeats ? undefined : () => liftVeil(veil);
   if (!catalogue) return undefined;
   const lines = items.map((item): CartLine => {
     const { testId } = item;
@@ -31,5 +36,5 @@ export function usePricedCart(catalogue: Catalogue | undefined): PricedCart | un
     return { item, test, sold: test && price && { ...test, ...price, testId } };
   });
   const sold = lines.flatMap((line) => line.sold ?? []);
-  return { lines, sold, total: sumOf(sold.map(({ amount }) => amount)) };
+  return { lines, sold, reveal, total: sumOf(sold.map(({ amount }) => amount)) };
 }

@@ -30,7 +30,7 @@ export function LinePrice({ price, amount, currency }: Price & { currency: Curre
   const { t } = useTranslation('orders');
   const { money } = useFormat();
   return (
-    <Row wrap justify="flex-end" style={styles.prices}>
+    <Row wrap justify="flex-end" style={styles.tight}>
       {!sameAmount(price, amount) && (
         <Text
           variant="secondary"
@@ -43,6 +43,22 @@ export function LinePrice({ price, amount, currency }: Price & { currency: Curre
         </Text>
       )}
       <Text strong>{money(amount, currency)}</Text>
+    </Row>
+  );
+}
+
+interface PricedRowProps {
+  line: Price | undefined;
+  currency: Currency;
+  children: ReactNode;
+}
+
+/** A test's name with its price, which drops beneath it sooner than squeeze it. */
+export function PricedRow({ line, currency, children }: PricedRowProps): ReactNode {
+  return (
+    <Row wrap align="flex-start" justify="flex-end" style={styles.tight}>
+      <Column style={styles.name}>{children}</Column>
+      {line && <LinePrice price={line.price} amount={line.amount} currency={currency} />}
     </Row>
   );
 }
@@ -95,6 +111,7 @@ export function Bill({ lines, ...fees }: FeeProps & { lines: readonly Price[] })
 }
 
 const styles = StyleSheet.create({
-  prices: { maxWidth: '45%', rowGap: 0 },
+  tight: { maxWidth: '100%', rowGap: 0 },
+  name: { flexGrow: 1, flexBasis: 160 },
   struck: { textDecorationLine: 'line-through' },
 });

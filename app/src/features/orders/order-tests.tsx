@@ -12,7 +12,7 @@ import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { makeStyles, size, space } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
-import { Bill, LinePrice } from './bill';
+import { Bill, PricedRow } from './bill';
 
 interface Props {
   order: Order;
@@ -44,12 +44,9 @@ export function OrderTests({ order, onReveal }: Props): ReactNode {
   return (
     <Card gap="md">
       {lines.map((line) => (
-        <Row key={line.testId} gap="md">
-          <Column grow>
-            <TestName test={line} onReveal={onReveal} />
-          </Column>
-          <LinePrice price={line.price} amount={line.amount} currency={currency} />
-        </Row>
+        <PricedRow key={line.testId} line={line} currency={currency}>
+          <TestName test={line} onReveal={onReveal} />
+        </PricedRow>
       ))}
       <Divider />
       <Bill {...{ lines, currency, collectionFee, homeVisitFee }} />

@@ -20,7 +20,10 @@ export function RepeatOrderButton({ order }: { order: Order }): ReactNode {
   async function repeat(): Promise<void> {
     const losesTests = cart.items.some(({ testId }) => !order.testIds.includes(testId));
     if (losesTests && !(await confirm(t('replaceCart', { returnObjects: true })))) return;
-    refillCart(order.lines.map(({ testId, amount }) => ({ testId, amount, cityId })));
+    refillCart(
+      order.lines.map(({ testId, amount }) => ({ testId, amount, cityId })),
+      order.id,
+    );
     choosePerson(dependantId);
     if (cityId === me.cityId) {
       rememberPlace(me, mode === 'office' ? { mode, officeId } : { mode });

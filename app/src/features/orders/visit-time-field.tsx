@@ -3,6 +3,7 @@ import { listHomeSlots } from '@lab/core/api/orders';
 import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { useErrorText } from '../../i18n/use-error-text';
 import { useApi } from '../../infra/services';
 import { Banner } from '../../ui/banner';
@@ -41,19 +42,21 @@ export function VisitTimeField({ cityId, date }: { cityId: string; date: string 
         {items.map(({ slotWindow, available }) => {
           const places = available > 0 ? t('visit.places', { count: available }) : t('visit.full');
           return (
-            <Chip
-              key={slotWindow}
-              grow
-              label={slotText(slotWindow)}
-              caption={places}
-              aria-label={`${slotText(slotWindow)}, ${places}`}
-              disabled={available === 0}
-              selected={slotWindow === value && available > 0}
-              onPress={() => onChange(slotWindow)}
-            />
+            <View key={slotWindow} style={styles.slot}>
+              <Chip
+                label={slotText(slotWindow)}
+                caption={places}
+                aria-label={`${slotText(slotWindow)}, ${places}`}
+                disabled={available === 0}
+                selected={slotWindow === value && available > 0}
+                onPress={() => onChange(slotWindow)}
+              />
+            </View>
           );
         })}
       </Row>
     </Field>
   );
 }
+
+const styles = StyleSheet.create({ slot: { flexGrow: 1, minWidth: '30%' } });
