@@ -76,6 +76,7 @@ const config: ExpoConfig = {
     ['expo-secure-store', { faceIDPermission }],
     ['react-native-maps', { androidGoogleMapsApiKey: GOOGLE_MAPS_API_KEY }],
   ],
+  extra: { lacksGoogleMapsKey: !GOOGLE_MAPS_API_KEY },
   // The server serves the web build here.
   experiments: { baseUrl: '/app' },
 };

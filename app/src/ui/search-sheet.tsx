@@ -24,7 +24,7 @@ interface Props<Item> extends PickerProps<Item> {
   nothingFound: { title: string; message: string };
   query: { data: readonly Item[] | undefined; error: unknown; refetch: () => unknown };
   find: (items: readonly Item[], typed: string) => readonly Item[];
-  describe: (item: Item) => { title: string; subtitle: string };
+  describe: (item: Item) => { title: string; subtitle: string; value?: string };
 }
 
 /** Picks one record of a long list. */

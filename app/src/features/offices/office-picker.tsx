@@ -1,27 +1,49 @@
 import type { Office } from '@lab/core/api/offices';
-import type { ReactNode } from 'react';
+import { findOffices } from '@lab/core/rules/find-offices';
+import { openingStatusAt } from '@lab/core/rules/opening-hours';
+import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../i18n/use-format';
 import { useMe } from '../../infra/use-me';
 import { SearchSheet, type PickerProps } from '../../ui/search-sheet';
-import { useCities } from '../cities/use-cities';
+import { useCities, useCity } from '../cities/use-cities';
+import { useLocation } from './location/use-location';
+import { useStatusWords } from './opening-status';
+import { useMinute } from './use-minute';
 import { useOffices } from './use-offices';
+
+type Choice = Office & { distanceMeters: number | null };
 
 const fold = (text: string): string => text.toLowerCase().replaceAll('ё', 'е');
 
-/** Lists the offices of the user's city. A search reaches the other cities too, listed after it. */
+/** The offices of the user's city, nearest first. A search reaches other cities too, after it. */
 export function OfficePicker(props: PickerProps<Office>): ReactNode {
   const { t } = useTranslation('account');
   const format = useFormat();
+  const statusWords = useStatusWords();
   const { cityId } = useMe();
+  const { position } = useLocation();
+  const centre = useCity();
+  const now = useMinute();
+  const statusOf = openingStatusAt(now);
   const cities = new Map(useCities().data?.map((city) => [city.id, city]));
   const isLocal = (office: Office): boolean => office.cityId === cityId;
 
-  function find(offices: readonly Office[], typed: string): readonly Office[] {
+  const { data, error, refetch } = useOffices();
+  const nearestFirst = useMemo(
+    () =>
+      data &&
+      findOffices(data, { position: position ?? centre }, now).map(
+        ({ office, distanceMeters }): Choice => ({ ...office, distanceMeters }),
+      ),
+    [data, position, centre, now],
+  );
+
+  function find(offices: readonly Choice[], typed: string): readonly Choice[] {
     const words = fold(typed)
       .split(/[\s,.]+/)
       .filter(Boolean);
-    if (words.length === 0) return cityId ? offices.filter(isLocal) : offices;
+    if (words.length === 0) return offices.some(isLocal) ? offices.filter(isLocal) : offices;
     const found = offices.filter(({ name, nameEn, address, addressEn, cityId: itsCity }) => {
       const city = cities.get(itsCity);
       const text = fold([name, nameEn, address, addressEn, city?.name, city?.nameEn].join(' '));
@@ -30,21 +52,23 @@ export function OfficePicker(props: PickerProps<Office>): ReactNode {
     return [...found.filter(isLocal), ...found.filter((office) => !isLocal(office))];
   }
 
-  function describe(office: Office): { title: string; subtitle: string } {
+  function describe(office: Choice): { title: string; subtitle: string; value?: string } {
     const city = cities.get(office.cityId);
+    const place = (city ? [city, office] : [office]).map(format.name).join(' · ');
     return {
       title: format.pick(office.address, office.addressEn),
-      subtitle: (city ? [city, office] : [office]).map(format.name).join(' · '),
+      subtitle: `${place}\n${statusWords(statusOf(office)).join('')}`,
+      value: position && format.distance(office.distanceMeters ?? 0),
     };
   }
 
   return (
-    <SearchSheet
+    <SearchSheet<Choice>
       {...props}
       title={t('office.choose')}
       searchLabel={t('office.search')}
       nothingFound={{ title: t('office.none'), message: t('office.noneHint') }}
-      query={useOffices()}
+      query={{ data: nearestFirst, error, refetch }}
       find={find}
       describe={describe}
     />

@@ -1,0 +1,25 @@
+import type { Office } from '@lab/core/api/offices';
+import { useMemo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useOnline } from '../../../infra/connection';
+import { radius } from '../../../ui/theme';
+import { STREET_ZOOM } from '../map/camera';
+import { StreetMap } from '../map/map';
+import { MapFrame } from '../map/map-frame';
+import { usePins } from '../map/use-pins';
+
+export function MapPreview({ office }: { office: Office }): ReactNode {
+  const pin = usePins().office(office);
+  const camera = useMemo(() => ({ centre: office, zoom: STREET_ZOOM }), [office]);
+  // The screen's own banner already says "No connection".
+  if (!useOnline()) return null;
+  return (
+    <View style={styles.preview}>
+      <MapFrame>{(size) => <StreetMap still size={size} camera={camera} pins={[pin]} />}</MapFrame>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  preview: { height: 160, borderRadius: radius.card, overflow: 'hidden' },
+});

@@ -1,0 +1,92 @@
+import 'leaflet/dist/leaflet.css';
+import { Map as Leaflet } from 'leaflet';
+import Minus from 'lucide-react-native/icons/minus';
+import Plus from 'lucide-react-native/icons/plus';
+import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useLab } from '../../../infra/use-lab';
+import { IconButton } from '../../../ui/icon-button';
+import { Column } from '../../../ui/layout';
+import { Text } from '../../../ui/text';
+import { makeStyles, radius, space } from '../../../ui/theme';
+import { Line, PinMarker, Tiles } from './leaflet-layers';
+import type { Camera, MapProps } from './map-props';
+
+const CANVAS = { position: 'absolute', inset: 0, zIndex: 0, background: 'none' } as const;
+
+// Tiles are sharp only at whole zooms.
+const show = (map: Leaflet, { centre, zoom }: Camera): Leaflet =>
+  map.setView([centre.lat, centre.lng], Math.floor(zoom));
+
+export function LeafletMap({ size, camera, onMoved, pins, line, still }: MapProps): ReactNode {
+  const { t } = useTranslation('offices');
+  const styles = useStyles();
+  const lab = useLab();
+  const canvas = useRef<HTMLDivElement>(null);
+  const [map, setMap] = useState<Leaflet>();
+
+  const report = useEffectEvent((moved: Leaflet) =>
+    onMoved?.({ centre: moved.getCenter(), zoom: moved.getZoom() }),
+  );
+  const showFirstView = useEffectEvent((created: Leaflet) => setMap(show(created, camera)));
+
+  useEffect(() => {
+    const created = new Leaflet(canvas.current!, {
+      // Leaflet's own credit takes HTML, and its zoom buttons are too small for a thumb.
+      attributionControl: false,
+      zoomControl: false,
+      // A zoom animation that outlives its map throws when it ends.
+      zoomAnimation: false,
+      trackResize: false,
+      keyboard: !still,
+      worldCopyJump: true,
+      minZoom: 2,
+      maxZoom: 18,
+    });
+    created.on('moveend', () => report(created));
+    showFirstView(created);
+    return () => void created.remove();
+  }, [still]);
+
+  useEffect(() => void map?.invalidateSize(), [map, size]);
+  useEffect(() => void (map && show(map, camera)), [map, camera]);
+
+  return (
+    <>
+      <div
+        ref={canvas}
+        role="group"
+        aria-label={t('map.label')}
+        style={{ ...CANVAS, pointerEvents: still ? 'none' : 'auto' }}
+      />
+      {map && line && <Line map={map} points={line} />}
+      {map && pins.map((pin) => <PinMarker key={pin.key} map={map} pin={pin} />)}
+      {map && !!lab?.mapTileUrl && (
+        <>
+          <Tiles map={map} url={lab.mapTileUrl} />
+          <Text variant="label" color="muted" style={styles.credit}>
+            {lab.mapCredit}
+          </Text>
+        </>
+      )}
+      {map && !still && (
+        <Column gap="sm" style={styles.zoom}>
+          <IconButton variant="outline" icon={Plus} label={t('map.zoomIn')} onPress={() => map.zoomIn()} />
+          <IconButton variant="outline" icon={Minus} label={t('map.zoomOut')} onPress={() => map.zoomOut()} />
+        </Column>
+      )}
+    </>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  zoom: { position: 'absolute', top: space.md, left: space.lg },
+  credit: {
+    position: 'absolute',
+    right: 0,
+    bottom: 0,
+    paddingHorizontal: space.sm,
+    borderTopLeftRadius: radius.chip,
+    backgroundColor: colors.surface,
+  },
+}));
