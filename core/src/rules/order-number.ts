@@ -14,3 +14,9 @@ export function readOrderNumber(typed: string): string | null {
   const digits = typed.replace(/^\s*[№#]|[\s\p{Pd}]/gu, '');
   return /^\d{8,12}$/.test(digits) ? printed(digits) : null;
 }
+
+/** A scanner types into whichever field has the focus, after what is already there. */
+export function splitScan(typed: string): { before: string; number: string } | null {
+  const [, before = '', number] = /^(.*)(\d{4}-\d{4,8})$/.exec(typed) ?? [];
+  return number ? { before, number } : null;
+}

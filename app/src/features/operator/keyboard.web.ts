@@ -1,6 +1,6 @@
 import { useIsFocused } from 'expo-router';
 import { useEffectEvent, useLayoutEffect } from 'react';
-import type { TextInput } from 'react-native';
+import type { TextInput, View } from 'react-native';
 import type { Focus, Shortcuts, UseShortcuts } from './shortcuts';
 
 function shortcutOf({ key, code, ctrlKey, metaKey, shiftKey, altKey }: KeyboardEvent): string {
@@ -50,3 +50,5 @@ export function enterField(field: TextInput | null | undefined): void {
 export function dropFocus(): void {
   if (document.activeElement instanceof HTMLElement) document.activeElement.blur();
 }
+
+export const focusButton = (button: View | null): void => button?.focus();

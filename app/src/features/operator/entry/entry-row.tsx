@@ -6,9 +6,10 @@ import {
   takesText,
   typedValue,
 } from '@lab/core/rules/draft-entry';
+import { splitScan } from '@lab/core/rules/order-number';
 import { displayOf, parseValue } from '@lab/core/rules/value';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import { memo, useState, type ReactNode } from 'react';
+import { memo, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useValidationText } from '../../../i18n/use-error-text';
 import { useFormat } from '../../../i18n/use-format';
@@ -47,6 +48,7 @@ export const EntryRow = memo(function EntryRow(props: Props): ReactNode {
   const [showsDetails, setShowsDetails] = useState(false);
   // The doubted value that is being typed again. The same value twice stands confirmed.
   const [doubted, setDoubted] = useState<string>();
+  const atFocus = useRef(entry);
   const paused = useSettled(entry, TYPING_PAUSE_MS) === entry;
   const { key } = row;
   const outcome = outcomeOf(row, entry);
@@ -60,6 +62,14 @@ export const EntryRow = memo(function EntryRow(props: Props): ReactNode {
     const value = parseValue(text);
     const confirmed = (value.kind === 'number' && displayOf(value) === doubted) || undefined;
     store.setReading(key, { ...typedValue(row, text, entry), confirmed });
+  }
+
+  function submit(): void {
+    const scan = splitScan(entry?.value ?? '');
+    if (!scan) return fields.submit(key);
+    if (scan.before) type(scan.before);
+    else store.setReading(key, atFocus.current ?? {});
+    fields.scan(scan.number);
   }
 
   return (
@@ -79,7 +89,8 @@ export const EntryRow = memo(function EntryRow(props: Props): ReactNode {
           wordy={takesText(row, entry)}
           invalid={!!problem}
           onChange={type}
-          onSubmit={() => fields.submit(key)}
+          onFocus={() => (atFocus.current = entry)}
+          onSubmit={submit}
         />
       }
       flag={<FlagCell row={row} outcome={outcome} />}

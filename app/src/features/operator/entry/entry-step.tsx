@@ -1,14 +1,15 @@
 import type { EntrySheet } from '@lab/core/api/results-entry';
 import { blocksReview, changesIn } from '@lab/core/rules/draft-entry';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { View } from 'react-native';
 import { useFormat } from '../../../i18n/use-format';
 import { Button } from '../../../ui/button';
 import { Row } from '../../../ui/layout';
 import { useDeskWidth } from '../desk-width';
 import { KeyHint } from '../key-hint';
-import { enterField } from '../keyboard';
+import { enterField, focusButton } from '../keyboard';
 import { ActionBar } from '../order/action-bar';
 import { OrderFrame } from '../order/order-frame';
 import { useSettled } from '../use-settled';
@@ -36,7 +37,12 @@ export function EntryStep({ sheet, store, draft, saveFailed, action, onReview }:
   const contested = rows.find(({ key }) => draft.conflicts.has(key));
   const blocker = contested ?? changes.find(({ outcome }) => blocksReview(outcome))?.row;
   const shownBlocker = useSettled(blocker, TYPING_PAUSE_MS) && blocker;
-  const fields = useEntryKeys(rows, store, finish);
+  const reviewButton = useRef<View>(null);
+  const fields = useEntryKeys(rows, store, {
+    onFinish: finish,
+    // Were the review to open here, a Ctrl+Enter meant to open it would publish.
+    onLastField: () => (blocker ? finish() : focusButton(reviewButton.current)),
+  });
 
   function finish(): void {
     if (blocker) enterField(fields.inputs.get(blocker.key));
@@ -72,6 +78,7 @@ export function EntryStep({ sheet, store, draft, saveFailed, action, onReview }:
       note={<DraftNote {...{ draft, saveFailed, timezone, obstacle, isDone }} onPress={finish} />}
     >
       <Button
+        ref={reviewButton}
         label={t('entry.review')}
         trailingIcon={ArrowRight}
         disabled={changes.length === 0 || !!shownBlocker}

@@ -20,6 +20,7 @@ import { KeyHint } from '../key-hint';
 import { useShortcuts } from '../keyboard';
 import { ActionBar } from '../order/action-bar';
 import { OrderFrame } from '../order/order-frame';
+import { useJustShown } from '../use-just-shown';
 import { ReviewLines } from './review-lines';
 import { StepHeading } from './step-heading';
 
@@ -44,6 +45,7 @@ export function ReviewStep({ sheet, changes, outdated, explanation, onLeave }: P
   const { t } = useTranslation('operator');
   const api = useApi();
   const { table } = useDeskWidth();
+  const justShown = useJustShown();
   const { order, rows, version: expectedVersion } = sheet;
   const revised = changes.filter(({ row }) => row.current);
   const asksKind = revised.some(({ outcome }) => outcome.kind !== 'withdrawn');
@@ -52,7 +54,8 @@ export function ReviewStep({ sheet, changes, outdated, explanation, onLeave }: P
     validationLogic: revalidateLogic(),
     validators: { onDynamic: revised.length > 0 ? explained : undefined },
     onSubmit({ value }): void {
-      if (!outdated && !publish.isPending) publish.mutate(value, { onSuccess: finish });
+      if (justShown || outdated || publish.isPending) return;
+      publish.mutate(value, { onSuccess: finish });
     },
   });
   const kind = useStore(form.store, ({ values }) => KINDS.find((each) => each === values.kind));
@@ -99,7 +102,7 @@ export function ReviewStep({ sheet, changes, outdated, explanation, onLeave }: P
           grow
           icon={Send}
           label={t('review.publish')}
-          disabled={isStale}
+          disabled={justShown || isStale}
           loading={publish.isPending}
         />
       </Row>

@@ -121,9 +121,14 @@ export function PreviousCell(props: {
     );
   }
   const value = format.decimal(row.previous.display);
+  const variant = table ? 'body' : 'secondary';
   return (
     <>
-      <Text variant={table ? 'body' : 'secondary'} align="right" numberOfLines={1}>
+      <Text
+        variant={row.previous.value === null ? 'label' : variant}
+        align="right"
+        numberOfLines={2}
+      >
         {table ? value : t('entry.previous', { value })}
       </Text>
       <Text variant="label" color="muted" align="right">

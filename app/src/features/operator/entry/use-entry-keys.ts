@@ -1,22 +1,32 @@
 import type { SheetRow } from '@lab/core/api/results-entry';
 import { completedAnswer, outcomeOf } from '@lab/core/rules/draft-entry';
+import { useRouter } from 'expo-router';
 import { useLayoutEffect, useRef, useState } from 'react';
 import type { TextInput } from 'react-native';
 import { dropFocus, enterField, useShortcuts } from '../keyboard';
+import { useOpenMatch } from '../queue/use-open-match';
 import type { DraftStore } from './draft-store';
 
 /** The sheet's value fields, by row key. It never changes, so it redraws no row. */
 export interface Fields {
   inputs: Map<string, TextInput | null>;
   submit: (key: string) => void;
+  scan: (orderNumber: string) => void;
 }
 
-/** Moves through the fields by keyboard. Enter on the last one, like Ctrl+Enter, finishes. */
+interface Exits {
+  onLastField: () => void;
+  onFinish: () => void;
+}
+
+/** Moves through the fields by keyboard. */
 export function useEntryKeys(
   rows: readonly SheetRow[],
   store: DraftStore,
-  onFinish: () => void,
+  { onLastField, onFinish }: Exits,
 ): Fields {
+  const router = useRouter();
+  const scan = useOpenMatch((id) => router.replace(`/desk/order/${id}`));
   const [inputs] = useState<Fields['inputs']>(() => new Map());
   const entryOf = ({ key }: SheetRow) => store.state.draft.entries.get(key);
   const enter = (row: SheetRow | undefined): void => enterField(row && inputs.get(row.key));
@@ -30,7 +40,7 @@ export function useEntryKeys(
     const [row, next] = rows.slice(rows.findIndex((each) => each.key === key));
     if (row) complete(row);
     if (next) enter(next);
-    else onFinish();
+    else onLastField();
   }
 
   const inField = (act: (row: SheetRow, place: number) => void) => (): boolean => {
@@ -63,10 +73,14 @@ export function useEntryKeys(
     },
   });
 
-  const latestSubmit = useRef(submit);
+  const latest = useRef({ submit, scan });
   useLayoutEffect(() => {
-    latestSubmit.current = submit;
+    latest.current = { submit, scan };
   });
-  const [fields] = useState<Fields>(() => ({ inputs, submit: (key) => latestSubmit.current(key) }));
+  const [fields] = useState<Fields>(() => ({
+    inputs,
+    submit: (key) => latest.current.submit(key),
+    scan: (number) => latest.current.scan(number),
+  }));
   return fields;
 }

@@ -29,19 +29,13 @@ interface Props {
   wordy: boolean;
   invalid: boolean;
   onChange: (text: string) => void;
+  onFocus: () => void;
   onSubmit: () => void;
   ref: Ref<TextInput>;
 }
 
-export function ValueField({
-  row,
-  text,
-  wordy,
-  invalid,
-  onChange,
-  onSubmit,
-  ref,
-}: Props): ReactNode {
+export function ValueField(props: Props): ReactNode {
+  const { row, text, wordy, invalid, onChange, onFocus, onSubmit, ref } = props;
   const { t } = useTranslation('operator');
   const format = useFormat();
   const [choosing, setChoosing] = useState(false);
@@ -78,6 +72,7 @@ export function ValueField({
           style={wordy ? styles.words : styles.number}
           // A pasted cell of a spreadsheet brings control characters, which no draft may hold.
           onChangeText={(typed) => onChange(typed.replace(/\p{Cc}/gu, ' '))}
+          onFocus={onFocus}
           onSubmitEditing={onSubmit}
         />
       </View>

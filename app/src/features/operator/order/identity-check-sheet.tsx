@@ -8,6 +8,7 @@ import { Card } from '../../../ui/card';
 import { Sheet } from '../../../ui/sheet';
 import { Text } from '../../../ui/text';
 import { useShortcuts } from '../keyboard';
+import { useJustShown } from '../use-just-shown';
 import { Fact } from './order-frame';
 import { PatientActions } from './patient-actions';
 import { useMoveOrder } from './use-move-order';
@@ -22,11 +23,12 @@ export function IdentityCheckSheet({
 }): ReactNode {
   const { t } = useTranslation(['operator', 'account', 'common']);
   const format = useFormat();
+  const justShown = useJustShown();
   const take = useMoveOrder('sample_taken');
   const { name, sex, birthDate } = order.patient;
   const born = `${format.date(birthDate, 'long')} · ${usePatientAge(order)}`;
   const accept = (): void => {
-    if (!take.isPending) take.mutate(order);
+    if (!justShown && !take.isPending) take.mutate(order);
   };
   useShortcuts({ 'Ctrl+Enter': accept }, 'sheet');
 
@@ -39,6 +41,7 @@ export function IdentityCheckSheet({
           needsNetwork
           icon={Check}
           label={t('patient.matches')}
+          disabled={justShown}
           loading={take.isPending}
           onPress={accept}
         />

@@ -1,49 +1,27 @@
-import { listOrders } from '@lab/core/api/orders';
 import { ORDER_STATUSES } from '@lab/core/rules/order-status';
-import { useMutation } from '@tanstack/react-query';
 import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type TextInput } from 'react-native';
 import { useSnapshot } from 'valtio';
-import { useApi } from '../../../infra/services';
 import { Column, Row } from '../../../ui/layout';
 import { SearchField } from '../../../ui/search-field';
 import { Select } from '../../../ui/select';
-import { useErrorToast } from '../../../ui/use-error-toast';
 import { deskFilters, setFilters } from '../desk-filters';
 import { useDeskWidth } from '../desk-width';
 import { KeyHint } from '../key-hint';
-import { dropFocus, enterField, useShortcuts } from '../keyboard';
+import { enterField, useShortcuts } from '../keyboard';
 import { OfficeFilter } from '../office-filter';
 import type { Focus } from '../shortcuts';
-import { queueQuery } from './use-queue';
+import { useOpenMatch } from './use-open-match';
 
 const isTyping = (focus: Focus): boolean => focus === 'field' || focus === 'search';
 
 export function QueueControls({ onOpen }: { onOpen: (orderId: string) => void }): ReactNode {
   const { t } = useTranslation(['operator', 'orders']);
-  const api = useApi();
   const { wide } = useDeskWidth();
   const { q, status } = useSnapshot(deskFilters, { sync: true });
   const search = useRef<TextInput>(null);
-  const find = useMutation({
-    mutationFn: () => api.call(listOrders, { query: { ...queueQuery(deskFilters), limit: 2 } }),
-    onError: useErrorToast(),
-  });
-
-  function openOnlyMatch(): void {
-    // The next scan then replaces this text, instead of adding to it.
-    dropFocus();
-    const asked = deskFilters.q;
-    if (!asked.trim()) return;
-    find.mutate(undefined, {
-      onSuccess({ items: [match, another] }) {
-        if (!match || another || deskFilters.q !== asked) return;
-        setFilters({ q: '' });
-        onOpen(match.id);
-      },
-    });
-  }
+  const openMatch = useOpenMatch(onOpen);
 
   useShortcuts({
     Slash: (focus) => !isTyping(focus) && enterField(search.current),
@@ -64,7 +42,7 @@ export function QueueControls({ onOpen }: { onOpen: (orderId: string) => void })
         trailing={wide && <KeyHint keys={['/']} />}
         blurOnSubmit={false}
         onChangeText={(typed) => setFilters({ q: typed })}
-        onSubmitEditing={openOnlyMatch}
+        onSubmitEditing={() => openMatch(deskFilters.q)}
       />
       <Row wrap>
         <View style={styles.status}>

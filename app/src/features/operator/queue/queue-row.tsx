@@ -2,10 +2,11 @@ import type { Order } from '@lab/core/api/orders';
 import { dateIn } from '@lab/core/rules/calendar';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { useFormat } from '../../../i18n/use-format';
 import { Row } from '../../../ui/layout';
 import { Text } from '../../../ui/text';
-import { makeStyles, space } from '../../../ui/theme';
+import { makeStyles, radius, space } from '../../../ui/theme';
 import { Touchable } from '../../../ui/touchable';
 import { slotText } from '../../orders/slot-text';
 import { StatusBadge } from '../../orders/status-badge';
@@ -51,7 +52,9 @@ export function QueueRow({ order, selected, onPress }: Props): ReactNode {
     >
       <Row wrap justify="space-between" style={styles.title}>
         <Text strong>{withInitials(order.patient.name)}</Text>
-        <StatusBadge status={order.status} />
+        <View style={styles.status}>
+          <StatusBadge status={order.status} />
+        </View>
       </Row>
       <Text variant="secondary">{t('orders:number', { number: order.number })}</Text>
       <Text variant="label" color="muted">
@@ -73,4 +76,6 @@ const useStyles = makeStyles((colors) => ({
   },
   selected: { backgroundColor: colors.accentTint, boxShadow: `inset 3px 0 0 ${colors.accent}` },
   title: { rowGap: 2 },
+  // Sets a badge off from a selected row of the same tint.
+  status: { maxWidth: '100%', borderRadius: radius.chip, boxShadow: `0 0 0 2px ${colors.surface}` },
 }));

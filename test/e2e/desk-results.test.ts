@@ -1,0 +1,208 @@
+import { accessProblems, see, tap, useBrowser, webApp } from '../support/browser';
+import { ok } from '../support/client';
+import { field, publishOnScreen, shows, WIDE_WINDOW } from '../support/desk';
+import { eventually } from '../support/eventually';
+import { useLab } from '../support/lab';
+import { atOffice } from '../support/orders';
+import { currentResults, orderInProgress, publishValues, reportOf } from '../support/results';
+
+const lab = useLab({ webApp });
+const browser = useBrowser(lab);
+let operator, panel;
+
+beforeAll(async () => {
+  operator = await lab.operator();
+  const ranges = [{ low: '3.0', high: '6.0' }];
+  const analytes = ['Glucose', 'Urea'].map((name) => ({ name, ranges }));
+  panel = await lab.add.test(lab.city, { analytes });
+});
+
+const newOrder = async (tests = [panel], patient) =>
+  orderInProgress(lab, { patient: patient ?? (await lab.patient()), operator, tests });
+const openSheet = (order, options) =>
+  browser.open(`/desk/order/${order.id}`, { as: operator, ...options });
+const displays = async (order) =>
+  (await currentResults(operator, order)).map(({ display }) => display);
+const draftHolds = (order, values) =>
+  eventually(async () => {
+    const { draft } = await ok(operator.get(`/orders/${order.id}/entry-sheet`));
+    expect(draft.entries.map(({ value }) => value).sort()).toEqual(values);
+  });
+
+test('acceptance check 7: 5.2 published with the range 3.0–5.0 is pushed, and shows "High" in red', async () => {
+  const patient = await lab.patient({ locale: 'en' });
+  await ok(patient.post('/me/devices', { token: 'her-phone', platform: 'ios' }));
+  const order = await ok(patient.post('/orders', atOffice(lab.office, [panel])));
+
+  const desk = await browser.open('/desk', { as: operator });
+  await tap(desk, new RegExp(order.number));
+  for (const step of ['Confirm order', 'Take sample', 'All correct, sample taken', 'Start work'])
+    await tap(desk, step);
+  await field(desk, 'Glucose').fill('5.2');
+  await see(desk, 'Normal');
+  await tap(desk, 'Range, comment and more: Glucose');
+  await field(desk, 'Range from').fill('3.0');
+  await field(desk, 'Range to').fill('5.0');
+  await tap(desk, 'Save');
+  await see(desk, 'High');
+  await publishOnScreen(desk);
+
+  await lab.jobsDone();
+  const [push, ...others] = lab.inbox.pushes.filter(({ to }) => to === 'her-phone');
+  expect([push.title, push.body]).toContain(`Results ready for order #${order.number}`);
+  expect([push.data.orderId, others]).toEqual([order.id, []]);
+
+  const phone = await browser.open(`/report/${order.id}`, { as: patient });
+  const result = phone.getByRole('button', { name: /Glucose/ });
+  expect(await result.innerText()).toMatch(/5\.2[^]*3\.0–5\.0/);
+  const flag = result.getByText('High', { exact: true });
+  expect(await flag.evaluate((text) => getComputedStyle(text).color)).toBe('rgb(185, 35, 31)');
+});
+
+test("a partial report, a correction and a withdrawal reach the patient's screen", async () => {
+  const patient = await lab.patient();
+  const order = await newOrder([panel], patient);
+  const desk = await openSheet(order);
+  await field(desk, 'Glucose').fill('4,70');
+  await publishOnScreen(desk);
+  const phone = await browser.open(`/report/${order.id}`, { as: patient });
+  await see(phone, '4.70');
+  await see(phone, '1 of 2 ready');
+
+  await field(desk, 'Glucose').fill('5.83');
+  await tap(desk, 'Review, then publish');
+  await tap(desk, 'Publish');
+  await see(desk, 'Choose one of the two');
+  await tap(desk, 'Back to entry');
+  await publishOnScreen(desk, { kind: 'Correction', reason: 'Measured again' });
+  await phone.reload();
+  for (const text of ['5.83', /Corrected .*was 4\.70/, 'Measured again']) await see(phone, text);
+
+  await field(desk, 'Glucose').fill('3.91');
+  await publishOnScreen(desk, { kind: 'Withdrawal', reason: "Petrov's tube" });
+  await phone.reload();
+  await see(phone, 'The laboratory withdrew a result');
+  expect(await phone.locator('body').innerText()).not.toMatch(/4\.70|5\.83|3\.91|Petrov/);
+
+  await publishOnScreen(desk);
+  expect(await currentResults(patient, order)).toMatchObject([
+    { display: '3.91', corrections: [] },
+  ]);
+});
+
+test('an implausible value blocks the review until it is retyped or confirmed', async () => {
+  const order = await newOrder();
+  const desk = await openSheet(order, WIDE_WINDOW);
+  await field(desk, 'Glucose').fill('49');
+  await desk.keyboard.press('Control+Enter');
+  await see(desk, 'First fix or confirm the value: Glucose');
+  expect(await accessProblems(desk)).toEqual([]);
+  await tap(desk, 'Retype');
+  await desk.keyboard.type('49\n0.4');
+  await see(desk, 'First fix or confirm the value: Urea');
+  await tap(desk, 'Confirm 0.4');
+  await publishOnScreen(desk);
+  expect(await displays(order)).toEqual(['49', '0.4']);
+});
+
+test('a text answer, an accepted condition, a comment and "not performed" complete an order', async () => {
+  const analytes = [
+    { name: 'Rhesus', unit: '', answers: ['Positive', 'Negative'] },
+    { name: 'LH', ranges: [{ low: '1', high: '11', condition: 'Luteal phase' }] },
+    { name: 'Potassium' },
+  ];
+  const order = await newOrder([await lab.add.test(lab.city, { analytes })]);
+  const desk = await openSheet(order);
+  await field(desk, 'Rhesus').focus();
+  await desk.keyboard.type('neg\n14');
+  await see(desk, 'Depends on a condition');
+  await tap(desk, 'Range, comment and more: LH');
+  await tap(desk, /Luteal phase/, 'radio');
+  await field(desk, 'Comment').fill('Day 21');
+  await tap(desk, 'Save');
+  await tap(desk, 'Range, comment and more: Potassium');
+  await tap(desk, 'Not performed', 'radio');
+  await field(desk, 'Reason').fill('Haemolysis');
+  await tap(desk, 'Save');
+  await publishOnScreen(desk);
+  await see(desk, 'Completed');
+  expect((await reportOf(operator, order)).groups).toMatchObject([
+    {
+      results: [{ textValue: 'Negative' }, { display: '14', flag: 'high', comment: 'Day 21' }],
+      notPerformed: [{ reason: 'Haemolysis' }],
+    },
+  ]);
+
+  await tap(desk, 'Order details');
+  const [download] = await Promise.all([desk.waitForEvent('download'), tap(desk, 'Save PDF')]);
+  expect([download.suggestedFilename(), await download.failure()]).toEqual([
+    expect.stringMatching(/\.pdf$/),
+    null,
+  ]);
+});
+
+test('a draft stays with its own order through a scan, a lost connection and a reload', async () => {
+  const [first, second] = [await newOrder(), await newOrder()];
+  const desk = await openSheet(first, WIDE_WINDOW);
+  await desk.route('**/draft', (route) => route.abort());
+  await field(desk, 'Glucose').focus();
+  await desk.keyboard.type('5,20\n4');
+  await see(desk, 'The draft is not saved yet');
+
+  await desk.keyboard.press('Shift+Enter');
+  await desk.keyboard.type(`${second.number}\n`);
+  await see(desk, '0 of 2 filled in');
+  await shows(desk, 'Glucose', '');
+  await field(desk, 'Urea').fill('3.3');
+  await tap(desk, new RegExp(first.number));
+  await shows(desk, 'Urea', '4');
+
+  await desk.unroute('**/draft');
+  await draftHolds(second, ['3.3']);
+  await see(desk, 'Draft saved');
+  await desk.reload();
+  await shows(desk, 'Glucose', '5,20');
+  expect(await displays(first)).toEqual([]);
+
+  const tabStorage = await desk.evaluate(() => ({ ...sessionStorage }));
+  const stored = [tabStorage, await desk.context().storageState({ indexedDB: true })];
+  expect(JSON.stringify(stored)).not.toMatch(/Соколова|Glucose|5,20/);
+});
+
+test('two operators on one order overwrite nothing of each other', async () => {
+  const order = await newOrder();
+  const [one, other] = [
+    await openSheet(order),
+    await openSheet(order, { as: await lab.operator() }),
+  ];
+  await shows(other, 'Glucose', '');
+  await other.route('**/{draft,entry-sheet}', (route) => route.abort());
+  await field(other, 'Glucose').fill('5.5');
+  await field(other, 'Urea').fill('4.4');
+  await field(one, 'Glucose').fill('5.1');
+  await draftHolds(order, ['5.1']);
+  await other.unrouteAll();
+
+  await see(other, /Theirs: 5\.1[^]*Yours: 5\.5/);
+  await draftHolds(order, ['4.4', '5.1']);
+  await tap(other, 'Keep mine');
+  await draftHolds(order, ['4.4', '5.5']);
+
+  await other.route(
+    '**/results',
+    async (route) => {
+      await ok(publishValues(operator, order, [[panel.analytes[1], '4.9']]));
+      await route.continue();
+    },
+    { times: 1 },
+  );
+  await tap(other, 'Review, then publish');
+  await tap(other, 'Publish');
+  await see(other, 'Someone has changed this order');
+  expect(await displays(order)).toEqual(['4.9']);
+  await tap(other, 'Back to entry');
+  await see(other, /Theirs: 4\.9[^]*Yours: 4\.4/);
+  await tap(other, 'Take theirs');
+  await publishOnScreen(other);
+  expect(await displays(order)).toEqual(['5.5', '4.9']);
+});
