@@ -18,6 +18,11 @@ interface Props {
   onShowDetails: () => void;
 }
 
+// Not the order's revision, which also grows when the patient opens the report. A refresh keeps
+// the objects that it does not change.
+const readsTheSame = (a: EntrySheet, b: EntrySheet): boolean =>
+  a.version === b.version && a.rows === b.rows && a.order.patient === b.order.patient;
+
 export function ResultEntry({ sheet, onRefresh, onShowDetails }: Props): ReactNode {
   const { t } = useTranslation('operator');
   const store = useDraftStore(sheet);
@@ -42,7 +47,7 @@ export function ResultEntry({ sheet, onRefresh, onShowDetails }: Props): ReactNo
       sheet={reviewed.sheet}
       changes={changesIn(reviewed.sheet.rows, reviewed.draft.entries)}
       outdated={
-        sheet.order.revision !== reviewed.sheet.order.revision ||
+        !readsTheSame(sheet, reviewed.sheet) ||
         draft.entries !== reviewed.draft.entries ||
         draft.conflicts.size > 0
       }
