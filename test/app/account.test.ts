@@ -40,10 +40,7 @@ test('a new profile is stored encrypted, opens offline after a restart, and is w
   await phone.tap('Delete account');
   await phone.see('No connection');
 
-  await phone.tap('Sign out');
-  await phone.see('Sign out?');
-  await phone.tap('Sign out');
-  await phone.see('Get code');
+  await phone.signOut();
   await phone.until(() =>
     expect([...phone.device.keychain.keys(), ...personalFiles()]).toEqual([]),
   );
@@ -72,7 +69,7 @@ test('a session that was ended elsewhere wipes the phone, and an operator then s
 
 test("the app lock hides everything until the phone's own unlock succeeds", async () => {
   await openProfileAs(await lab.patient({ name: NAME }));
-  await phone.toggle('App lock');
+  await phone.tap('App lock', 'switch');
   await phone.until(() => expect(phone.device.hiddenFromSwitcher).toBe(true));
 
   phone.device.lock.passes = false;

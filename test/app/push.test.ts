@@ -26,3 +26,28 @@ test('a phone registers its token, follows its changes, and opens a tapped repor
   await phone.see('7.531');
   expect(['7.531', order.number].flatMap(phone.filesWith)).toEqual([]);
 });
+
+test('a push refreshes the open app, and a saved PDF is shared offline too, until sign-out', async () => {
+  const [patient, operator] = [await lab.patient(), await lab.operator()];
+  const iron = await lab.add.test(lab.city, { name: 'Железо' });
+  const order = await orderInProgress(lab, { patient, operator, tests: [iron] });
+  phone.launch();
+  await phone.signIn(patient.user.phone);
+  await phone.see('Catalogue');
+  phone.launch(`/report/${order.id}`);
+  await phone.see('Железо');
+
+  await ok(publishValues(operator, order, [[iron.analytes[0], '18.62']]));
+  await phone.receivePush({ data: { orderId: order.id } });
+  await phone.see('18.62');
+  await phone.tap('Save PDF');
+  await phone.until(() => expect(phone.device.shared).toHaveLength(1));
+  await phone.setOnline(false);
+  await phone.tap('Save PDF');
+  await phone.until(() => expect(phone.device.shared).toHaveLength(2));
+  expect(phone.filesWith('%PDF')).toEqual([phone.device.shared[1].uri]);
+
+  phone.launch('/profile');
+  await phone.signOut();
+  await phone.until(() => expect(phone.filesWith('%PDF')).toEqual([]));
+});

@@ -75,10 +75,6 @@ export function usePhone(labOptions) {
         text,
       );
     },
-    async toggle(name) {
-      const control = await phone.screen.findByRole('switch', { name }, patience);
-      app.testing.fireEvent(control, 'valueChange', !control.props.value);
-    },
     /** Picks a YYYY-MM-DD date in the system's picker. */
     async pickDate(label, date) {
       await phone.tap(new RegExp(`^${label}`));
@@ -95,6 +91,13 @@ export function usePhone(labOptions) {
       await phone.tap('Get code');
       await phone.see('Enter the code');
       await phone.type('Code', lab.lastCode(number));
+    },
+    /** Signs out from the Profile tab. */
+    async signOut() {
+      await phone.tap('Sign out');
+      await phone.see('Sign out?');
+      await phone.tap('Sign out');
+      await phone.see('Get code');
     },
 
     setOnline(online) {

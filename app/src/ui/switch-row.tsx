@@ -1,8 +1,9 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
-import { Switch } from 'react-native';
+import { StyleSheet, Switch, View } from 'react-native';
 import { ListRow } from './list-row';
 import { palettes, useColors } from './theme';
+import { Touchable } from './touchable';
 
 interface Props {
   title: string;
@@ -12,20 +13,28 @@ interface Props {
   onChange: (value: boolean) => unknown;
 }
 
+/** The whole row is the control; the switch only shows its state. */
 export function SwitchRow({ value, onChange, ...row }: Props): ReactNode {
   const { accent, border } = useColors();
+  const state = (
+    <View aria-hidden style={styles.inert}>
+      <Switch
+        value={value}
+        trackColor={{ true: accent, false: border }}
+        thumbColor={palettes.light.surface}
+      />
+    </View>
+  );
   return (
-    <ListRow
-      {...row}
-      trailing={
-        <Switch
-          aria-label={row.title}
-          value={value}
-          trackColor={{ true: accent, false: border }}
-          thumbColor={palettes.light.surface}
-          onValueChange={(next) => void onChange(next)}
-        />
-      }
-    />
+    <Touchable
+      role="switch"
+      aria-label={row.title}
+      aria-checked={value}
+      onPress={() => void onChange(!value)}
+    >
+      <ListRow {...row} trailing={state} />
+    </Touchable>
   );
 }
+
+const styles = StyleSheet.create({ inert: { pointerEvents: 'none' } });

@@ -26,18 +26,20 @@ export function PersonChips({ purpose }: { purpose: Purpose }): ReactNode {
 
   return (
     <>
-      <Row wrap role="radiogroup" aria-label={t('people.forWhom')}>
-        {people.map((person) => (
-          <Chip
-            key={person.dependantId ?? 'holder'}
-            grow
-            label={labelOf(person)}
-            caption={person.removed ? t('people.removed') : undefined}
-            icon={personIcon(person.birthDate, today)}
-            selected={person.dependantId === chosen.dependantId}
-            onPress={() => choosePerson(person.dependantId)}
-          />
-        ))}
+      <Row align="flex-start">
+        <Row grow wrap role="radiogroup" aria-label={t('people.forWhom')}>
+          {people.map((person) => (
+            <Chip
+              key={person.dependantId ?? 'holder'}
+              grow
+              label={labelOf(person)}
+              caption={person.removed ? t('people.removed') : undefined}
+              icon={personIcon(person.birthDate, today)}
+              selected={person.dependantId === chosen.dependantId}
+              onPress={() => choosePerson(person.dependantId)}
+            />
+          ))}
+        </Row>
         <IconButton
           variant="outline"
           icon={UserRoundPlus}
