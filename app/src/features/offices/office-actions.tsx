@@ -29,7 +29,12 @@ export function OfficeActions({ office, canRoute, inCard }: Props): ReactNode {
   });
   return (
     <Row wrap align="stretch">
-      <Button {...named(t('call'))} variant="tinted" icon={Phone} onPress={() => dial(office.phone)} />
+      <Button
+        {...named(t('call'))}
+        variant="tinted"
+        icon={Phone}
+        onPress={() => dial(office.phone)}
+      />
       <Button
         {...named(t('route.title'))}
         variant={inCard ? 'tinted' : 'primary'}

@@ -24,7 +24,9 @@ export function WeeklyHours({ office, now }: { office: Office; now: Date }): Rea
   function hoursOn(day: number): string {
     const spans = office.hours
       .filter((span) => span.day === day)
-      .map(({ open, close }) => (open === '00:00' && close === '24:00' ? t('detail.allDay') : `${open}–${close}`));
+      .map(({ open, close }) =>
+        open === '00:00' && close === '24:00' ? t('detail.allDay') : `${open}–${close}`,
+      );
     const isClosed = spans.length === 0 || (day === weekday && closures.includes(today));
     return isClosed ? t('detail.dayOff') : spans.sort().join('\n');
   }

@@ -30,7 +30,9 @@ export function LocationBanner({ location }: { location: UserLocation }): ReactN
     case 'off':
       // A page can't open its browser's settings.
       if (Platform.OS === 'web')
-        return <Banner {...usual} message={`${t('location.blocked')} ${usual.message}`} action={retry} />;
+        return (
+          <Banner {...usual} message={`${t('location.blocked')} ${usual.message}`} action={retry} />
+        );
       return (
         <Banner
           {...usual}

@@ -29,7 +29,10 @@ export function cameraAround(places: readonly Position[], size: MapSize): Camera
   const lng = extent(places.map((place) => place.lng));
   const centre = { lat: lat.middle, lng: lng.middle };
   const inside = (side: number): number => Math.max(side - 2 * MARGIN, side / 2);
-  const room = spanOf({ centre, zoom: 0 }, { width: inside(size.width), height: inside(size.height) });
+  const room = spanOf(
+    { centre, zoom: 0 },
+    { width: inside(size.width), height: inside(size.height) },
+  );
   const zoom = Math.log2(Math.min(room.lat / lat.length, room.lng / lng.length));
   return { centre, zoom: Math.min(zoom, STREET_ZOOM) };
 }

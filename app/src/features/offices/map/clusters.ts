@@ -10,7 +10,11 @@ type Group<Place> = { place: Place } | { id: number; count: number; opened: Came
 export function clusterPlaces<Place extends Position>(
   places: readonly Place[],
 ): (camera: Camera, size: MapSize) => Group<Place>[] {
-  const index = new Supercluster<{ place: Place }, object>({ extent: 256, radius: 56, maxZoom: 17 });
+  const index = new Supercluster<{ place: Place }, object>({
+    extent: 256,
+    radius: 56,
+    maxZoom: 17,
+  });
   index.load(
     places.map((place) => ({
       type: 'Feature',

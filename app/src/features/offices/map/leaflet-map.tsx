@@ -14,9 +14,9 @@ import type { Camera, MapProps } from './map-props';
 
 const CANVAS = { position: 'absolute', inset: 0, zIndex: 0, background: 'none' } as const;
 
-// Tiles are sharp only at whole zooms.
+// Tiles are sharp only at whole zooms. An animated move would miss if the map were resized meanwhile.
 const show = (map: Leaflet, { centre, zoom }: Camera): Leaflet =>
-  map.setView([centre.lat, centre.lng], Math.floor(zoom));
+  map.setView([centre.lat, centre.lng], Math.floor(zoom), { animate: false });
 
 export function LeafletMap({ size, camera, onMoved, pins, line, still }: MapProps): ReactNode {
   const { t } = useTranslation('offices');
@@ -71,8 +71,18 @@ export function LeafletMap({ size, camera, onMoved, pins, line, still }: MapProp
       )}
       {map && !still && (
         <Column gap="sm" style={styles.zoom}>
-          <IconButton variant="outline" icon={Plus} label={t('map.zoomIn')} onPress={() => map.zoomIn()} />
-          <IconButton variant="outline" icon={Minus} label={t('map.zoomOut')} onPress={() => map.zoomOut()} />
+          <IconButton
+            variant="outline"
+            icon={Plus}
+            label={t('map.zoomIn')}
+            onPress={() => map.zoomIn()}
+          />
+          <IconButton
+            variant="outline"
+            icon={Minus}
+            label={t('map.zoomOut')}
+            onPress={() => map.zoomOut()}
+          />
         </Column>
       )}
     </>

@@ -16,16 +16,21 @@ export function MapFrame({ children }: { children: (size: MapSize) => ReactNode 
 
   function measure({ nativeEvent: { layout } }: LayoutChangeEvent): void {
     // In a browser, a screen that another one covers has no size.
-    if (layout.width > 0 && layout.height > 0) setSize({ width: layout.width, height: layout.height });
+    if (layout.width > 0 && layout.height > 0)
+      setSize({ width: layout.width, height: layout.height });
   }
 
   return (
-    <View onLayout={measure} style={styles.frame}>
+    <View testID="map-frame" onLayout={measure} style={styles.frame}>
       {online ? (
         size && children(size)
       ) : (
         <ScrollView>
-          <EmptyState icon={WifiOff} title={t('common:errors.offline')} message={t('map.offline')} />
+          <EmptyState
+            icon={WifiOff}
+            title={t('common:errors.offline')}
+            message={t('map.offline')}
+          />
         </ScrollView>
       )}
     </View>

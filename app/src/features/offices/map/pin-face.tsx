@@ -18,7 +18,13 @@ export function PinFace({ pin }: { pin: Pin }): ReactNode {
       aria-label={pin.label}
       style={[styles.centred, styles.target]}
     >
-      <View style={[styles.centred, styles.disc, { width: diameter, height: diameter, backgroundColor }]}>
+      <View
+        style={[
+          styles.centred,
+          styles.disc,
+          { width: diameter, height: diameter, backgroundColor },
+        ]}
+      >
         {dot && <View style={styles.dot} />}
         {pin.count !== undefined && (
           <Text variant="label" strong color="onAccent" allowFontScaling={false}>

@@ -75,7 +75,11 @@ function RouteTo({ office }: { office: Office }): ReactNode {
       </MapFrame>
       <MapPanel>
         <Column gap="xs" aria-live="polite">
-          {from ? <RouteSummary route={route} mode={mode} /> : <LocationBanner location={location} />}
+          {from ? (
+            <RouteSummary route={route} mode={mode} />
+          ) : (
+            <LocationBanner location={location} />
+          )}
         </Column>
         <Button
           variant={route.isError ? 'primary' : 'tinted'}

@@ -61,6 +61,12 @@ export function OfficeCard({ found, search }: { found: FoundOffice; search: Sear
 
 const styles = StyleSheet.create({
   // Reaches the card's edges, so that a tap beside the words counts.
-  summary: { gap: space.sm, margin: -space.lg, marginBottom: 0, padding: space.lg, paddingBottom: space.xs },
+  summary: {
+    gap: space.sm,
+    margin: -space.lg,
+    marginBottom: 0,
+    padding: space.lg,
+    paddingBottom: space.xs,
+  },
   heading: { rowGap: 0 },
 });

@@ -64,14 +64,21 @@ function ClusteredMap({ found, search, size, selectedId, onSelect }: ClusteredPr
 
   return (
     <>
-      <StreetMap size={size} camera={camera} onMoved={setShown} pins={[...pinOf.user(position), ...pins]} />
+      <StreetMap
+        size={size}
+        camera={camera}
+        onMoved={setShown}
+        pins={[...pinOf.user(position), ...pins]}
+      />
       {position && (
         <View style={styles.corner}>
           <IconButton
             variant="outline"
             icon={LocateFixed}
             label={t('map.toMe')}
-            onPress={() => setCamera({ centre: position, zoom: Math.max(shown.zoom, DISTRICT_ZOOM) })}
+            onPress={() =>
+              setCamera({ centre: position, zoom: Math.max(shown.zoom, DISTRICT_ZOOM) })
+            }
           />
         </View>
       )}
@@ -85,11 +92,17 @@ export function OfficesMap({ found, search }: Props): ReactNode {
   return (
     <>
       <MapFrame>
-        {(size) => <ClusteredMap {...{ found, search, size, selectedId }} onSelect={setSelectedId} />}
+        {(size) => (
+          <ClusteredMap {...{ found, search, size, selectedId }} onSelect={setSelectedId} />
+        )}
       </MapFrame>
       {(selected || search.area !== 'nearUser') && (
         <MapPanel>
-          {selected ? <OfficeCard found={selected} search={search} /> : <SearchNotice search={search} />}
+          {selected ? (
+            <OfficeCard found={selected} search={search} />
+          ) : (
+            <SearchNotice search={search} />
+          )}
         </MapPanel>
       )}
     </>

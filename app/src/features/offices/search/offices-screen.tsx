@@ -26,7 +26,10 @@ export function OfficesScreen(): ReactNode {
   const search = useOfficeSearch(filters);
 
   const empty = Object.values(filters).some(Boolean)
-    ? { title: t('noMatch.title'), action: { label: t('noMatch.action'), onPress: () => setFilters({}) } }
+    ? {
+        title: t('noMatch.title'),
+        action: { label: t('noMatch.action'), onPress: () => setFilters({}) },
+      }
     : { title: t('none') };
 
   function refresh(): Promise<unknown> {
