@@ -53,7 +53,6 @@ export function ListReview({ catalogue, items, leftOut, panels }: Props): ReactN
   return (
     <>
       <List
-        key={items.length}
         spaced
         data={items}
         keyExtractor={({ query }) => query}
