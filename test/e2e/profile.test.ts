@@ -23,6 +23,9 @@ test("a patient sets the doctor's e-mail, their office and the language", async 
   await page.getByRole('textbox').fill('doc@example');
   await tap(page, 'Save');
   await see(page, 'Enter a valid e-mail address');
+  // The evening's switch to dark must not close the form.
+  await page.emulateMedia({ colorScheme: 'dark' });
+  await eventually(async () => expect(await accessProblems(page)).toEqual([]));
   await tap(page, 'Close');
   await tap(page, 'Keep editing');
   await page.getByRole('textbox').fill('doc@example.com');

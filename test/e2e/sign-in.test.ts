@@ -1,4 +1,4 @@
-import { see, tap, useBrowser, webApp } from '../support/browser';
+import { accessProblems, see, tap, useBrowser, webApp } from '../support/browser';
 import { ok } from '../support/client';
 import { useLab } from '../support/lab';
 import { atOffice } from '../support/orders';
@@ -21,11 +21,13 @@ test('acceptance check 1: a new user signs in, completes the profile, and has no
   const city = await lab.add.city({ name: 'Киров', region: 'Калужская область' });
   const page = await browser.open('/');
   await see(page, 'Sample data');
+  expect(await accessProblems(page)).toEqual([]);
   await codeField(page).fill(await askForCode(page, '8 916 555-44-33'));
 
   await tap(page, 'Continue');
   await see(page, 'Choose a sex');
   await see(page, 'Enter a date');
+  expect(await accessProblems(page)).toEqual([]);
   await page.getByLabel('Full name').fill('Соколова Анна Игоревна');
   await tap(page, 'Female', 'radio');
   await page.getByLabel('Birth date').fill('2992-06-14');

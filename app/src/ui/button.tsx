@@ -35,7 +35,7 @@ interface Props {
   ref?: Ref<View>;
 }
 
-export function Button(props: Props): ReactNode {
+export function Button({ ref, ...props }: Props): ReactNode {
   const { label, variant = 'primary', icon, trailingIcon, loading, disabled, compact } = props;
   const styles = useStyles();
   const colors = useColors();
@@ -45,7 +45,7 @@ export function Button(props: Props): ReactNode {
   const ground = variant !== 'text' && variant !== 'danger' && styles[dimmed ? 'dimmed' : variant];
   return (
     <Touchable
-      ref={props.ref}
+      ref={ref}
       aria-label={props['aria-label']}
       aria-busy={loading}
       disabled={disabled || loading}

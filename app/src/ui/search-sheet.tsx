@@ -13,7 +13,7 @@ import { space } from './theme';
 
 export interface PickerProps<Item> {
   selectedId: string | null | undefined;
-  onChoose: (item: Item) => void;
+  onChoose: (item: Item) => unknown;
   /** Also called after a choice. */
   onClose: () => void;
 }

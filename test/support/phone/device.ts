@@ -15,6 +15,8 @@ export const newDevice = () => ({
   push: { permission: 'undetermined', answer: 'granted', token: 'device-token', tapped: null },
   /** `{ latitude, longitude }`, or null where location is denied. */
   position: null,
+  mapRegion: null,
+  datePicker: null,
   listeners: new Set(),
 });
 

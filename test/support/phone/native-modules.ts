@@ -46,6 +46,7 @@ jest.mock('expo-location', () => {
   const position = async () => ({ coords: mockDevice.position, timestamp: Date.now() });
   return {
     ...jest.requireActual('expo-location'),
+    hasServicesEnabledAsync: async () => true,
     getForegroundPermissionsAsync: permission,
     requestForegroundPermissionsAsync: permission,
     getLastKnownPositionAsync: position,
@@ -69,12 +70,16 @@ jest.mock('@react-native-community/datetimepicker', () => ({
   DateTimePickerAndroid: { open: (picker) => void (mockDevice.datePicker = picker) },
 }));
 
-jest.mock('react-native-maps', () => ({
-  __esModule: true,
-  default: 'MapView',
-  Marker: 'Marker',
-  Polyline: 'Polyline',
-}));
+jest.mock('react-native-maps', () => {
+  const react = jest.requireActual('react');
+  function MapView({ ref, ...props }) {
+    react.useImperativeHandle(ref, () => ({
+      animateToRegion: (region) => void (mockDevice.mapRegion = region),
+    }));
+    return react.createElement('MapView', props);
+  }
+  return { __esModule: true, default: MapView, Marker: 'Marker', Polyline: 'Polyline' };
+});
 
 // Nothing is laid out under Jest, and FlashList draws only the rows that fit.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {

@@ -8,14 +8,14 @@ import { useTranslation } from 'react-i18next';
 import { LANGUAGE_NAMES } from '../../i18n/language';
 import { useFormat } from '../../i18n/use-format';
 import { usePushPermission } from '../../infra/push';
-import { useMe, useUpdateMe } from '../../infra/use-me';
+import { useMe } from '../../infra/use-me';
 import { RowsCard } from '../../ui/card';
 import { ListRow } from '../../ui/list-row';
 import { SectionHeader } from '../../ui/section-header';
-import { useErrorToast } from '../../ui/use-error-toast';
 import { OwnCityPicker } from '../cities/own-city-picker';
 import { useCity } from '../cities/use-cities';
 import { OfficePicker } from '../offices/office-picker';
+import { useChooseOffice } from '../offices/use-choose-office';
 import { useOffice } from '../offices/use-offices';
 import { DoctorEmailSheet } from './doctor-email-sheet';
 import { LanguageSheet } from './language-sheet';
@@ -27,8 +27,7 @@ export function SettingsSection(): ReactNode {
   const city = useCity();
   const office = useOffice(chosenOfficeId);
   const push = usePushPermission();
-  const update = useUpdateMe();
-  const onError = useErrorToast();
+  const { choose } = useChooseOffice();
   const [sheet, setSheet] = useState<'doctor' | 'city' | 'office' | 'language'>();
   const close = (): void => setSheet(undefined);
   return (
@@ -74,11 +73,7 @@ export function SettingsSection(): ReactNode {
       {sheet === 'city' && <OwnCityPicker onClose={close} />}
       {sheet === 'language' && <LanguageSheet onClose={close} />}
       {sheet === 'office' && (
-        <OfficePicker
-          selectedId={chosenOfficeId}
-          onChoose={({ id }) => update.mutate({ chosenOfficeId: id }, { onError })}
-          onClose={close}
-        />
+        <OfficePicker selectedId={chosenOfficeId} onChoose={choose} onClose={close} />
       )}
     </>
   );
