@@ -1,11 +1,12 @@
 import js from '@eslint/js';
-import expo from 'eslint-config-expo/flat.js';
+import expo from 'eslint-plugin-expo';
+import react from 'eslint-plugin-react';
+import reactHooks from 'eslint-plugin-react-hooks';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import globals from 'globals';
 import ts from 'typescript-eslint';
 
 const tests = ['test/**', '**/*.test.{ts,tsx}'];
-const reactRules = expo.filter(({ plugins }) => plugins?.react ?? plugins?.expo);
 
 export default defineConfig(
   globalIgnores(['**/dist', '**/.expo', '.cache', '**/expo-env.d.ts']),
@@ -23,6 +24,19 @@ export default defineConfig(
       eqeqeq: ['error', 'always', { null: 'ignore' }],
     },
   },
-  { files: ['app/**/*.{ts,tsx}'], extends: [reactRules] },
+  {
+    files: ['app/**/*.{ts,tsx}'],
+    extends: [
+      react.configs.flat.recommended,
+      react.configs.flat['jsx-runtime'],
+      reactHooks.configs.flat.recommended,
+    ],
+    plugins: { expo },
+    settings: { react: { version: 'detect' } },
+    rules: {
+      'expo/no-dynamic-env-var': 'error',
+      'react/prop-types': 'off',
+    },
+  },
   { files: tests, languageOptions: { globals: { ...globals.node, ...globals.jest } } },
 );

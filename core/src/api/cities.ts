@@ -27,3 +27,11 @@ export const listCities = endpoint({
   query: pageQuery.extend({ q: text(200).optional() }),
   response: pageOf(city),
 });
+
+export const downloadCities = endpoint({
+  method: 'GET',
+  path: '/cities/all',
+  summary: 'Every city, largest first, for use offline. Answers 304 to its own ETag',
+  access: 'public',
+  response: z.object({ cities: z.array(city) }),
+});

@@ -12,6 +12,7 @@ import {
 import type { Deps } from '../infra/deps';
 import { answerErrors, sendError } from './answer-errors';
 import { ApiError } from './api-error';
+import { contentPolicy } from './content-policy';
 import { observeRequests } from './observe-requests';
 import { registerRoute } from './register-route';
 import type { Route } from './route';
@@ -29,7 +30,7 @@ function allowEmptyJson(app: FastifyInstance): void {
 }
 
 export async function buildHttp(deps: Deps, routes: Route[]): Promise<FastifyInstance> {
-  const { LAB_NAME, MAP_TILE_URL, REQUESTS_PER_MINUTE, TRUSTED_PROXIES } = deps.settings;
+  const { LAB_NAME, REQUESTS_PER_MINUTE, TRUSTED_PROXIES } = deps.settings;
   const app = Fastify({
     bodyLimit: MAX_BODY_BYTES,
     requestTimeout: 30_000,
@@ -44,12 +45,7 @@ export async function buildHttp(deps: Deps, routes: Route[]): Promise<FastifyIns
   answerErrors(app, deps);
   observeRequests(app, deps);
 
-  const tileHosts = MAP_TILE_URL?.replace('{s}', '*').match(/^https?:\/\/[^/]+/) ?? [];
-  await app.register(helmet, {
-    contentSecurityPolicy: {
-      directives: { imgSrc: ["'self'", 'data:', ...tileHosts], upgradeInsecureRequests: null },
-    },
-  });
+  await app.register(helmet, { contentSecurityPolicy: contentPolicy(deps.settings) });
   // No cookie is ever used, so a page of another origin can do nothing without a token.
   await app.register(cors, {
     methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],

@@ -42,6 +42,7 @@ export const serverSettings = databaseSettings.extend({
     .optional(),
   REQUESTS_PER_MINUTE: count.default(2000),
   CODES_PER_ADDRESS_HOUR: count.default(100),
+  SENTRY_DSN: z.url('must be an address').optional(),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info']).default('info'),
   ...labFeedSettings,
 });

@@ -60,7 +60,6 @@ export const productionSettings = serverSettings
     FCM_SERVICE_ACCOUNT_FILE: fileHolding("a service account's JSON key", (json) =>
       serviceAccount.parse(JSON.parse(json)),
     ).optional(),
-    SENTRY_DSN: z.url('must be an address').optional(),
   })
   .superRefine((settings, context) => {
     const missing = APNS_NEEDS.filter((name) => !settings[name]);

@@ -45,6 +45,7 @@ export const ENDPOINTS = {
   'DELETE /me/dependants/:id': [OWNER, ({ child }) => ({ ids: [child.id] })],
 
   'GET /cities': [PUBLIC, () => ({ input: { q: 'мос' } })],
+  'GET /cities/all': [PUBLIC],
   'GET /tests': [PUBLIC, ({ city }) => ({ input: { q: 'анализ', cityId: city.id } })],
   'GET /tests/:id': [PUBLIC, (scene) => ({ ids: [scene.test.id], ...inCity(scene) })],
   'GET /promotions': [PUBLIC, inCity],
