@@ -43,8 +43,10 @@ export const useShortcuts: UseShortcuts = (shortcuts, where = 'screen') => {
 /** Selects at once: `selectTextOnFocus` waits for a timer, and so can swallow a typed digit. */
 export function enterField(field: TextInput | null | undefined): void {
   if (!(field instanceof HTMLInputElement)) return;
-  field.focus();
+  field.focus({ preventScroll: true });
   field.select();
+  // Leaves room for a warning under the field, and shows the rows to come.
+  field.scrollIntoView({ block: 'center' });
 }
 
 export function dropFocus(): void {

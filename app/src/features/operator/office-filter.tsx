@@ -21,7 +21,7 @@ export function OfficeFilter(): ReactNode {
   const [open, setOpen] = useState(false);
   if (useMe().officeId) return null;
   return (
-    <Row style={styles.filter}>
+    <Row style={[styles.filter, !!officeId && styles.chosen]}>
       <Column grow>
         <PickerField
           hideLabel
@@ -51,4 +51,7 @@ export function OfficeFilter(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ filter: { flexGrow: 1, flexBasis: 140, gap: 0 } });
+const styles = StyleSheet.create({
+  filter: { flexGrow: 1, flexBasis: 140, gap: 0 },
+  chosen: { flexBasis: 240 },
+});

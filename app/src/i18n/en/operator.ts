@@ -73,7 +73,7 @@ export const operator = {
     dropAction: 'Remove',
     patientSees: 'The patient will see the change and the new total.',
   },
-  cancel: { title: 'Cancel order #{{number}}', action: 'Cancel order' },
+  cancel: { title: 'Cancel order No. {{number}}', action: 'Cancel order' },
   reason: {
     label: 'Reason',
     shown: 'The patient will see this.',

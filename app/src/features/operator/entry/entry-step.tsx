@@ -52,7 +52,8 @@ export function EntryStep({ sheet, store, draft, saveFailed, action, onReview }:
   const published = rows.filter((row) => row.current ?? row.notPerformed);
   const filled = new Set([...published, ...changes.map(({ row }) => row)]).size;
   const isDone = published.length === rows.length && changes.length === 0;
-  const hasPanel = rows.length > new Set(rows.map(({ testId }) => testId)).size;
+  const continuesTest = (place: number): boolean =>
+    place > 0 && rows[place]?.testId === rows[place - 1]?.testId;
   const lines = rows.flatMap((row, place) => {
     const { key, testId } = row;
     const line = (
@@ -64,7 +65,9 @@ export function EntryStep({ sheet, store, draft, saveFailed, action, onReview }:
         theirs={draft.conflicts.get(key)}
       />
     );
-    if (!hasPanel || testId === rows[place - 1]?.testId) return [line];
+    // A test of one analyte needs a heading only to part it from a panel above.
+    const bordersPanel = continuesTest(place + 1) || continuesTest(place - 1);
+    if (continuesTest(place) || !bordersPanel) return [line];
     const test = order.lines.find((each) => each.testId === testId);
     const title = test ? format.name(test) : t('results:report.otherValues');
     return [<PanelHeading key={`test ${testId}`} title={title} table={table} />, line];

@@ -33,7 +33,7 @@ export function SheetLine(props: LineProps): ReactNode {
     >
       {table ? (
         <Row gap="lg">
-          <Column grow>{name}</Column>
+          <View style={styles.name}>{name}</View>
           <View style={styles.value}>{value}</View>
           <View style={styles.flag}>{flag}</View>
           <View style={styles.range}>{range}</View>
@@ -114,10 +114,11 @@ const useStyles = makeStyles((colors) => ({
   roomy: { paddingHorizontal: space.xl, paddingVertical: space.lg, gap: space.md },
   first: { borderTopWidth: 0, paddingVertical: space.md },
   alert: { backgroundColor: colors.noticeTint },
-  value: { width: 204 },
+  name: { width: 220, flexGrow: 1, flexShrink: 1 },
+  value: { width: 204, minWidth: 188, flexShrink: 1 },
   flag: { width: 124 },
-  range: { width: 144 },
-  previous: { width: 108, marginLeft: -space.sm },
+  range: { width: 144, flexShrink: 1 },
+  previous: { width: 108, minWidth: 84, flexShrink: 1, marginLeft: -space.sm },
   more: { width: size.touch, marginLeft: -space.md, marginRight: -20 },
   half: { maxWidth: '50%' },
 }));

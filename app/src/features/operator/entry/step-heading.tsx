@@ -24,14 +24,14 @@ export function StepHeading({ title, note, step }: Props): ReactNode {
   const current = step === 'done' ? STEPS.length : STEPS.indexOf(step);
   return (
     <Row gap="lg">
-      <Row grow wrap gap="md" align="baseline" style={styles.words}>
+      <View style={styles.words}>
         <Text role="heading" aria-level={3} variant={table ? 'heading' : 'body'} strong>
           {title}
         </Text>
         <Text variant="secondary" color="muted">
           {note}
         </Text>
-      </Row>
+      </View>
       {table && (
         <Row aria-hidden>
           {STEPS.map((name, place) => (
@@ -62,7 +62,13 @@ export function StepHeading({ title, note, step }: Props): ReactNode {
 }
 
 const useStyles = makeStyles((colors) => ({
-  words: { rowGap: 0 },
+  words: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: space.md,
+  },
   line: { width: space.xl, height: 1, marginHorizontal: space.xs, backgroundColor: colors.border },
   disc: {
     minWidth: space.xl,

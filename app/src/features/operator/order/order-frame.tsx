@@ -58,7 +58,8 @@ export function OrderFrame({ order, action, footer, children }: Props): ReactNod
       <Text
         role="heading"
         aria-level={2}
-        variant={wide ? 'value' : 'heading'}
+        variant={wide ? 'value' : 'body'}
+        strong
         maxFontSizeMultiplier={1.3}
       >
         {patient.name}
@@ -118,7 +119,7 @@ const useStyles = makeStyles((colors) => ({
     borderBottomColor: colors.hairline,
     backgroundColor: colors.surface,
   },
-  patient: { flexShrink: 1, gap: space.xs },
+  patient: { flexGrow: 1, flexShrink: 1, flexBasis: 280, gap: space.xs },
   content: { gap: space.lg, padding: space.xl },
   footer: { paddingHorizontal: space.sm },
 }));
