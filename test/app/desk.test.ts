@@ -1,15 +1,14 @@
+import { ok } from '../support/client';
+import { atOffice } from '../support/orders';
 import { usePhone } from '../support/phone';
+import { currentResults } from '../support/results';
 
 const { lab, phone } = usePhone();
 
 test("an operator publishes from a phone, which keeps nothing of the patient's", async () => {
   const [patient, operator] = [await lab.patient(), await lab.operator()];
   const crp = await lab.add.test(lab.city, { name: 'CRP', analytes: [{ ranges: [{ high: 5 }] }] });
-  const { body: order } = await patient.post('/orders', {
-    testIds: [crp.id],
-    mode: 'office',
-    officeId: lab.office.id,
-  });
+  const order = await ok(patient.post('/orders', atOffice(lab.office, [crp])));
 
   phone.launch();
   await phone.signIn(operator.user.phone);
@@ -20,8 +19,9 @@ test("an operator publishes from a phone, which keeps nothing of the patient's",
   await phone.tap('Review, then publish');
   await phone.tap('Publish');
   await phone.see('Results published');
-  const { body: results } = await patient.get('/results', { orderId: order.id });
-  expect(results.items).toMatchObject([{ display: '<0.50', flag: 'normal' }]);
+  expect(await currentResults(patient, order)).toMatchObject([
+    { display: '<0.50', flag: 'normal' },
+  ]);
 
   await phone.tap('Order details');
   await phone.tap('Save PDF');

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { orderNumberFrom, readOrderNumber } from './order-number';
+import { orderNumberFrom, readOrderNumber, splitScan } from './order-number';
 
 test("the check digit is Luhn's", () => expect(orderNumberFrom('7992739871')).toBe('7992-7398713'));
 
@@ -17,3 +17,9 @@ test('two numbers never differ in one digit alone, and each reads back as printe
 test.each(['4807', 'Соколова', '4807-22x6', '+79161234567'])('%s is no number', (typed) =>
   expect(readOrderNumber(typed)).toBeNull(),
 );
+
+test('a number scanned into a value is told apart from it by its check digit', () => {
+  const number = orderNumberFrom('4807221');
+  expect(splitScan(`5,20${number}`)).toEqual({ before: '5,20', number });
+  expect(splitScan('1000-5000')).toBeNull();
+});

@@ -18,5 +18,8 @@ export function readOrderNumber(typed: string): string | null {
 /** A scanner types into whichever field has the focus, after what is already there. */
 export function splitScan(typed: string): { before: string; number: string } | null {
   const [, before = '', number] = /^(.*)(\d{4}-\d{4,8})$/.exec(typed) ?? [];
-  return number ? { before, number } : null;
+  if (!number) return null;
+  return orderNumberFrom(number.replace('-', '').slice(0, -1)) === number
+    ? { before, number }
+    : null;
 }

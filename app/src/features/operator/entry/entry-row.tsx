@@ -65,7 +65,7 @@ export const EntryRow = memo(function EntryRow(props: Props): ReactNode {
   }
 
   function submit(): void {
-    const scan = splitScan(entry?.value ?? '');
+    const scan = splitScan(entry?.textValue ?? entry?.value ?? '');
     if (!scan) return fields.submit(key);
     if (scan.before) type(scan.before);
     else store.setReading(key, atFocus.current ?? {});

@@ -1,7 +1,7 @@
 import type { Order } from '@lab/core/api/orders';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Platform, View, type ViewStyle } from 'react-native';
 import { Column, Row } from '../../../ui/layout';
 import { Text } from '../../../ui/text';
 import { makeStyles, radius, size, space } from '../../../ui/theme';
@@ -95,16 +95,21 @@ export function SheetCard({ order, children }: { order: Order; children: ReactNo
           previous={title('previous')}
         />
       )}
-      <View style={!table && styles.underEdge}>{children}</View>
+      <View style={[styles.lines, !table && styles.underEdge]}>{children}</View>
     </View>
   );
 }
+
+const inBrowser = (css: object): ViewStyle => (Platform.OS === 'web' ? css : {});
 
 const useStyles = makeStyles((colors) => ({
   card: { borderRadius: radius.card, overflow: 'hidden', backgroundColor: colors.surface },
   // Hides the first line's rule.
   underEdge: { marginTop: -1 },
+  // Otherwise a browser lays out and paints every line of a long sheet at each keystroke.
+  lines: inBrowser({ display: 'block' }),
   line: {
+    ...inBrowser({ contentVisibility: 'auto', containIntrinsicBlockSize: `auto ${size.touch}px` }),
     gap: space.sm,
     padding: space.lg,
     paddingVertical: space.md,
