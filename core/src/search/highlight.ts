@@ -1,6 +1,6 @@
 import { wordsOf } from './words';
 
-export interface TextPart {
+interface TextPart {
   text: string;
   isMatch: boolean;
 }

@@ -6,7 +6,7 @@ import type { Tagged } from '../../infra/api';
 import { useApi } from '../../infra/services';
 import { syncedQuery } from '../../infra/synced-query';
 
-export interface TestDetails {
+interface TestDetails {
   texts: (testId: string) => TestTexts | undefined;
   analyte: (id: string) => CatalogueAnalyte | undefined;
 }
