@@ -1,5 +1,5 @@
 import { addDays, dateIn } from '@lab/core/rules/calendar';
-import { see, tap, useBrowser, webApp } from '../support/browser';
+import { accessProblems, see, tap, useBrowser, webApp } from '../support/browser';
 import { ok } from '../support/client';
 import { useLab } from '../support/lab';
 
@@ -59,6 +59,7 @@ test('acceptance check 3: a woman of 34 sees the female 18–45 band highlighted
     'Female, from 46 years15–200',
     'Male, from 18 years30–400',
   ]);
+  expect(await accessProblems(page)).toEqual([]);
 });
 
 test("the highlight moves to a chosen dependant's band, and names them", async () => {
@@ -78,6 +79,7 @@ test('a pasted list is reviewed and added to the cart together', async () => {
   await tap(page, 'Find tests');
   await see(page, 'Found 2 of 3');
   await see(page, 'No match');
+  expect(await accessProblems(page)).toEqual([]);
   await tap(page, 'Ферритин', 'checkbox');
   await see(page, /Add 1 test · 400/);
   await tap(page, 'Ферритин', 'checkbox');
