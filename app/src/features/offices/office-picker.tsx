@@ -54,7 +54,9 @@ export function OfficePicker(props: PickerProps<Office>): ReactNode {
 
   function describe(office: Choice): { title: string; subtitle: string; value?: string } {
     const city = cities.get(office.cityId);
-    const place = (city ? [city, office] : [office]).map(format.name).join(' · ');
+    const place = (city && !isLocal(office) ? [city, office] : [office])
+      .map(format.name)
+      .join(' · ');
     return {
       title: format.pick(office.address, office.addressEn),
       subtitle: `${place}\n${statusWords(statusOf(office)).join('')}`,

@@ -1,7 +1,8 @@
 import type { Office } from '@lab/core/api/offices';
 import { useMemo, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { useOnline } from '../../../infra/connection';
+import { useLab } from '../../../infra/use-lab';
 import { radius } from '../../../ui/theme';
 import { STREET_ZOOM } from '../map/camera';
 import { StreetMap } from '../map/map';
@@ -11,8 +12,9 @@ import { usePins } from '../map/use-pins';
 export function MapPreview({ office }: { office: Office }): ReactNode {
   const pin = usePins().office(office);
   const camera = useMemo(() => ({ centre: office, zoom: STREET_ZOOM }), [office]);
-  // The screen's own banner already says "No connection".
-  if (!useOnline()) return null;
+  const hasStreets = !!useLab()?.mapTileUrl || Platform.OS !== 'web';
+  // A lone pin says nothing, and the screen's own banner already says "No connection".
+  if (!useOnline() || !hasStreets) return null;
   return (
     <View style={styles.preview}>
       <MapFrame>{(size) => <StreetMap still size={size} camera={camera} pins={[pin]} />}</MapFrame>

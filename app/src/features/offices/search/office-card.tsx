@@ -50,7 +50,7 @@ export function OfficeCard({ found, search }: { found: FoundOffice; search: Sear
         </Row>
         {offers.length > 0 && (
           <Text variant="secondary" color="muted" numberOfLines={2}>
-            {offers.join(' · ')}
+            {offers.join('\u00A0· ')}
           </Text>
         )}
       </Touchable>
