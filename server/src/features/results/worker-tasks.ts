@@ -4,6 +4,7 @@ import { DateTime } from 'luxon';
 import { drawChanges } from './pdf/draw-changes';
 import { drawHeading } from './pdf/draw-heading';
 import { drawTable } from './pdf/draw-table';
+import { reportFonts } from './pdf/fonts';
 import { SMALL, SMALL_STRONG, type PrintedReport } from './pdf/printed-report';
 import { fullWidth, heightOf, LEFT, Sheet, type Band } from './pdf/sheet';
 import { REPORT_WORDS } from './report-words';
@@ -39,11 +40,11 @@ function drawFooters(sheet: Sheet, printed: PrintedReport): void {
   }
 }
 
-export function renderReportPdf(printed: PrintedReport): Promise<Uint8Array> {
+export function renderReportPdf(printed: PrintedReport, fonts = reportFonts()): Promise<Uint8Array> {
   const { report, locale, lab, createdAt } = printed;
   const words = REPORT_WORDS[locale];
   const title = `${words.title} ${words.number(report.orderNumber)}`;
-  const sheet = new Sheet({
+  const sheet = new Sheet(fonts, {
     lang: locale,
     displayTitle: true,
     info: { Title: title, Author: lab.name, CreationDate: createdAt },

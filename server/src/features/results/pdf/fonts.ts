@@ -4,15 +4,19 @@ import { create } from 'fontkit';
 
 export type Weight = 'regular' | 'bold';
 type Font = ReturnType<typeof create>;
+export type Fonts = Record<Weight, Font | string>;
 
 const { resolve } = createRequire(import.meta.url);
-const openFont = (file: string): Font => create(readFileSync(resolve(file)));
 
-let fonts: Record<Weight, Font> | undefined;
+export const FONT_FILES = {
+  regular: resolve('dejavu-fonts-ttf/ttf/DejaVuSansCondensed.ttf'),
+  bold: resolve('dejavu-fonts-ttf/ttf/DejaVuSansCondensed-Bold.ttf'),
+};
+
+const openFont = (file: string): Font => create(readFileSync(file));
+
+let fonts: Fonts | undefined;
 
 /** Parsed once for each thread: parsing takes longer than all the rest of a report. */
-export const reportFonts = (): Record<Weight, Font> =>
-  (fonts ??= {
-    regular: openFont('dejavu-fonts-ttf/ttf/DejaVuSansCondensed.ttf'),
-    bold: openFont('dejavu-fonts-ttf/ttf/DejaVuSansCondensed-Bold.ttf'),
-  });
+export const reportFonts = (): Fonts =>
+  (fonts ??= { regular: openFont(FONT_FILES.regular), bold: openFont(FONT_FILES.bold) });

@@ -1,5 +1,5 @@
 import PDFDocument from 'pdfkit';
-import { reportFonts, type Weight } from './fonts';
+import type { Fonts, Weight } from './fonts';
 
 export const LEFT = 36;
 export const WIDTH = 523;
@@ -61,9 +61,9 @@ export class Sheet {
   /** Draws what every further page begins with. */
   onNewPage?: () => void;
 
-  constructor(options: PDFKit.PDFDocumentOptions) {
+  constructor(fonts: Fonts, options: PDFKit.PDFDocumentOptions) {
     this.doc = new PDFDocument({ ...options, size: 'A4', margin: 0, bufferPages: true, font: '' });
-    for (const [weight, font] of Object.entries(reportFonts())) {
+    for (const [weight, font] of Object.entries(fonts)) {
       // pdfkit takes a parsed font, though its types don't say so.
       this.doc.registerFont(weight, font as never);
     }
