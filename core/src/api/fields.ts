@@ -67,4 +67,3 @@ export const pageOf = <Item extends z.ZodType>(
 
 /** Some errors carry more, such as the new total of an order whose price changed. */
 export const errorBody = z.looseObject({ error: z.string(), message: z.string() });
-export type ErrorBody = z.infer<typeof errorBody>;

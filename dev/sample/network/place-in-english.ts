@@ -1,6 +1,6 @@
 import createTransliterator from 'cyrillic-to-translit-js';
 
-const { transform } = createTransliterator();
+const transliterator = createTransliterator();
 
 const KINDS: Record<string, string> = {
   'автономный округ': 'Autonomous Okrug',
@@ -22,5 +22,5 @@ const KIND = new RegExp(`(?<=^| )(${Object.keys(KINDS).join('|')})(?= |$)`, 'i')
 /** "ул. Садовая" is "Sadovaya Street". */
 export function placeInEnglish(name: string): string {
   const kind = KINDS[KIND.exec(name)?.[0].toLowerCase() ?? ''] ?? '';
-  return `${transform(name.replace(KIND, ''))} ${kind}`.replace(/ +/g, ' ').trim();
+  return `${transliterator.transform(name.replace(KIND, ''))} ${kind}`.replace(/ +/g, ' ').trim();
 }

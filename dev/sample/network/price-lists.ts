@@ -42,7 +42,7 @@ function localPrice(roubles: number, { code, country }: SampleCity): string {
 export const cityRows = (): Row[] =>
   cities.map((city) => {
     const ofCountry = withOwnList.filter(({ country }) => country === city.country);
-    const listed = findNearest(city, ofCountry) as SampleCity;
+    const listed = findNearest<SampleCity>(city, ofCountry);
     return {
       ...city,
       region_en: city.region === city.name ? city.name_en : placeInEnglish(city.region),
