@@ -51,3 +51,23 @@ test('a push refreshes the open app, and a saved PDF is shared offline too, unti
   await phone.signOut();
   await phone.until(() => expect(phone.filesWith('%PDF')).toEqual([]));
 });
+
+test('pushes are offered after the first order, from a cart that outlived a restart', async () => {
+  const patient = await lab.patient({ chosenOfficeId: lab.office.id });
+  const { id } = await lab.add.test(lab.city);
+  phone.device.push.token = 'offered-token';
+  phone.launch();
+  await phone.signIn(patient.user.phone);
+  await phone.see('Catalogue');
+  phone.launch(`/test/${id}`);
+  await phone.tap(/^Add to order/);
+  await phone.until(() => expect(phone.filesWith('/personal/state')).toHaveLength(1));
+
+  phone.launch('/cart');
+  await phone.see('Садовая');
+  await phone.tap(/^Place order/);
+  await phone.see('Tell you when results are ready?');
+  expect(phone.device.push.permission).toBe('undetermined');
+  await phone.tap('Notify me');
+  await phone.until(async () => expect(await registeredTokens()).toContain('offered-token'));
+});
