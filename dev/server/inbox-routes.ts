@@ -1,16 +1,18 @@
 import { notFound } from '@lab/server/http/api-error';
+import type { Deps } from '@lab/server/infra/deps';
 import { isLoopback } from '@lab/server/infra/loopback';
 import type { FastifyPluginCallback, FastifyRequest } from 'fastify';
 import type { Inbox } from './inbox';
 import { inboxPage } from './inbox-page';
+import { sampleMessage } from './sample-message';
 
 /** The inbox signs anyone in: neither the Wi-Fi nor a site open in the browser may read it. */
 const isLocal = ({ socket, hostname, headers }: FastifyRequest): boolean =>
   isLoopback(socket.remoteAddress ?? '') && isLoopback(hostname) && headers.origin === undefined;
 
 export const inboxRoutes =
-  (inbox: Inbox): FastifyPluginCallback =>
-  (app, _options, registered) => {
+  (inbox: Inbox): FastifyPluginCallback<{ deps: Deps }> =>
+  (app, { deps }, registered) => {
     app.addHook('onRequest', (request, _reply, done) =>
       done(isLocal(request) ? undefined : notFound()),
     );
@@ -27,5 +29,6 @@ export const inboxRoutes =
       if (!attachment) throw notFound();
       return reply.type(attachment.contentType).send(attachment.content);
     });
+    app.get('/dev/sample.hl7', hidden, () => sampleMessage(deps.db));
     registered();
   };

@@ -17,7 +17,7 @@ async function main(): Promise<void> {
     ? (await import('./production/sentry')).startSentry(settings.SENTRY_DSN)
     : undefined;
 
-  const { deps, port, stop } = await start(
+  const { deps, port, mllpPort, stop } = await start(
     {
       settings,
       now: () => new Date(),
@@ -42,9 +42,10 @@ async function main(): Promise<void> {
     FCM: settings.FCM_SERVICE_ACCOUNT_FILE,
     Sentry: settings.SENTRY_DSN,
     metrics: settings.METRICS_PORT,
+    MLLP: mllpPort,
   };
   const off = Object.entries(optional).flatMap(([name, on]) => (on === undefined ? name : []));
-  deps.log.info({ host: settings.HOST, port, off }, 'listening');
+  deps.log.info({ host: settings.HOST, port, mllpPort, off }, 'listening');
 }
 
 await main().catch(exitWith);

@@ -1,6 +1,7 @@
 import type { AddressInfo } from 'node:net';
 import type { FastifyPluginCallback } from 'fastify';
 import { removeExpired } from './features/auth/remove-expired';
+import { startLabFeed } from './features/lab-feed/start-lab-feed';
 import { deliverPush } from './features/push/deliver-push';
 import { buildHttp } from './http/build-http';
 import { serveMetrics } from './http/serve-metrics';
@@ -14,11 +15,12 @@ interface Pages {
   /** The folder of the app's web build, to be served at /app. */
   webApp?: string;
   /** The entry point's own routes. */
-  plugin?: FastifyPluginCallback;
+  plugin?: FastifyPluginCallback<{ deps: Deps }>;
 }
 
 export interface Server {
   port: number;
+  mllpPort: number | undefined;
   deps: Deps;
   stop(this: void): Promise<void>;
 }
@@ -28,11 +30,13 @@ export async function start(services: Services, { webApp, plugin }: Pages = {}):
   const deps = await openDeps(services);
   const app = await buildHttp(deps, routes);
   if (webApp) await app.register(serveWebApp, { root: webApp, prefix: '/app' });
-  if (plugin) await app.register(plugin);
+  if (plugin) await app.register(plugin, { deps });
+  const labFeed = await startLabFeed(deps);
   await app.listen({ host: deps.settings.HOST, port: deps.settings.PORT });
 
   const stoppers = [
     () => app.close(),
+    labFeed.stop,
     await serveMetrics(deps),
     startJobs(deps, [deliverPush]),
     repeat(1000, deps.cache.refresh, deps.reportError),
@@ -40,6 +44,7 @@ export async function start(services: Services, { webApp, plugin }: Pages = {}):
   ];
   return {
     port: (app.server.address() as AddressInfo).port,
+    mllpPort: labFeed.mllpPort,
     deps,
     async stop() {
       await Promise.all(stoppers.map((stop) => stop()));

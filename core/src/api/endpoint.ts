@@ -13,6 +13,8 @@ export interface Endpoint {
   query?: z.ZodType;
   headers?: z.ZodType;
   body?: z.ZodType;
+  /** The media type of a body that is taken as bytes, whichever type the caller declares. */
+  upload?: string;
   /** The JSON answer. With neither this nor `file`, the answer is 204. */
   response?: z.ZodType;
   /** The media type of an answer that is a file. */

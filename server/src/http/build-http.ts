@@ -39,6 +39,7 @@ export async function buildHttp(deps: Deps, routes: Route[]): Promise<FastifyIns
       void sendError(reply, new ApiError(400, 'invalid_input', 'The address is not valid')),
   });
   app.decorateRequest('actor', null);
+  app.decorateRequest('labSystem', null);
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);
   allowEmptyJson(app);

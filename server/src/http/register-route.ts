@@ -4,6 +4,7 @@ import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import type { Actor } from '../features/access/actor';
 import { authenticate } from '../features/auth/authenticate';
+import { authenticateLabSystem } from '../features/lab-feed/keys';
 import type { Deps } from '../infra/deps';
 import { ApiError } from './api-error';
 import type { FileAnswer, Route } from './route';
@@ -11,19 +12,26 @@ import type { FileAnswer, Route } from './route';
 declare module 'fastify' {
   interface FastifyRequest {
     actor: Actor | null;
+    /** The name of the caller's feed key. */
+    labSystem: string | null;
   }
 }
 
 async function admit(deps: Deps, access: Access, request: FastifyRequest): Promise<void> {
-  if (access === 'public' || access === 'lab-system') return;
+  if (access === 'public') return;
+  if (access === 'lab-system') {
+    request.labSystem = await authenticateLabSystem(deps.db, request.headers.authorization);
+    return;
+  }
   request.actor = await authenticate(deps, request.headers.authorization);
   if (access !== 'signed-in' && access !== request.actor.role) {
     throw new ApiError(403, 'forbidden', `Only for ${access}s`);
   }
 }
 
-export function registerRoute(app: FastifyInstance, deps: Deps, route: Route): void {
-  const { method, path, summary, access, query, response, file, ...inputs } = route.endpoint;
+function addRoute(app: FastifyInstance, deps: Deps, route: Route): void {
+  const { method, path, summary, access, query, response, file, upload, ...inputs } =
+    route.endpoint;
   const success = response
     ? { 200: response }
     : file
@@ -36,6 +44,7 @@ export function registerRoute(app: FastifyInstance, deps: Deps, route: Route): v
       summary,
       security: access === 'public' ? [] : [{ bearer: [] }],
       ...inputs,
+      ...(upload && { consumes: [upload], body: z.unknown().meta({ format: 'binary' }) }),
       ...(query && { querystring: query }),
       response: { ...success, '4xx': errorBody },
     },
@@ -47,11 +56,12 @@ export function registerRoute(app: FastifyInstance, deps: Deps, route: Route): v
     // A call whose fields are all optional may come with no body.
     preValidation: (request, _reply, done) => {
       if (inputs.body) request.body ??= {};
+      if (upload) request.body ??= Buffer.alloc(0);
       done();
     },
     async handler(request, reply) {
       const { params, query, headers, body, actor } = request;
-      const call = { params, query, headers, body, actor, request, reply };
+      const call = { params, query, headers, body, upload: upload && body, actor, request, reply };
       const answer = await route.handle(deps, call as never);
       if (response) return answer ?? reply;
       if (!file) return reply.code(204).send();
@@ -61,5 +71,20 @@ export function registerRoute(app: FastifyInstance, deps: Deps, route: Route): v
         .header('content-disposition', `attachment; filename="${filename}"`)
         .send(content);
     },
+  });
+}
+
+export function registerRoute(app: FastifyInstance, deps: Deps, route: Route): void {
+  if (!route.endpoint.upload) return addRoute(app, deps, route);
+  // Body parsers belong to a plugin's scope.
+  void app.register((scope, _options, registered) => {
+    scope.removeAllContentTypeParsers();
+    scope.addContentTypeParser(
+      '*',
+      { parseAs: 'buffer', bodyLimit: deps.settings.LAB_FEED_MAX_BYTES },
+      (_request, bytes, done) => done(null, bytes),
+    );
+    addRoute(scope, deps, route);
+    registered();
   });
 }

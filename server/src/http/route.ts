@@ -11,6 +11,7 @@ export interface FileAnswer {
 
 type Call<E extends Endpoint> = InputOf<E> & {
   actor: E['access'] extends 'public' | 'lab-system' ? null : Actor;
+  upload: E extends { upload: string } ? Buffer : undefined;
   request: FastifyRequest;
   reply: FastifyReply;
 };

@@ -2,10 +2,9 @@ import { email } from '@lab/core/api/fields';
 import { z } from 'zod';
 import { labFeedSettings } from '../features/lab-feed/settings';
 import { ExplainedError } from './explained-error';
+import { addresses, count, port } from './setting-types';
 
 export const required = z.string('is required');
-const port = z.coerce.number('must be a number').int().min(0).max(65535);
-const count = z.coerce.number('must be a number').int().min(1);
 
 export const databaseSettings = z.object({
   DATABASE_URL: required.pipe(
@@ -35,11 +34,7 @@ export const serverSettings = databaseSettings.extend({
     .regex(/^https?:\/\/[^/]+\/.*\{z\}/, 'must look like https://tiles.example.com/{z}/{x}/{y}.png')
     .optional(),
   MAP_CREDIT: z.string().default('© OpenStreetMap contributors'),
-  TRUSTED_PROXIES: z
-    .string()
-    .transform((list) => list.split(/[\s,]+/))
-    .pipe(z.array(z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], 'must list IP addresses')))
-    .optional(),
+  TRUSTED_PROXIES: addresses.optional(),
   REQUESTS_PER_MINUTE: count.default(2000),
   CODES_PER_ADDRESS_HOUR: count.default(100),
   SENTRY_DSN: z.url('must be an address').optional(),

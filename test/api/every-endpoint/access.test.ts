@@ -34,7 +34,7 @@ test.each(eachEndpoint)('$endpoint', async ({ endpoint, statuses, request }) => 
   }
   expect(answers).toEqual({ guest, owner, stranger, operator, outsider });
 
-  if (operator === 200 && / \/(orders|results|home-visits)/.test(endpoint)) {
+  if (operator === 200 && / \/(orders|results|home-visits|lab-feed(?!.*count))/.test(endpoint)) {
     expect((await auditEntries()).length).toBeGreaterThan(audited);
   }
 });

@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { ok } from '../../support/client';
 import { useLab } from '../../support/lab';
 import { eachEndpoint } from './endpoints';
-import { call, setScene } from './scene';
+import { admitted, call, setScene } from './scene';
 
 const lab = useLab();
 
@@ -72,7 +72,7 @@ beforeAll(async () => ({ paths } = await ok(lab.guest.get('/openapi.json'))));
 
 test.each(eachEndpoint)('$endpoint', async ({ endpoint, statuses, request }) => {
   const scene = await setScene(lab);
-  const caller = statuses[1] === 403 ? scene.callers.operator : scene.callers.owner;
+  const caller = admitted(scene, statuses);
   const [method, path] = endpoint.replace(/:(\w+)/g, '{$1}').split(' ');
   const contract = paths[path][method.toLowerCase()];
   const takesInput = contract.parameters ?? contract.requestBody;

@@ -3,7 +3,7 @@ import pg from 'pg';
 import { useLab } from '../../support/lab';
 import { startRecordingServer } from '../../support/recording-server';
 import { eachEndpoint } from './endpoints';
-import { call, CANARY, setScene } from './scene';
+import { admitted, call, CANARY, setScene } from './scene';
 
 const logLines = [];
 let sentry, sentryServer;
@@ -27,7 +27,7 @@ function breakDatabase(secrets) {
   const { query } = pg.Client.prototype;
   return jest.spyOn(pg.Client.prototype, 'query').mockImplementation(function (...args) {
     const [config, done] = args;
-    const spared = /^(begin|commit|rollback)|token_hash =|graphile|import_versions/i;
+    const spared = /^(begin|commit|rollback)|(token|key)_hash =|graphile|import_versions/i;
     if (typeof done !== 'function' || !config.text || spared.test(config.text)) {
       return query.apply(this, args);
     }
@@ -42,9 +42,9 @@ test('personal data reaches no log, Sentry event, metric or push', async () => {
   let failures = 0;
   for (const { endpoint, statuses, request } of eachEndpoint) {
     const scene = await setScene(lab);
-    const caller = statuses[1] === 403 ? scene.callers.operator : scene.callers.owner;
+    const caller = admitted(scene, statuses);
     secrets.push(scene.phone.slice(2), caller.token);
-    userIds.push(caller.user.id);
+    userIds.push(caller.user?.id);
 
     const broken = breakDatabase([...Object.values(CANARY), scene.phone]);
     if ((await call(caller, endpoint, request(scene))).status === 500) failures++;

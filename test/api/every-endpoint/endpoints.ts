@@ -108,6 +108,19 @@ export const ENDPOINTS = {
     OFFICE,
     ofReported(({ child }) => ({ to: 'dependant', dependantId: child.id, reason: 'Пришёл сын' })),
   ],
+
+  // A session is no feed key.
+  'POST /lab-feed': [[401, 401, 401, 401, 401], ({ message }) => ({ input: message })],
+  'GET /lab-feed/waiting': [OPERATORS],
+  'GET /lab-feed/waiting/count': [OPERATORS],
+  'POST /lab-feed/waiting/:id/release': [
+    OFFICE,
+    ({ waiting }) => ({ ids: [waiting.id], input: { replacement: { reason: 'Повтор' } } }),
+  ],
+  'POST /lab-feed/waiting/:id/dismiss': [
+    OFFICE,
+    ({ waiting }) => ({ ids: [waiting.id], input: { reason: 'Ошибка' } }),
+  ],
 };
 
 export const eachEndpoint = Object.entries(ENDPOINTS).map(([endpoint, [statuses, request]]) => ({

@@ -1,5 +1,6 @@
 import { addDays, dateIn } from '@lab/core/rules/calendar';
 import { ok } from '../../support/client';
+import { labSystem, obr, obx, oru, resent } from '../../support/hl7';
 import { atOffice } from '../../support/orders';
 import { orderInProgress, publishValues } from '../../support/results';
 
@@ -28,6 +29,12 @@ export async function setScene(lab) {
   const reported = await orderInProgress(lab, { patient: owner, operator, tests });
   await ok(publishValues(operator, reported, [[test.analytes[0], CANARY.value]]));
 
+  const system = await labSystem(lab);
+  const differing = obx(test.analytes[0], `<${CANARY.value}`);
+  const message = oru(reported.patient, [obr(reported, test), differing]);
+  await ok(system.send(resent(message)));
+  const waiting = await lab.db('labWaiting').where({ orderId: reported.id }).first('id');
+
   const slotDate = addDays(dateIn(lab.city.timezone, new Date()), 2);
   const visit = { homeAddress: CANARY.address, slotDate, slotWindow: '07:00-08:00' };
   const homeSlots = JSON.stringify([{ window: visit.slotWindow, places: 100_000 }]);
@@ -41,6 +48,7 @@ export async function setScene(lab) {
     owner,
     stranger: await lab.patient(),
     operator,
+    system,
     outsider: await lab.operator(await lab.add.office(lab.city, { homeService: false })),
   };
   const { city, office } = lab;
@@ -55,11 +63,17 @@ export async function setScene(lab) {
     child,
     open,
     reported,
+    message,
+    waiting,
     visit,
     phone,
     code,
   };
 }
+
+/** Someone whom an endpoint with these statuses lets in. */
+export const admitted = ({ callers }, [, ofOwner]) =>
+  ({ 401: callers.system, 403: callers.operator })[ofOwner] ?? callers.owner;
 
 /** The pending call of a table row. The path's parameters are filled from `ids`, in order. */
 export function call(caller, endpoint, { ids = [], input }) {

@@ -39,6 +39,23 @@ export async function audit(
   await addAuditEntry(db, { at: now(), operatorId: actor.id, action, orderIds });
 }
 
+/** A lab message that matches no order may be any office's, so it is for the network's operators. */
+export const handlesUnmatched = ({ role, officeId }: Actor): boolean =>
+  role === 'operator' && officeId === null;
+
+/** As `audit`, but a lab message is personal even if it matches no order. */
+export async function auditLabMessages(
+  { db, now }: Context,
+  actor: Actor,
+  deed: string,
+  items: { messageId: string; orderId: string | null }[],
+): Promise<void> {
+  if (items.length === 0) return;
+  const action = `${deed} lab message ${[...new Set(items.map(({ messageId }) => messageId))].join()}`;
+  const orderIds = items.flatMap(({ orderId }) => orderId ?? []);
+  await addAuditEntry(db, { at: now(), operatorId: actor.id, action, orderIds });
+}
+
 const ORDER_WITHIN_REACH = `
   select * from orders
   where id = :orderId

@@ -1,0 +1,29 @@
+import type { Sex } from '../api/fields';
+import type { WaitingReason } from '../api/lab-feed';
+
+/** Names are spelt too many ways to compare, so the lab's patient is known by sex and birth date. */
+export function comparePatients(
+  sent: { sex: Sex | null; birthDate: string | null },
+  ordered: { sex: Sex; birthDate: string },
+): 'same' | 'different' | 'unknown' {
+  const { sex, birthDate } = sent;
+  if ((sex && sex !== ordered.sex) || (birthDate && birthDate !== ordered.birthDate)) {
+    return 'different';
+  }
+  return sex && birthDate ? 'same' : 'unknown';
+}
+
+/** Publishing on the item's own order, on another, or over a published value. */
+type WayOut = 'release' | 'assign' | 'replace';
+
+const WAYS_OUT: Partial<Record<WaitingReason, WayOut[]>> = {
+  no_order: ['assign'],
+  order_cancelled: ['assign'],
+  patient_differs: ['release', 'assign'],
+  patient_missing: ['release', 'assign'],
+  sampling_time: ['release', 'assign'],
+  conflict: ['replace'],
+};
+
+/** What an operator can do with a waiting item, besides dismissing it. */
+export const waysOut = (reason: WaitingReason): WayOut[] => WAYS_OUT[reason] ?? [];

@@ -1,0 +1,78 @@
+import type { Replacement, WaitingReason } from '@lab/core/api/lab-feed';
+import { comparePatients } from '@lab/core/rules/waiting-result';
+import type { Arrival } from './arrival';
+import type { Part } from './hl7/message';
+import { intentOf } from './hl7/row-status';
+import { readFedOrder, remember, type FedOrder } from './matching/fed-order';
+import { judgeRow, type Judged } from './matching/judge-row';
+import { matchCatalogue } from './matching/match-catalogue';
+import type { Statement } from './matching/memory';
+import { placeRows } from './matching/place-rows';
+import { publishRows, type Locked } from './publish-rows';
+import { awaitsWork, samplingTime, startWork } from './start-work';
+import { addWaiting, type HeldRow } from './waiting/add-waiting';
+
+interface Delivery {
+  arrival: Arrival;
+  part: Part;
+  /** An operator has checked that these results are this order's. */
+  vouched?: boolean;
+  /** Only these rows, which an operator lets replace the published ones. */
+  overrule?: Replacement & { rows: HeldRow[] };
+}
+
+function obstacleTo({ part, vouched }: Delivery, order: FedOrder, now: Date): WaitingReason | null {
+  const patients = comparePatients(part.patient, order);
+  if (order.status === 'cancelled') return 'order_cancelled';
+  if (patients === 'different') return 'patient_differs';
+  if (vouched) return null;
+  if (patients === 'unknown') return 'patient_missing';
+  return awaitsWork(order) && !samplingTime(part, order, now) ? 'sampling_time' : null;
+}
+
+/** What applies even while its message waits: taking a value away can mislead nobody. */
+function despiteObstacle(each: Judged): Judged[] {
+  if (intentOf(each.row) === 'withdrawal') return [each];
+  if (each.verdict !== 'remember') return [];
+  // The last preliminary value is no longer known, so a status U must not release an older one.
+  return [{ ...each, statement: { ...each.statement, digest: '', preliminary: undefined } }];
+}
+
+const statementOf = (each: Judged): Statement[] =>
+  each.verdict === 'publish' || each.verdict === 'remember' ? [each.statement] : [];
+
+/** Applies what a message says of one locked order. What it can't apply goes to the operators. */
+export async function applyPart(deps: Locked, orderId: string, delivery: Delivery): Promise<void> {
+  const { arrival, part, overrule } = delivery;
+  const [trx, now] = [deps.db, deps.now()];
+  const order = await readFedOrder(trx, orderId, part);
+  const { statements } = order.memory;
+  const requests = matchCatalogue(part.requests, order);
+  const { rows, places } = placeRows(requests, order.memory);
+  let judged = rows
+    .filter(({ row }) => overrule?.rows.some(({ position }) => position === row.position) ?? true)
+    .map((row) => judgeRow(row, statements, arrival, !!overrule));
+
+  const obstacle = obstacleTo(delivery, order, now);
+  if (obstacle) {
+    if (judged.length === 0 || judged.some(({ verdict }) => verdict !== 'old news')) {
+      await addWaiting(trx, arrival, { reason: obstacle, orderId, part });
+    }
+    judged = judged.flatMap(despiteObstacle);
+    if (order.takenAt) judged = await publishRows(deps, order, [], judged);
+  } else {
+    if (awaitsWork(order)) {
+      await startWork(trx, orderId, samplingTime(part, order, now) ?? order.takenAt ?? now, now);
+    }
+    judged = await publishRows(deps, order, overrule ? [] : requests, judged, overrule);
+  }
+
+  for (const reason of ['conflict', 'ambiguous', 'unshowable'] as const) {
+    const held = judged.flatMap(({ verdict, row, key }) =>
+      verdict === reason ? { ...row, key } : [],
+    );
+    if (held.length > 0) await addWaiting(trx, arrival, { reason, orderId, part, rows: held });
+  }
+  const memory = { places, statements: [...statements, ...judged.flatMap(statementOf)] };
+  await remember(trx, orderId, part, memory);
+}

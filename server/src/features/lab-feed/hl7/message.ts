@@ -1,0 +1,58 @@
+// What an ORU^R01 says, as plain data: a part that waits for an operator is stored in this shape.
+import type { Sex } from '@lab/core/api/fields';
+import type { Bounds } from '@lab/core/rules/flag';
+import type { Value } from '@lab/core/rules/value';
+
+export interface Coded {
+  /** The first of `codes`, or the name if there is none. */
+  code: string;
+  name: string;
+  codes: { code: string; system: string }[];
+}
+
+/** An OBX. */
+export interface Row extends Coded {
+  /** Among the message's rows, from 1. */
+  position: number;
+  type: string;
+  subId: string;
+  value: Value | null;
+  /** False for an attachment, and any other shape that a report has no place for. */
+  showable: boolean;
+  unit: string;
+  range: (Bounds & { text: string }) | null;
+  flags: string[];
+  status: string;
+  observedAt: string;
+  method: string;
+  notes: string[];
+}
+
+/** An OBR with its ORC. Times are as sent. */
+export interface Request extends Coded {
+  /** OBR-2, then ORC-2. */
+  placers: string[];
+  filler: string;
+  status: string;
+  sampledAt: string;
+  reportedAt: string;
+  /** The lab added this test because of another's result. */
+  reflex: boolean;
+  parent: { filler: string; code: string; subId: string; text: string };
+  notes: string[];
+  rows: Row[];
+}
+
+export interface LabPatient {
+  name: string;
+  sex: Sex | null;
+  birthDate: string | null;
+}
+
+/** Requests for one patient. */
+export interface Part {
+  /** MSH-3 and MSH-4: filler numbers are unique only within one sender. */
+  sender: string;
+  patient: LabPatient;
+  requests: Request[];
+}

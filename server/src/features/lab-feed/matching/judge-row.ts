@@ -1,0 +1,81 @@
+import { isDeepStrictEqual } from 'node:util';
+import type { Intent } from '@lab/core/api/lab-feed';
+import type { Arrival } from '../arrival';
+import type { Row } from '../hl7/message';
+import { intentOf, releasesValue } from '../hl7/row-status';
+import type { Statement } from './memory';
+import type { PlacedRow } from './place-rows';
+import { statementDigest } from './statement';
+
+/** `row` is what to publish. Unless it `revises`, it may not change what is published. */
+export type Release = PlacedRow & { verdict: 'publish'; statement: Statement; revises: boolean };
+
+export type Judged =
+  | Release
+  | (PlacedRow & { verdict: 'remember'; statement: Statement })
+  | (PlacedRow & { verdict: 'old news' | 'nothing' | 'ambiguous' | 'unshowable' | 'conflict' });
+
+const isRevision = (intent: Intent): boolean => intent === 'correction' || intent === 'withdrawal';
+
+/** Status U makes the last preliminary value final, and need not repeat it. */
+function madeFinal(row: Row, said: Statement[]): Row | undefined {
+  const { preliminary } =
+    said.findLast(({ intent }) => intent === 'pending' || intent === 'withdrawal') ?? {};
+  if (!preliminary) return row;
+  if (row.value && !isDeepStrictEqual({ ...row.value }, { ...preliminary.value })) return undefined;
+  return {
+    ...row,
+    value: preliminary.value,
+    showable: preliminary.showable,
+    unit: row.unit || preliminary.unit,
+    range: row.range ?? preliminary.range,
+    flags: row.flags.length > 0 ? row.flags : preliminary.flags,
+  };
+}
+
+/**
+ * What a row means, given all that the lab's system has said of its value before. `overruled`:
+ * an operator has said that the row replaces what is published.
+ */
+export function judgeRow(
+  placed: PlacedRow,
+  statements: Statement[],
+  arrival: Arrival,
+  overruled: boolean,
+): Judged {
+  const { key, request } = placed;
+  const intent = intentOf(placed.row);
+  if (intent === 'no_result' || (intent === 'pending' && !(key && placed.row.value))) {
+    return { ...placed, verdict: 'nothing' };
+  }
+  const all = statements.filter((each) => each.key === key);
+  const row = placed.row.status === 'U' ? madeFinal(placed.row, all) : placed.row;
+  if (!key || !row) return { ...placed, verdict: 'ambiguous' };
+  if (intent === 'unknown' || (releasesValue(row) && !(row.showable && row.value))) {
+    return { ...placed, verdict: 'unshowable' };
+  }
+
+  const statement = { key, intent, digest: statementDigest(row, request), messageId: arrival.id };
+  const said = all.filter((each) => (each.intent === 'pending') === (intent === 'pending'));
+  const last = said.at(-1);
+  const revisedAfter = (messageId: number): boolean =>
+    all.some((each) => isRevision(each.intent) && each.messageId > messageId);
+  const stillStands =
+    last?.digest === statement.digest || (intent === 'withdrawal' && last?.intent === intent);
+  if (stillStands || revisedAfter(arrival.id)) return { ...placed, verdict: 'old news' };
+
+  // A late repeat, or the lab going back to what it once said: nothing in a message tells which.
+  const saidBefore =
+    said.some(({ digest }) => digest === statement.digest) || revisedAfter(arrival.firstId);
+  if (intent === 'pending') {
+    const isDoubtful = saidBefore || (!!last && last.messageId > arrival.id);
+    const preliminary = isDoubtful ? undefined : row;
+    return { ...placed, verdict: 'remember', statement: { ...statement, preliminary } };
+  }
+  const isRepeat = arrival.firstId < arrival.id;
+  if (saidBefore && isRepeat && !isRevision(intent)) return { ...placed, verdict: 'old news' };
+  const revises = overruled || (isRevision(intent) && !saidBefore);
+  // If the withdrawal came before any value, the report holds no trace of it to stop this one.
+  if (!revises && last?.intent === 'withdrawal') return { ...placed, verdict: 'conflict' };
+  return { ...placed, row, verdict: 'publish', statement, revises };
+}

@@ -1,0 +1,33 @@
+// What the lab's system has said of an order so far. The results themselves are in `results`.
+import type { Intent } from '@lab/core/api/lab-feed';
+import type { Row } from '../hl7/message';
+
+/** Where a row stood in the lab's messages, and the key that its value has in the report. */
+export interface Place {
+  key: string;
+  code: string;
+  analyteId: string | null;
+  /** OBX-4, after that of the row which a reflex test follows from. */
+  subId: string;
+  /** OBR-4 and OBR-3. */
+  service: string;
+  filler: string;
+  reflex: boolean;
+  /** Its OBR's ordered test. */
+  testId: string | null;
+}
+
+export interface Statement {
+  key: string;
+  intent: Intent;
+  digest: string;
+  messageId: number;
+  /** Of a preliminary row: what a later status U makes final. */
+  preliminary?: Row;
+}
+
+export interface Memory {
+  places: Place[];
+  /** In the order in which they were applied. */
+  statements: Statement[];
+}

@@ -1,0 +1,71 @@
+import { preparedQuery } from '../../../infra/database';
+import type { Actor } from '../../access/actor';
+import { applyPart } from '../apply-part';
+import { ARRIVAL, type Arrival } from '../arrival';
+import { digestOf } from '../digest';
+import type { Charset } from '../hl7/charset';
+import type { Part, Request } from '../hl7/message';
+import { readMessage } from '../hl7/read-message';
+import { intentOf } from '../hl7/row-status';
+import { numbersOf, referencesOf } from '../matching/find-orders';
+import type { Locked } from '../publish-rows';
+import { closeWaiting, type WaitingRow } from './visible-waiting';
+
+const findLater = preparedQuery<Arrival & { bytes: Buffer; charset: Charset }>(
+  `select ${ARRIVAL}, bytes, charset from lab_messages message
+   where refs && :refs and id > :messageId and state = 'done' order by 1`,
+);
+
+type Item = WaitingRow & { part: Part };
+
+function isSameRequest(own: Request, later: Request): boolean {
+  if (own.code !== later.code || own.filler !== later.filler) return false;
+  if (!own.filler) return own.placers.join() === later.placers.join();
+  return numbersOf(later).every((number) => numbersOf(own).includes(number));
+}
+
+const withdrawalsOf = (request: Request): Request => ({
+  ...request,
+  status: '',
+  rows: request.rows.filter((row) => intentOf(row) === 'withdrawal'),
+});
+
+/**
+ * While an item waited, the lab may have corrected or withdrawn its values. What it said since of
+ * the same requests and patient is applied in the same transaction, so the old values never show.
+ */
+export async function applyLaterWord(
+  deps: Locked,
+  actor: Actor,
+  { part: released, messageId }: Item,
+  orderId: string,
+): Promise<void> {
+  const isReleased = (later: Request): boolean =>
+    released.requests.some((own) => isSameRequest(own, later));
+  const isTheirs = ({ sender, patient }: Part): boolean =>
+    digestOf([sender, patient]) === digestOf([released.sender, released.patient]);
+
+  for (const message of await findLater(deps.db, { refs: referencesOf([released]), messageId })) {
+    const items = await deps
+      .db<Item & { outcome: string | null }>('labWaiting')
+      .where('messageId', message.id)
+      .whereNull('heldRows')
+      .whereNotNull('part');
+    const covered = items.filter(({ part }) => isTheirs(part) && part.requests.every(isReleased));
+    for (const { id, outcome } of covered) {
+      if (!outcome) await closeWaiting(deps, actor, id, { outcome: 'released' });
+    }
+    // Of a message that an operator has dismissed, only the withdrawals still count.
+    const dismissed = covered.some(({ outcome }) => outcome === 'dismissed');
+    const requests = readMessage(message.bytes, message.charset)
+      .filter(isTheirs)
+      .flatMap((part) => part.requests.filter(isReleased))
+      .map((request) => (dismissed ? withdrawalsOf(request) : request));
+    if (requests.length === 0) continue;
+    await applyPart(deps, orderId, {
+      arrival: message,
+      part: { ...released, requests },
+      vouched: true,
+    });
+  }
+}

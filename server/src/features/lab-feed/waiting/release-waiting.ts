@@ -1,0 +1,55 @@
+import type { InputOf } from '@lab/core/api/endpoint';
+import type * as api from '@lab/core/api/lab-feed';
+import { comparePatients, waysOut } from '@lab/core/rules/waiting-result';
+import { ApiError } from '../../../http/api-error';
+import { preparedQuery } from '../../../infra/database';
+import type { Deps } from '../../../infra/deps';
+import type { Actor } from '../../access/actor';
+import { lockOrder } from '../../access/order-access';
+import { notPublishable } from '../../results/publish';
+import { applyPart } from '../apply-part';
+import { ARRIVAL, type Arrival } from '../arrival';
+import { applyLaterWord } from './apply-later-word';
+import { closeWaiting, openWaiting } from './visible-waiting';
+
+const findArrival = preparedQuery<Arrival>(
+  `select ${ARRIVAL} from lab_messages message where id = :id`,
+);
+
+/** Publishes a waiting item on its own order, or on the one that the operator names. */
+export function releaseWaiting(
+  { db, now }: Pick<Deps, 'db' | 'now'>,
+  actor: Actor,
+  id: string,
+  { orderId: chosenId, replacement }: InputOf<typeof api.releaseWaiting>['body'],
+): Promise<void> {
+  return db.transaction(async (trx) => {
+    const deps = { db: trx, now };
+    const item = await openWaiting(trx, actor, id);
+    const { part, messageId, heldRows } = item;
+    const orderId = chosenId ?? item.orderId;
+    const ways = waysOut(item.reason);
+    const way =
+      orderId !== item.orderId ? 'assign' : ways.includes('replace') ? 'replace' : 'release';
+    if (!part || !orderId || !ways.includes(way)) {
+      throw new ApiError(409, 'not_releasable', "This item can't be published in that way");
+    }
+    if (way === 'replace' && !replacement) {
+      throw new ApiError(409, 'reason_required', 'Say why the published value changes');
+    }
+
+    const order = await lockOrder(deps, actor, orderId, `${way} lab message ${messageId}`);
+    if (order.status === 'cancelled') throw notPublishable(order);
+    const ordered = { sex: order.patientSex, birthDate: order.patientBirthDate };
+    if (comparePatients(part.patient, ordered) === 'different') {
+      const message = "The sex or birth date differs from the order's patient";
+      throw new ApiError(409, 'patient_differs', message);
+    }
+
+    await closeWaiting(deps, actor, id, { outcome: 'released' });
+    const [arrival] = (await findArrival(trx, { id: messageId })) as [Arrival];
+    const overrule = replacement && heldRows ? { ...replacement, rows: heldRows } : undefined;
+    await applyPart(deps, orderId, { arrival, part, vouched: true, overrule });
+    if (way !== 'replace') await applyLaterWord(deps, actor, { ...item, part }, orderId);
+  });
+}
