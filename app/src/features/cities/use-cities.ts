@@ -1,21 +1,24 @@
-import { listCities, type City } from '@lab/core/api/cities';
+import { downloadCities, type City } from '@lab/core/api/cities';
 import { dateIn } from '@lab/core/rules/calendar';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
+import type { Tagged } from '../../infra/api';
 import { useApi } from '../../infra/services';
+import { syncedQuery } from '../../infra/synced-query';
 import { useMe } from '../../infra/use-me';
 
-const A_DAY_MS = 86_400_000;
+type Download = Tagged<{ cities: City[] }>;
+
+const citiesOf = ({ data }: Download): City[] => data.cities;
 
 /** Every city, largest first. */
 export function useCities(): UseQueryResult<City[]> {
   const api = useApi();
+  const fetch = (known: Download | undefined): Promise<Download> =>
+    api.ifChanged(known, downloadCities);
   return useQuery({
-    queryKey: ['cities'],
-    queryFn: () => api.all(listCities),
-    staleTime: A_DAY_MS,
-    refetchOnWindowFocus: true,
-    meta: { keep: 'public' },
+    ...syncedQuery({ queryKey: ['cities'], keep: 'public', fetch }),
+    select: citiesOf,
   });
 }
 
