@@ -1,5 +1,4 @@
 import type { Endpoint, RequestOf, ResponseOf } from '@lab/core/api/endpoint';
-import { MAX_PAGE_SIZE, type Page } from '@lab/core/api/fields';
 import { ApiError } from './api-error';
 import type { Monitor } from './monitor';
 import { sendRequest, type Outgoing, type Reader } from './send-request';
@@ -12,7 +11,6 @@ type Request<E extends Endpoint, R = RequestOf<E>> = Partial<R> & {
 };
 type RequestArgument<E extends Endpoint> =
   object extends Request<E> ? [request?: Request<E>] : [request: Request<E>];
-type ItemOf<E extends Endpoint> = ResponseOf<E> extends Page<infer Item> ? Item : never;
 
 export interface Tagged<Data> {
   etag: string | null;
@@ -22,8 +20,6 @@ export interface Tagged<Data> {
 export interface Api {
   url: string;
   call: <E extends Endpoint>(endpoint: E, ...request: RequestArgument<E>) => Promise<ResponseOf<E>>;
-  /** The items of every page of a list. */
-  all: <E extends Endpoint>(endpoint: E, ...request: RequestArgument<E>) => Promise<ItemOf<E>[]>;
   /** Gives back `known` itself if the server says that it is still current. */
   ifChanged: <E extends Endpoint>(
     known: Tagged<ResponseOf<E>> | undefined,
@@ -55,18 +51,17 @@ export function createApi(url: string, monitor: Monitor): Api {
     endpoint: Endpoint,
     parts: unknown,
     reader: Reader<Answer>,
-    more: Outgoing = {},
+    moreHeaders?: Outgoing['headers'],
   ): Promise<Answer> {
     const request = (parts ?? {}) as Outgoing;
     const token = endpoint.access === 'public' ? undefined : session.account?.token;
-    const query = { ...request.query, ...more.query };
     const headers = {
       ...request.headers,
-      ...more.headers,
+      ...moreHeaders,
       authorization: token && `Bearer ${token}`,
     };
     try {
-      const answer = await sendRequest(url, endpoint, { ...request, query, headers }, reader);
+      const answer = await sendRequest(url, endpoint, { ...request, headers }, reader);
       // What arrives after a sign-out must not be saved to a device that was just wiped.
       if (token && token !== session.account?.token) throw new ApiError(401, 'unauthorized');
       return answer;
@@ -83,24 +78,13 @@ export function createApi(url: string, monitor: Monitor): Api {
     url,
     call: (endpoint, ...[request]) => send(endpoint, request, { read: readJson<never> }),
     download: (endpoint, ...[request]) => send(endpoint, request, { read: readFile, large: true }),
-    async all(endpoint, ...[request]) {
-      const items: never[] = [];
-      let cursor: string | undefined;
-      do {
-        const query = { cursor, limit: MAX_PAGE_SIZE };
-        const page = await send(endpoint, request, { read: readJson<Page<never>> }, { query });
-        items.push(...page.items);
-        cursor = page.next ?? undefined;
-      } while (cursor);
-      return items;
-    },
     ifChanged(known, endpoint, ...[request]) {
       const read = async (response: Response): Promise<NonNullable<typeof known>> =>
         known && response.status === 304
           ? known
           : { etag: response.headers.get('etag'), data: await readJson(response) };
       const headers = { 'if-none-match': known?.etag ?? undefined };
-      return send(endpoint, request, { read, large: true }, { headers });
+      return send(endpoint, request, { read, large: true }, headers);
     },
   };
 }
