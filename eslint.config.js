@@ -12,7 +12,19 @@ export default defineConfig(
   globalIgnores(['**/dist', '**/.expo', '.cache', '**/expo-env.d.ts']),
   js.configs.recommended,
   { files: ['**/*.{js,cjs}'], languageOptions: { globals: globals.node } },
-  { files: ['**/*.{ts,tsx}'], extends: [ts.configs.recommended] },
+  {
+    files: ['**/*.{ts,tsx}'],
+    extends: [ts.configs.recommended],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'CallExpression[callee.property.name="pluck"] > Literal[value=/[A-Z]/]',
+          message: 'knex plucks before names are camel-cased, so this gives undefined.',
+        },
+      ],
+    },
+  },
   {
     files: ['**/*.{ts,tsx}'],
     ignores: tests,

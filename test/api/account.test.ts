@@ -123,6 +123,13 @@ describe('an account with orders that was unused for 90 days', () => {
     expect((await ok(verify({ birthDate: '1992-06-14' }))).user).toEqual(patient.user);
   });
 
+  test("with no birth date of its own takes its patient's", async () => {
+    const { patient, verify } = await idleAccount();
+    await lab.db('users').where({ id: patient.user.id }).update({ birthDate: null });
+    await verify({ birthDate: '1992-06-13' }).expect(401);
+    await verify({ birthDate: '1992-06-14' }).expect(200);
+  });
+
   test('counts wrong birth dates as misses', async () => {
     const { verify } = await idleAccount();
     for (let day = 1; day <= 5; day++) await verify({ birthDate: `1992-06-0${day}` }).expect(401);

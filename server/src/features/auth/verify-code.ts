@@ -36,12 +36,11 @@ async function countMiss(
 /** The birth dates that prove an idle account to be the caller's; none if it needs no proof. */
 async function proofsOfOwnership(trx: Transaction, user: UserRow, now: Date): Promise<string[]> {
   if (user.lastUsedAt > shifted(now, -LIFETIME.trustInNumber)) return [];
-  const ofPatients = await trx('orders')
+  const orders = await trx('orders')
     .where({ userId: user.id })
-    .distinct()
-    .pluck<string[]>('patientBirthDate');
+    .distinct<{ patientBirthDate: string }[]>('patientBirthDate');
   // An account that only ever ordered for dependants may have no birth date of its own.
-  return user.birthDate && ofPatients.length > 0 ? [user.birthDate] : ofPatients;
+  return orders.map(({ patientBirthDate }) => user.birthDate ?? patientBirthDate);
 }
 
 /** Returns a refusal instead of throwing it, so that the counted miss is committed. */
