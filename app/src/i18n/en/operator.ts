@@ -1,5 +1,5 @@
 export const operator = {
-  sections: { orders: 'Orders', visits: 'Visits' },
+  sections: { orders: 'Orders', visits: 'Visits', feed: 'Inbox' },
   account: 'Account',
   role: 'Operator',
   code: 'Code {{code}}',

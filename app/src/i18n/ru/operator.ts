@@ -2,7 +2,7 @@ import type { operator as english } from '../en/operator';
 import type { Translation } from '../translation';
 
 export const operator: Translation<typeof english> = {
-  sections: { orders: 'Заказы', visits: 'Выезды' },
+  sections: { orders: 'Заказы', visits: 'Выезды', feed: 'Разбор' },
   account: 'Аккаунт',
   role: 'Оператор',
   code: 'Код {{code}}',

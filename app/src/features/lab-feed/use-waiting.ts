@@ -1,0 +1,31 @@
+import { countWaiting, listWaiting, type WaitingItem } from '@lab/core/api/lab-feed';
+import { useInfiniteQuery, useQuery, type UseInfiniteQueryResult } from '@tanstack/react-query';
+import { useApi } from '../../infra/services';
+
+const PAGE_SIZE = 20;
+const LIVE = { refetchInterval: 15_000, staleTime: 0, gcTime: 0 };
+
+export function useWaiting(): UseInfiniteQueryResult<WaitingItem[]> {
+  const api = useApi();
+  return useInfiniteQuery({
+    ...LIVE,
+    queryKey: ['desk', 'waiting'],
+    queryFn: ({ pageParam: cursor }) =>
+      api.call(listWaiting, { query: { cursor, limit: PAGE_SIZE } }),
+    initialPageParam: undefined as string | undefined,
+    getNextPageParam: ({ next }) => next,
+    select: ({ pages }) => pages.flatMap(({ items }) => items),
+  });
+}
+
+/** The badge of the desk's tab, if anything waits. */
+export function useWaitingBadge(): string | undefined {
+  const api = useApi();
+  const { data } = useQuery({
+    ...LIVE,
+    queryKey: ['desk', 'waiting-count'],
+    queryFn: () => api.call(countWaiting, {}),
+  });
+  if (!data?.count) return undefined;
+  return data.count > 99 ? '99+' : String(data.count);
+}
