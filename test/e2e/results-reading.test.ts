@@ -57,10 +57,17 @@ const everything = (page) => page.locator('#root').innerHTML();
 /** The centres of the chart's markers and the corners of its line, on the page. */
 const chartPlaces = (page) =>
   page.getByRole('img', { name: /^Chart/ }).evaluate((chart) => {
-    const markers = [...chart.querySelectorAll('[data-testid=chart-point]')].map((marker) => {
-      const { x, y, width, height } = marker.getBoundingClientRect();
-      return [x + width / 2, y + height / 2];
-    });
+    const markers = [];
+    for (const path of chart.querySelectorAll('[data-testid=chart-markers]')) {
+      for (const outline of path.getAttribute('d').match(/M[^M]+/g)) {
+        const alone = path.parentNode.appendChild(path.cloneNode());
+        alone.setAttribute('d', outline);
+        const { x, y, width, height } = alone.getBoundingClientRect();
+        markers.push([x + width / 2, y + height / 2]);
+        alone.remove();
+      }
+    }
+    markers.sort(([a], [b]) => a - b);
     const line = chart.querySelector('path[fill=none]');
     const corners = [...(line?.getAttribute('d').matchAll(/([\d.]+)[ ,]([\d.]+)/g) ?? [])].map(
       ([, x, y]) => {

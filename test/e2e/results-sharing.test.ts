@@ -156,7 +156,8 @@ test('awkward values read the same in the API, on screen, in the PDF, the mail a
       words(name, shown, unit, WORDS[flag], range ? `Range ${range}` : 'No range given'),
     );
 
-    const printed = words(name, shown, PRINTED[flag], unit, range ?? 'Not set');
+    // PDF.js reads the micro sign as the Greek letter.
+    const printed = words(name, shown, PRINTED[flag], unit, range ?? 'Not set').normalize('NFKC');
     expect(saved).toContain(printed);
     expect(mailed).toContain(printed);
 

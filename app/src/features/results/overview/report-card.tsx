@@ -2,7 +2,7 @@ import type { Report } from '@lab/core/api/results';
 import { shownFlag } from '@lab/core/rules/flag';
 import { router } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import CircleSlash from 'lucide-react-native/icons/circle-slash';
+import CircleX from 'lucide-react-native/icons/circle-x';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import Pencil from 'lucide-react-native/icons/pencil';
@@ -58,7 +58,7 @@ function Highlights({ report, summary }: { report: Report; summary: Summary }): 
       ))}
       {few(notPerformed).map((item, place) => (
         <NamedRow key={place} small name={format.name(item)}>
-          <Note icon={CircleSlash}>{t('notPerformed')}</Note>
+          <Note icon={CircleX}>{t('notPerformed')}</Note>
         </NamedRow>
       ))}
       {few(awaitedTests).map(({ name, nameEn, expectedOn }, place) => (

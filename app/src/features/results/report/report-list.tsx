@@ -1,6 +1,6 @@
 import type { Report } from '@lab/core/api/results';
 import { previousFinder } from '@lab/core/rules/result-history';
-import CircleSlash from 'lucide-react-native/icons/circle-slash';
+import CircleX from 'lucide-react-native/icons/circle-x';
 import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -53,7 +53,7 @@ export function ReportList({ report, reports, header, onRefresh }: Props): React
         return (
           <View style={styles.row}>
             <NamedRow name={format.name(entry.item)}>
-              <Badge tone="neutral" icon={CircleSlash} label={t('notPerformed')} />
+              <Badge tone="neutral" icon={CircleX} label={t('notPerformed')} />
             </NamedRow>
             {!!entry.item.reason && (
               <Text variant="label" color="muted">

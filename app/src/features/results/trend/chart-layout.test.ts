@@ -28,8 +28,8 @@ test('one range is one band across the plot, with its ends on the axis', () => {
     { left: plot.left, right: plot.right, bottom: points[0].y, top: points[1].y },
   ]);
   expect(valueTicks.filter(({ isBound }) => isBound).map(({ digits }) => digits)).toEqual([
-    '3',
     '5',
+    '3',
   ]);
 });
 

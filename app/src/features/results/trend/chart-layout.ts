@@ -85,11 +85,15 @@ function thinned<Item>(items: Item[], place: (item: Item) => number, gap: number
 /** Where everything on a chart goes. `results` are in one unit, oldest first. */
 export function layOutChart(results: Measured[], width: number): ChartLayout {
   const ends = [
-    ...new Set(results.flatMap(({ range }) => [range?.low ?? [], range?.high ?? []].flat())),
+    ...new Set(results.flatMap(({ range }) => [range?.high ?? [], range?.low ?? []].flat())),
   ];
+  // As on the range bar, a range with only an upper end is measured from 0.
+  const floor = results.some(({ rangeLow, rangeHigh }) => rangeLow === null && rangeHigh !== null)
+    ? [0]
+    : [];
   const axis = valueAxis(
     results.map(({ value }) => value),
-    ends.map(Number),
+    [...ends.map(Number), ...floor],
   );
   const yOf = (value: number): number => PLOT.bottom - axis.share(value) * (PLOT.bottom - PLOT.top);
   const tick = (digits: string, isBound: boolean) => ({ digits, isBound, y: yOf(Number(digits)) });

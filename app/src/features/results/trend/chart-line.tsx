@@ -36,6 +36,8 @@ export const ChartLine = memo(function ChartLine({
         yAxisThickness={0}
         color={thin ? colors.border : colors.text}
         thickness={thin ? 1 : 2}
+        interpolateMissingValues={false}
+        animationDuration={0}
         hideAxesAndRules
         hideDataPoints
         disableScroll

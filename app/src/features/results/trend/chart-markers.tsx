@@ -5,7 +5,7 @@ import Svg, { G, Path, Text } from 'react-native-svg';
 import { useFormat } from '../../../i18n/use-format';
 import { fonts, typography, useColors } from '../../../ui/theme';
 import { flagColor } from '../flag-badge';
-import type { ChartLayout, Point } from './chart-layout';
+import type { ChartLayout, Measured, Point } from './chart-layout';
 import { pointLabels } from './point-labels';
 
 /** Each flag has a shape, so that none is told by colour alone. */
@@ -33,19 +33,28 @@ export const ChartMarkers = memo(function ChartMarkers({
 }): ReactNode {
   const colors = useColors();
   const format = useFormat();
+  // One path for all markers that look alike: hundreds of views would be slow to open.
+  const alike = new Map<string, { result: Measured; path: string }>();
+  for (const point of layout.points) {
+    const { result } = point;
+    const kind = `${shownFlag(result)} ${result.comparator}`;
+    alike.set(kind, {
+      result,
+      path: (alike.get(kind)?.path ?? '') + outline(point, small ? 2 : 4.5),
+    });
+  }
   return (
     <Svg width={layout.width} height={layout.height} style={StyleSheet.absoluteFill}>
       <G strokeWidth={small ? 1 : 2} strokeLinejoin="round">
-        {layout.points.map((point) => {
-          const { id, comparator } = point.result;
-          const ink = colors[flagColor(point.result)];
+        {[...alike].map(([kind, { result, path }]) => {
+          const ink = colors[flagColor(result)];
           return (
             <Path
-              key={id}
-              testID="chart-point"
-              d={outline(point, small ? 2 : 4.5)}
+              key={kind}
+              testID="chart-markers"
+              d={path}
               stroke={ink}
-              fill={comparator ? colors.surface : ink}
+              fill={result.comparator ? colors.surface : ink}
             />
           );
         })}

@@ -8,7 +8,7 @@ export interface ValueAxis {
 /** On an even scale, a value this many times the usual one would flatten all the others. */
 const OUTLIER = 15;
 const MARGIN = 0.1;
-const TICKS = 4;
+const TICKS = 6;
 
 const tidy = (value: number): number => Number(value.toPrecision(12));
 
@@ -43,7 +43,7 @@ function logarithmicAxis(numbers: number[], smallest: number): ValueAxis {
   const [min, max] = extent(numbers.map(squeeze));
   const share = (value: number): number => (squeeze(value) - min) / (max - min);
   const [from, to] = [Math.log10(smallest), Math.log10(Math.max(...numbers.map(Math.abs))) + 1];
-  const powers = multiples(Math.ceil((to - from) / (2 * TICKS)), from, to).map((power) =>
+  const powers = multiples(Math.ceil((to - from) / TICKS), from, to).map((power) =>
     tidy(10 ** power),
   );
   const ticks = [0, ...powers, ...powers.map((power) => -power)];
