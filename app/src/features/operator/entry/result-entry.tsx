@@ -18,10 +18,9 @@ interface Props {
   onShowDetails: () => void;
 }
 
-// Not the order's revision, which also grows when the patient opens the report. A refresh keeps
-// the objects that it does not change.
-const readsTheSame = (a: EntrySheet, b: EntrySheet): boolean =>
-  a.version === b.version && a.rows === b.rows && a.order.patient === b.order.patient;
+// Not the order's revision, which also grows when the patient opens the report.
+const contentOf = ({ version, rows, order }: EntrySheet): string =>
+  JSON.stringify([version, rows, order.patient]);
 
 export function ResultEntry({ sheet, onRefresh, onShowDetails }: Props): ReactNode {
   const { t } = useTranslation('operator');
@@ -47,7 +46,7 @@ export function ResultEntry({ sheet, onRefresh, onShowDetails }: Props): ReactNo
       sheet={reviewed.sheet}
       changes={changesIn(reviewed.sheet.rows, reviewed.draft.entries)}
       outdated={
-        !readsTheSame(sheet, reviewed.sheet) ||
+        contentOf(sheet) !== contentOf(reviewed.sheet) ||
         draft.entries !== reviewed.draft.entries ||
         draft.conflicts.size > 0
       }
