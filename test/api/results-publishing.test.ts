@@ -261,6 +261,12 @@ describe('changing what is published', () => {
     expect(await kept.pluck('value')).toEqual(['7.41', '7.42', null, '5']);
   });
 
+  test('a late retry does not bring a withdrawn value back, but the right one may equal it', async () => {
+    const { version } = await ok(send([[crp, { withdraw: true }]], { reason: 'Чужая проба' }));
+    expect(await refusal(send([[crp, 1]]))).toBe('409 reason_required');
+    expect(await ok(send([[crp, 1]], { expectedVersion: version }))).toMatchObject({ changed: 1 });
+  });
+
   test("an operator can't overwrite a version that they have not seen", async () => {
     const seen = { reason: 'Опечатка', expectedVersion: 1 };
     await ok(send([[glucose, 5]], seen));

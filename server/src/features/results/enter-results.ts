@@ -81,9 +81,9 @@ export function enterResults(
     const order = await lockOrder({ db: trx, now }, actor, orderId, 'publish results');
     if (!order.takenAt) throw notPublishable(order);
     if (unreadable.length > 0) throw await refuseByName(trx, orderId, unreadable);
-    const isStale = expectedVersion !== undefined && expectedVersion !== order.reportVersion;
-    const publishing = publish({ db: trx, now }, order, [...observations.values()]);
-    if (!isStale) return publishing;
+    const sawReport = expectedVersion === order.reportVersion;
+    const publishing = publish({ db: trx, now }, order, [...observations.values()], { sawReport });
+    if (sawReport || expectedVersion === undefined) return publishing;
 
     // A repeat of a request whose answer was lost changes nothing, so it succeeds.
     const repeat = await publishing.catch((error: unknown) => {

@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import type { OrderStatus } from '@lab/core/rules/order-status';
 import { awaitedSlots, latestByKey, slotsOf, type ResultContent } from '@lab/core/rules/result-row';
 import { ApiError } from '../../http/api-error';
@@ -15,6 +16,8 @@ interface PublishOptions {
   closeTestIds?: readonly string[];
   /** A withdrawn value too is replaced only with a reason, so a late repeat can't revive it. */
   guardWithdrawn?: boolean;
+  /** The sender has seen the report as it stands, so a value like a withdrawn one is no repeat. */
+  sawReport?: boolean;
   /** Makes a new version even if no value changes. `rejudge` chooses the ranges again. */
   patientChange?: { reason: string; rejudge: boolean };
 }
@@ -43,7 +46,7 @@ async function findChanges(
   trx: Transaction,
   ledger: Ledger,
   given: readonly Observation[],
-  { guardWithdrawn, patientChange }: PublishOptions,
+  { guardWithdrawn, sawReport, patientChange }: PublishOptions,
 ): Promise<Changes> {
   const slots = slotsOf(ledger.tests);
   const latest = latestByKey<ResultContent>(ledger.rows);
@@ -55,6 +58,10 @@ async function findChanges(
   const analyteIdOf = ({ key, analyteId }: Observation): string | null =>
     analyteId ?? (latest.get(key) ?? slots.get(key))?.analyteId ?? null;
   const analytes = await readAnalytes(trx, observations.map(analyteIdOf), ledger.heading);
+  const mayBeRepeat = ({ key, value }: ResultContent): boolean =>
+    !sawReport &&
+    !!value &&
+    ledger.rows.some((old) => old.key === key && isDeepStrictEqual(old.value, value));
 
   const changes: Changes = { rows: [], revises: false };
   const invalid: Fault[] = [];
@@ -73,7 +80,8 @@ async function findChanges(
     if (row.state === 'withdrawn' ? nothingStands : before && saysTheSame(before, row)) continue;
 
     const revises = before?.state === 'final' || row.state === 'withdrawn';
-    if (!row.reason && (revises || (guardWithdrawn && before?.state === 'withdrawn'))) {
+    const revives = before?.state === 'withdrawn' && (guardWithdrawn || mayBeRepeat(row));
+    if (!row.reason && (revises || revives)) {
       unexplained.push({ key, name: row.name, problem: 'Say why the published value changes' });
     }
     changes.revises ||= revises;
