@@ -1,3 +1,4 @@
+import { grantOperator } from '@lab/server/features/account/operator-role';
 import { ok } from '../support/client';
 import { useLab } from '../support/lab';
 import { advance, atOffice, refusal } from '../support/orders';
@@ -142,6 +143,13 @@ describe('an account with orders that was unused for 90 days', () => {
     expect(user).toMatchObject({ phone: patient.user.phone, name: null });
     expect(user.id).not.toBe(patient.user.id);
     await patient.get(`/orders/${order.id}`).expect(200);
+  });
+
+  test("keeps no operator's role that was granted to the number's new owner", async () => {
+    const { patient, verify } = await idleAccount();
+    await grantOperator(lab.deps, patient.user.phone);
+    await ok(verify({ notMine: true }));
+    expect(await ok(patient.get('/me'))).toMatchObject({ role: 'patient' });
   });
 
   test('is not one unused for 89 days, which nobody can disown', async () => {

@@ -99,6 +99,12 @@ describe('guessing', () => {
     await verify(phone, await codeFor(phone)).expect(200);
   });
 
+  test('misses count with no code pending too, so the lock tells nothing of the number', async () => {
+    const phone = lab.newPhone();
+    for (let miss = 0; miss < 5; miss++) await verify(phone, '000000').expect(401);
+    await verify(phone, '000000').expect(429);
+  });
+
   test('a new code does not reset the count of misses', async () => {
     const phone = lab.newPhone();
     for (let miss = 0; miss < 5; miss++)

@@ -6,7 +6,7 @@ import type { Deps } from '../../infra/deps';
 import { DAY, HOUR, LIFETIME, secondsUntil, shifted } from './lifetimes';
 import { normalisePhone } from './phone-number';
 import { keyedHash } from './secrets';
-import { refuseIfLocked, type SignInAttempt } from './sign-in-attempt';
+import { openAttempt } from './sign-in-attempt';
 
 const MAX_CODES_A_DAY = 10;
 
@@ -43,12 +43,7 @@ export async function requestCode(
   const code = String(randomInt(1_000_000)).padStart(6, '0');
   const codeHash = keyedHash(deps.settings, phone, code);
   await deps.db.transaction(async (trx) => {
-    const [attempt] = (await trx('signInAttempts')
-      .insert({ phone })
-      .onConflict('phone')
-      .merge()
-      .returning('*')) as [SignInAttempt];
-    refuseIfLocked(attempt, now);
+    const attempt = await openAttempt(trx, phone, deps.now);
     const recent = attempt.codesSentAt.filter((sentAt) => sentAt > shifted(now, -DAY));
     if (recent[0] && recent.length >= MAX_CODES_A_DAY) {
       const message = `A number gets at most ${MAX_CODES_A_DAY} codes a day`;

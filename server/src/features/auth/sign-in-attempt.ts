@@ -1,4 +1,5 @@
 import { ApiError } from '../../http/api-error';
+import type { Transaction } from '../../infra/database';
 import { secondsUntil } from './lifetimes';
 
 export interface SignInAttempt {
@@ -10,8 +11,19 @@ export interface SignInAttempt {
   codesSentAt: Date[];
 }
 
-export function refuseIfLocked({ lockedUntil }: SignInAttempt, now: Date): void {
-  if (!lockedUntil || lockedUntil <= now) return;
+/** Holds the number's row until the transaction ends. A locked number is refused. */
+export async function openAttempt(
+  trx: Transaction,
+  phone: string,
+  clock: () => Date,
+): Promise<SignInAttempt> {
+  const [attempt] = (await trx('signInAttempts')
+    .insert({ phone })
+    .onConflict('phone')
+    .merge()
+    .returning('*')) as [SignInAttempt];
+  const [{ lockedUntil }, now] = [attempt, clock()];
+  if (!lockedUntil || lockedUntil <= now) return attempt;
   const retryAfterSeconds = secondsUntil(lockedUntil, now);
   throw new ApiError(429, 'locked', `Too many attempts. Try again in ${retryAfterSeconds} s`, {
     retryAfterSeconds,

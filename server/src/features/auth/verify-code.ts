@@ -8,14 +8,12 @@ import { readUser, type UserRow } from '../account/read-user';
 import { LIFETIME, shifted } from './lifetimes';
 import { normalisePhone } from './phone-number';
 import { keyedHash, newToken, tokenHash } from './secrets';
-import { refuseIfLocked, type SignInAttempt } from './sign-in-attempt';
+import { openAttempt, type SignInAttempt } from './sign-in-attempt';
 
 type Answers = InputOf<typeof api.verifyCode>['body'];
 type SignedIn = ResponseOf<typeof api.verifyCode>;
 
 const MAX_MISSES = 5;
-
-const codeIncorrect = (): ApiError => new ApiError(401, 'code_incorrect', 'Code incorrect');
 
 async function countMiss(
   trx: Transaction,
@@ -49,21 +47,20 @@ async function tryAnswers(
   trx: Transaction,
   { phone, code, birthDate, notMine, locale }: Answers,
 ): Promise<SignedIn | ApiError> {
-  const attempt = await trx<SignInAttempt>('signInAttempts').where({ phone }).forUpdate().first();
-  if (!attempt) return codeIncorrect();
+  const attempt = await openAttempt(trx, phone, deps.now);
   const now = deps.now();
-  refuseIfLocked(attempt, now);
   const { codeHash, expiresAt } = attempt;
   const live = codeHash && expiresAt && expiresAt > now;
   if (!live || !timingSafeEqual(codeHash, keyedHash(deps.settings, phone, code))) {
-    return countMiss(trx, attempt, now, codeIncorrect());
+    return countMiss(trx, attempt, now, new ApiError(401, 'code_incorrect', 'Code incorrect'));
   }
 
   const holder = await trx<UserRow>('users').where({ phone }).forUpdate().first();
   const proofs = holder ? await proofsOfOwnership(trx, holder, now) : [];
   if (proofs.length > 0) {
     if (notMine) {
-      await trx('users').where({ phone }).update({ phone: null });
+      // The role was granted to the number, and `account move` must not hand it to a patient.
+      await trx('users').where({ phone }).update({ phone: null, role: 'patient', officeId: null });
     } else if (!birthDate) {
       return new ApiError(401, 'birth_date_required', 'Enter your birth date to open this account');
     } else if (!proofs.includes(birthDate)) {
