@@ -73,6 +73,7 @@ describe('GET /tests/:id', () => {
   test("gives the analytes in order, and each range in the lab's digits", async () => {
     const { analytes, analyteIds } = await ok(lab.guest.get(`/tests/${panel.id}`));
     expect(analyteIds).toEqual(panel.analytes.map(({ id }) => id));
+    expect(analytes[1]).toMatchObject({ testId: panel.id, ranges: [{ analyteId: analyteIds[1] }] });
     expect(analytes).toMatchObject([
       { name: 'Витамин D', ranges: [] },
       { unit: 'нг/мл', ranges: [{ sex: 'f', ageMaxYears: 45, low: 15, lowDisplay: '15.0' }] },

@@ -114,7 +114,12 @@ export const getTest = endpoint({
   response: pricedTest.extend({
     ...testTexts.shape,
     retired: z.boolean(),
-    analytes: z.array(analyte),
+    analytes: z.array(
+      analyte.extend({
+        testId: z.string().describe('This test. Others may measure the analyte too.'),
+        ranges: z.array(referenceRange.extend({ analyteId: z.string() })),
+      }),
+    ),
   }),
 });
 

@@ -13,11 +13,16 @@ export async function readTest(
   id: string,
   cityId?: string,
 ): Promise<ResponseOf<typeof getTest>> {
-  const [prices, test, analytes] = await Promise.all([
+  const [prices, test, measured] = await Promise.all([
     todaysPrices(deps, cityId),
     deps.db<TestRow>('tests').where({ id }).first(),
     readAnalytesOfTest(deps.db, { testId: id }),
   ]);
   if (!test) throw notFound();
+  const analytes = measured.map((analyte) => ({
+    ...analyte,
+    testId: id,
+    ranges: analyte.ranges.map((range) => ({ ...range, analyteId: analyte.id })),
+  }));
   return withPrice({ ...test, analytes, analyteIds: analytes.map((each) => each.id) }, prices);
 }
