@@ -17,6 +17,14 @@ const HEADERS = {
 const load = (kind, rows, options) => files.import(kind, `${HEADERS[kind]}\n${rows}`, options);
 const counts = (added, changed, removed, unchanged) => ({ added, changed, removed, unchanged });
 
+test('a panel that holds a sensitive analyte under a plain name is pointed out', async () => {
+  const { notes } = await load('analytes', '1045,HIV,Антитела к ВИЧ,', {
+    replace: true,
+    dryRun: true,
+  });
+  expect(notes).toContainEqual(expect.stringContaining('are not marked so: 1045.'));
+});
+
 test.each([
   ['ranges', 'GLU,any,18,120,10,9.5', 'line 2, column low: low 10 is above high 9.5'],
   ['ranges', 'GLU,any,18,120,4,6\nGLU,any,18,60,4,5', 'ties with the one on line 2'],

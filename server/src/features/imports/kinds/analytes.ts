@@ -17,6 +17,7 @@ import {
   rowsToSave,
   saveByCode,
 } from './merge';
+import { soundsSensitive } from './sensitive-names';
 
 const ownColumns = {
   code: required('code', code),
@@ -87,6 +88,19 @@ const codesWithRanges = (db: Database): Promise<string[]> =>
     .whereRaw('coalesce(low, high) is not null')
     .pluck<string[]>('code');
 
+/** A panel's own name may not say that it holds HIV. */
+async function noteUnveiled(trx: Transaction, links: Link[], findings: Findings): Promise<void> {
+  const ids = links.filter(({ name }) => soundsSensitive(name)).map(({ testId }) => testId);
+  const codes = await trx('tests')
+    .whereRaw('id = any(?) and not sensitive', [ids])
+    .orderBy('id')
+    .pluck<string[]>('code');
+  if (codes.length === 0) return;
+  findings.notes.push(
+    `These tests seem to measure something sensitive, but are not marked so: ${codes.join(', ')}. Set "sensitive" in a tests file.`,
+  );
+}
+
 async function saveLists(trx: Transaction, lists: Map<string, Link[]>): Promise<void> {
   const links = [...lists.values()].flatMap((list) =>
     list.map(({ testId, code }, position) => ({ test: testId, code, position })),
@@ -124,10 +138,9 @@ export const analytes: Kind<Link> = {
     const toSave = rowsToSave(merged);
     const changed = byCode(toSave);
 
-    const lists = groupBy(
-      links.map(({ row }) => row),
-      ({ testId }) => testId,
-    );
+    const rows = links.map(({ row }) => row);
+    await noteUnveiled(trx, rows, findings);
+    const lists = groupBy(rows, ({ testId }) => testId);
     const replaced = (await stored(trx)).filter(({ testId }) => lists.has(testId));
     const oldLists = groupBy(replaced, ({ testId }) => testId);
     const positionIn = (some: typeof lists, { testId, code }: Link) =>
