@@ -44,13 +44,13 @@ function soundMap(table: string): (word: string) => string {
 const soundsToCyrillic = soundMap(
   'shch:щ sch:щ shh:щ sh:ш ch:ч zh:ж kh:х ph:ф th:т ts:ц tz:ц yu:ю ju:ю iu:ю ya:я ja:я yo:е jo:е ' +
     'iya:ия aya:ая uyu:ую iyu:ию yy:ый yj:ый yi:ый iy:ий oy:ой ey:ей ay:ай yod:йод ' +
-    'ca:ка co:ко cu:ку cl:кл cr:кр ct:кт ck:к cy:ци ' +
-    'a:а b:б c:ц d:д e:е f:ф g:г h:х i:и j:й k:к l:л m:м n:н o:о p:п q:к r:р s:с t:т u:у v:в w:в ' +
+    'ca:ка co:ко cu:ку cl:кл cr:кр ct:кт ck:к cy:ци qu:кв ' +
+    'a:а b:б c:ц d:д e:е f:ф g:г h:х i:и j:й k:к l:л m:м n:н o:о p:п r:р s:с t:т u:у v:в w:в ' +
     'x:кс y:ы z:з',
 );
 const soundsToLatin = soundMap(
   'кс:x а:a б:b в:v г:g д:d е:e ж:j з:z и:i й:y к:c л:l м:m н:n о:o п:p р:r с:s т:t у:u ф:f х:h ' +
-    'ц:c ч:ch ш:sh щ:sch ъ: ы:y ь: э:e ю:u я:a',
+    'ц:c ч:ch ш:sh щ:sch ы:y ь: э:e ю:u я:a',
 );
 
 /** A lower-case word spelt by ear in the other alphabet. Near enough for a spelling check. */

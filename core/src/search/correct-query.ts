@@ -1,8 +1,9 @@
 import type { Correction } from '../api/catalogue';
 import { hasCyrillic, hasLatin, inOtherLayout, transliterate } from './alphabets';
+import { isMereWord, isTestName } from './dictionary/dictionary';
 import { rankTests, type Ranking } from './rank-tests';
 import { stem } from './stem';
-import { weightOf } from './terms';
+import { termsOf, weightOf } from './terms';
 import type { TestIndex } from './test-index';
 import type { Vocabulary } from './vocabulary';
 import { wordsOf } from './words';
@@ -13,6 +14,8 @@ export interface CorrectedRanking extends Ranking {
 
 /** A match this strong is taken as typed. */
 const CONVINCING = 0.6;
+/** As little as a whole word scores in a long name. */
+const BURIED = 0.35;
 /** How many times stronger a correction must be than a weak match as typed. */
 const CLEARLY_BETTER = 1.5;
 const MAX_CORRECTED_WORDS = 8;
@@ -21,6 +24,10 @@ const letterCount = (text: string): number => text.replace(/[^a-zа-яё]/gi, ''
 
 const isKnown = (vocabulary: Vocabulary, word: string): boolean =>
   /\d/.test(word) || vocabulary.has(word) || vocabulary.startingWith(word).length > 0;
+
+/** «ВИЧ» names a test however long the lab's name for it is. */
+export const convinces = (query: string, { strength }: Ranking): boolean =>
+  strength >= (query.length > 2 && isTestName(termsOf(query)) ? BURIED : CONVINCING);
 
 /** «витаминд» is two words. */
 function splitInTwo(vocabulary: Vocabulary, word: string): string | undefined {
@@ -82,15 +89,19 @@ function* corrections(vocabulary: Vocabulary, typed: string): Generator<Correcti
 
 /** Leaves out an unknown word or a common one, never the most telling one, a letter or a number. */
 function withFewerWords(index: TestIndex, typed: string): CorrectedRanking | undefined {
+  const commonness = (word: string): number =>
+    isMereWord(termsOf(word))
+      ? index.tests.length
+      : (index.vocabulary.frequency(word) ?? Number.MAX_VALUE);
   const rarestFirst = wordsOf(typed)
     .filter(({ text }) => /^\D{3}/.test(text) && weightOf(stem(text)) === 1)
-    .map((word) => ({ ...word, tests: index.vocabulary.frequency(word.text) ?? Number.MAX_VALUE }))
+    .map((word) => ({ ...word, tests: commonness(word.text) }))
     .sort((a, b) => a.tests - b.tests);
   if (!index.vocabulary.has(rarestFirst[0]?.text ?? '')) return undefined;
   for (const { start, end } of rarestFirst.slice(1).reverse()) {
     const query = `${typed.slice(0, start).trim()} ${typed.slice(end).trim()}`.trim();
     const ranking = rankTests(index, query);
-    if (ranking.strength >= CONVINCING) {
+    if (convinces(query, ranking)) {
       return { ...ranking, isExact: false, correction: { kind: 'fewer-words', query } };
     }
   }

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { highlight } from './highlight';
-import { MAX_LIST_ITEMS, searchTests } from './search-tests';
+import { bestMatches, MAX_LIST_ITEMS, searchTests } from './search-tests';
 import { buildIndex } from './test-index';
 
 const FERRITIN = 'Ферритин';
@@ -51,6 +51,8 @@ test.each([
   ['a name with an invisible character', 'гомоцистеин', 'Гомо\u00adцистеин'],
   ['a Greek letter spelt out', 'бета каротин', 'β-каротин'],
   ['a letter named by its sound', 'вит д', VITAMIN_D],
+  ['a letter spelt out', 'витамин дэ', VITAMIN_D],
+  ['a contraction', 'мочевая к-та', 'Мочевая кислота'],
   ['English', 'uric acid', 'Мочевая кислота'],
   ['an abbreviation', 'ОАК', BLOOD_COUNT],
   ['an abbreviation that another name holds', 'ттг', TSH],
@@ -95,6 +97,31 @@ test('a word that no test has is left out, and the answer says so', () => {
   expect(searchTests(index, 'ферритин маме').correction).toEqual({
     kind: 'fewer-words',
     query: 'ферритин',
+  });
+});
+
+describe("a commercial lab's long names", () => {
+  const HIV = 'Антитела к ВИЧ 1 и 2 и антиген ВИЧ 1 и 2 (HIV Ag/Ab Combo)';
+  const SYPHILIS = 'Антитела к Treponema pallidum, IgM и IgG, суммарные';
+  const TOLERANCE = 'Глюкозо-толерантный тест с определением глюкозы натощак';
+  const FLORA = 'Дисбактериоз кишечника';
+  const TRIMESTER = 'Пренатальный скрининг трисомий: II триместр';
+  const OTHERS = ['Анализ кала на простейшие', 'Креатинкиназа'];
+
+  test.each([
+    ['глюкозотолер', [TOLERANCE]],
+    ['сахарная кривая', [TOLERANCE]],
+    ['вич анонимно', [HIV]],
+    ['вич сифилис', [HIV, SYPHILIS]],
+    ['кал на дисбактериоз', [FLORA]],
+    ['скрининг второго триместра', [TRIMESTER]],
+    ['100 кл', [HIV]],
+    ['антитела анонимно', []],
+    ['qq', []],
+  ])('answer «%s»', async (query, expected) => {
+    const list = [HIV, SYPHILIS, TOLERANCE, FLORA, TRIMESTER, ...OTHERS];
+    const lab = await indexOf(list.map((name, at) => ({ name, code: `10${at}КЛ` })));
+    expect(bestMatches(searchTests(lab, query)).map(({ name }) => name)).toEqual(expected);
   });
 });
 

@@ -1,6 +1,6 @@
 import { MAX_QUERY_LENGTH, type Correction } from '../api/catalogue';
 import type { IndexedTest } from '../api/catalogue-download';
-import { rankCorrected, type CorrectedRanking } from './correct-query';
+import { convinces, rankCorrected, type CorrectedRanking } from './correct-query';
 import { rankTests } from './rank-tests';
 import { splitList } from './split-list';
 import { termsOf } from './terms';
@@ -12,7 +12,6 @@ export const MAX_LIST_ITEMS = 50;
 const MAX_CORRECTED_ITEMS = 10;
 const MAX_UNSEPARATED_WORDS = 40;
 const MAX_WORDS_IN_ITEM = 4;
-const NAMES_A_TEST = 0.6;
 const CONFIDENT = 0.4;
 const CONNECTOR = /\s(?:и|and)\s|\+/gi;
 
@@ -38,7 +37,7 @@ function namesATest(index: TestIndex, text: string): boolean {
     text.length >= MIN_QUERY_LENGTH &&
     terms.every((term) => index.vocabulary.has(term.text)) &&
     !terms.at(-1)?.isPreposition &&
-    rankTests(index, text).strength >= NAMES_A_TEST
+    convinces(text, rankTests(index, text))
   );
 }
 
@@ -46,11 +45,14 @@ function namesATest(index: TestIndex, text: string): boolean {
 function splitUnseparated(index: TestIndex, query: string): string[] {
   const words = query.replace(CONNECTOR, ' ').trim().split(/\s+/);
   if (words.length > MAX_UNSEPARATED_WORDS) return [];
+  // «Кал на дисбактериоз» is one test.
+  const startsWithItem = (length: number): boolean =>
+    words[length] !== 'на' && namesATest(index, words.slice(0, length).join(' '));
   let lines = '';
   let [tests, strayWords] = [0, 0];
   while (words.length > 0) {
     let length = Math.min(words.length, MAX_WORDS_IN_ITEM);
-    while (length > 0 && !namesATest(index, words.slice(0, length).join(' '))) length--;
+    while (length > 0 && !startsWithItem(length)) length--;
     const text = words.splice(0, length || 1).join(' ');
     lines += length > 0 ? `\n${text}\n` : ` ${text}`;
     if (length > 0) tests++;
@@ -101,7 +103,7 @@ export function searchTests(index: TestIndex, typed: string): SearchAnswer {
       corrected < MAX_CORRECTED_ITEMS
         ? rankCorrected(index, text)
         : { ...rankTests(index, text), correction: null };
-    if (ranking.correction || ranking.strength < NAMES_A_TEST) corrected++;
+    if (ranking.correction || !convinces(text, ranking)) corrected++;
     return found(text, ranking);
   });
   const list = { items, leftOut: texts.length - items.length };

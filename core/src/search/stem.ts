@@ -6,7 +6,15 @@ const ENDING_AFTER_I = /^(.{4,}|..[жчшщ])и(?:ями|ям|ях|ем|ей|[е
 const SHORT_SOFT_NOUN = /^(..[^аеиоуыэюягкхжчшщ])(?:ь|и|ью)$/;
 
 /** «Витамин Д» and «гепатит Б» name Latin letters by their sound. */
-const LETTER_NAMES: Record<string, string> = { б: 'b', г: 'g', д: 'd', ц: 'c' };
+const LETTER_NAMES: Record<string, string> = {
+  б: 'b',
+  бэ: 'b',
+  г: 'g',
+  д: 'd',
+  дэ: 'd',
+  ц: 'c',
+  цэ: 'c',
+};
 
 function russianStem(word: string): string {
   // Keeps «медь» apart from «мёд», and «корь» from «кора».

@@ -26,26 +26,47 @@ export interface TestIndex {
 const BRACKETED_WEIGHT = 0.3;
 const POPULARITY_BOOST = 0.45;
 
-export const codeKey = (code: string): string => twinsToLatin(code.trim().toLowerCase());
+export const codeKey = (code: string): string =>
+  twinsToLatin(
+    code
+      .trim()
+      .toLowerCase()
+      .replace(/^(\d+) (?=\D)/, '$1'),
+  );
 
 export const nameKey = (words: Word[]): string => words.map((word) => word.text).join(' ');
+
+/** What one lab writes as «глюкозо-толерантный», others write as one word. */
+function compoundEndingAt(text: string, words: Word[], at: number): string | undefined {
+  const [first, second] = [words[at - 1], words[at]];
+  if (!first || !second || text.slice(first.end, second.start) !== '-') return undefined;
+  return first.text.length > 3 && second.text.length > 4 ? first.text + second.text : undefined;
+}
 
 function addField(index: TestIndex, position: number, kind: Field['kind'], name: string): Field {
   const text = withoutDenied(name);
   const field: Field = { kind, words: [], weights: [] };
   const words = wordsOf(text);
   const hasBrackets = text.includes('(');
+  function addWord(word: string): Entry {
+    const entry = index.vocabulary.add(word);
+    if (entry.tests[entry.tests.length - 1] !== position) entry.tests.push(position);
+    field.words.push(entry);
+    return entry;
+  }
   let asides = 0;
   words.forEach((word, at) => {
     const isCapitalLetter = word.text.length === 1 && text[word.start] !== word.text;
     if (!isCapitalLetter && isPreposition(text, words, at)) return;
-    const entry = index.vocabulary.add(word.text);
-    if (entry.tests[entry.tests.length - 1] !== position) entry.tests.push(position);
+    const entry = addWord(word.text);
     const isAside =
       hasBrackets && text.lastIndexOf('(', word.start) > text.lastIndexOf(')', word.start);
-    field.words.push(entry);
     // Labs list other names in brackets, at any length, so each further word there costs less.
     field.weights.push(entry.weight * (isAside ? BRACKETED_WEIGHT / ++asides : 1));
+    const compound = compoundEndingAt(text, words, at);
+    if (!compound) return;
+    addWord(compound);
+    field.weights.push(0);
   });
   if (kind === 'name' || kind === 'english') {
     const key = nameKey(text === name ? words : wordsOf(name));

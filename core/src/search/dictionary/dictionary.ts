@@ -1,7 +1,7 @@
 import { allRequired, termsOf, type Term } from '../terms';
 import { LAY_NAMES } from './lay-names';
 import { PATHOGENS } from './pathogens';
-import { SAME_NAMES } from './same-names';
+import { SAME_NAMES, SAME_WORDS } from './same-names';
 
 /** Another way to say a phrase, and how surely it is what was meant. */
 export interface Wording {
@@ -15,6 +15,7 @@ const NEXT_GUESS = 0.93;
 const MIN_UNFINISHED = 4;
 
 const wordings = new Map<string, Wording[]>();
+const mereWords = new Set<string>();
 const wordsByLine: string[][] = [];
 
 /** The same for any order and any forms of the words. */
@@ -38,8 +39,9 @@ function define(phrases: Term[][], meanings: Wording[]): void {
 }
 
 function* readLines(): Generator<void> {
-  for (const line of [...SAME_NAMES, ...PATHOGENS]) {
+  for (const line of [...SAME_WORDS, ...SAME_NAMES, ...PATHOGENS]) {
     const phrases = phrasesOf(line);
+    if (SAME_WORDS.includes(line)) for (const phrase of phrases) mereWords.add(keyOf(phrase));
     yield define(
       phrases,
       phrases.map((terms) => ({ terms, certainty: SAME_NAME })),
@@ -70,6 +72,11 @@ export function otherWordings(phrase: Term[]): Wording[] | undefined {
   const key = keyOf(phrase);
   return wordings.get(key)?.filter(({ terms }) => keyOf(terms) !== key);
 }
+
+export const isMereWord = (phrase: Term[]): boolean => mereWords.has(keyOf(phrase));
+
+export const isTestName = (phrase: Term[]): boolean =>
+  wordings.has(keyOf(phrase)) && !isMereWord(phrase);
 
 /** For a word that is still being typed: «кови» already finds what «ковид» will. */
 export function wordingsOfUnfinished({ text }: Term): Wording[] {

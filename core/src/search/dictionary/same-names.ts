@@ -1,10 +1,14 @@
-/** Each line lists names of one thing. Any of them finds a test that has any other. */
-export const SAME_NAMES = [
-  // Words
+// Each line lists names of one thing. Any of them finds a test that has any other.
+
+/** These name no test by themselves. */
+export const SAME_WORDS = [
   'антитела, ат, анти, аутоантитела, antibodies, ab, anti',
   'антиген, аг, antigen, ag',
   'витамин, вит, vitamin, vit',
   'свободный, св, своб, free',
+  'кислота, к-та',
+  'яйцо, яичный',
+  'курица, куриный',
   'альфа, alpha',
   'бета, бетта, beta',
   'гамма, gamma',
@@ -22,6 +26,9 @@ export const SAME_NAMES = [
   'цитология, цитологическое, cytology',
   'микроскопия, микроскопическое, бактериоскопия, microscopy',
   'иммуногистохимия, иммуногистохимическое, игх, ihc',
+];
+
+export const SAME_NAMES = [
   // Blood count and clotting
   'общий анализ крови, клинический анализ крови, оак, гемограмма, complete blood count, full blood count, cbc, fbc',
   'лейкоцитарная формула, лейкоформула, лейкограмма, дифференцированный подсчет лейкоцитов, differential count',
