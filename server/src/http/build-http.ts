@@ -1,23 +1,25 @@
 import compress from '@fastify/compress';
 import cors from '@fastify/cors';
-import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
 import swagger from '@fastify/swagger';
-import Fastify, { type FastifyInstance } from 'fastify';
-import {
-  jsonSchemaTransform,
-  serializerCompiler,
-  validatorCompiler,
-} from 'fastify-type-provider-zod';
+import Fastify, { type FastifyInstance, type FastifySerializerCompiler } from 'fastify';
+import { jsonSchemaTransform, validatorCompiler } from 'fastify-type-provider-zod';
+import { z } from 'zod';
 import type { Deps } from '../infra/deps';
 import { answerErrors, sendError } from './answer-errors';
 import { ApiError } from './api-error';
-import { contentPolicy } from './content-policy';
 import { observeRequests } from './observe-requests';
 import { registerRoute } from './register-route';
 import type { Route } from './route';
+import { addSecurityHeaders } from './security-headers';
 
 const MAX_BODY_BYTES = 1024 * 1024;
+
+/** Checks an answer and drops unknown fields. The zod plugin's can't be compiled. */
+const serializerCompiler: FastifySerializerCompiler<z.ZodType> = ({ schema }) => {
+  const contract = z.compile(schema);
+  return (answer) => JSON.stringify(contract.parse(answer));
+};
 
 /** Clients that always send the JSON header send it with no body too. */
 function allowEmptyJson(app: FastifyInstance): void {
@@ -46,7 +48,7 @@ export async function buildHttp(deps: Deps, routes: Route[]): Promise<FastifyIns
   answerErrors(app, deps);
   observeRequests(app, deps);
 
-  await app.register(helmet, { contentSecurityPolicy: contentPolicy(deps.settings) });
+  addSecurityHeaders(app, deps.settings);
   // No cookie is ever used, so a page of another origin can do nothing without a token.
   await app.register(cors, {
     methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
@@ -65,6 +67,8 @@ export async function buildHttp(deps: Deps, routes: Route[]): Promise<FastifyIns
   await app.register(compress, {
     encodings: ['gzip'],
     threshold: 4096,
+    // Up to here, a stream costs more than the compression.
+    syncThreshold: 32_768,
     globalDecompression: false,
   });
   await app.register(swagger, {

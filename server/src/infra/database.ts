@@ -94,6 +94,24 @@ export async function connectDatabase(url: string, poolSize?: number): Promise<D
   }
 }
 
+/** Lends the driver's own connection: the transaction's, or else one from the pool. */
+export async function onConnection<Result>(
+  db: Database,
+  use: (connection: pg.Client) => Promise<Result>,
+): Promise<Result> {
+  const pool = db.client as Knex.Client;
+  const connection = (await pool.acquireConnection()) as pg.Client;
+  try {
+    // Its connection may be serving someone else by now.
+    if (db.isTransaction && (db as Transaction).isCompleted()) {
+      throw new Error('The transaction has ended');
+    }
+    return await use(connection);
+  } finally {
+    await pool.releaseConnection(connection);
+  }
+}
+
 /**
  * SQL that each connection parses and plans once, for the busiest paths.
  * Its parameters are written `:name`.
@@ -102,8 +120,14 @@ export function preparedQuery<Result>(
   sql: string,
 ): (db: Database, parameters: Record<string, unknown>) => Promise<Result[]> {
   const name = createHash('sha1').update(sql).digest('hex');
+  const keys: string[] = [];
+  const text = sql.replace(/'[^']*'|(?<!:):([a-z]\w*)/g, (quoted, key?: string) =>
+    key ? `$${keys.push(key)}` : quoted,
+  );
   return async (db, parameters) => {
-    const query = db.raw<{ rows: Result[] }>(sql, parameters as Knex.ValueDict);
-    return (await query.options({ name })).rows;
+    const values = keys.map((key) => parameters[key]);
+    if (values.includes(undefined)) throw new Error(`No :${keys[values.indexOf(undefined)]} given`);
+    const { rows } = await onConnection(db, (client) => client.query({ name, text, values }));
+    return camelCaseRows(rows) as Result[];
   };
 }

@@ -57,15 +57,16 @@ export async function auditLabMessages(
 }
 
 const ORDER_WITHIN_REACH = `
-  select * from orders
+  from orders
   where id = :orderId
     and (:userId::uuid is null or user_id = :userId)
     and (:officeId::bigint is null or office_id = :officeId)`;
 
-type Opener = (deps: Context, actor: Actor, orderId: string, action: string) => Promise<OrderRow>;
+type Opener<Row> = (deps: Context, actor: Actor, orderId: string, action: string) => Promise<Row>;
 
-function opener(sql: string): Opener {
-  const find = preparedQuery<OrderRow>(sql);
+/** Makes an `openOrder` that reads these columns in the same statement. */
+export function orderOpener<Row>(columns: string, lock = ''): Opener<Row> {
+  const find = preparedQuery<Row>(`select ${columns} ${ORDER_WITHIN_REACH} ${lock}`);
   return async (deps, actor, orderId, action) => {
     const [order] = await find(deps.db, { orderId, userId: null, officeId: null, ...reach(actor) });
     if (!order) throw notFound();
@@ -75,7 +76,7 @@ function opener(sql: string): Opener {
 }
 
 /** The order, or a 404 if it is not the actor's. `action` names the deed in the audit log. */
-export const openOrder = opener(ORDER_WITHIN_REACH);
+export const openOrder = orderOpener<OrderRow>('*');
 
 /** As `openOrder`, and holds the row until the transaction given as `db` ends. */
-export const lockOrder = opener(`${ORDER_WITHIN_REACH} for no key update`);
+export const lockOrder = orderOpener<OrderRow>('*', 'for no key update');

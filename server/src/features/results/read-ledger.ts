@@ -1,6 +1,7 @@
 import type { ReportSource } from '@lab/core/rules/derive-report';
 import { ApiError } from '../../http/api-error';
 import { preparedQuery, type Database } from '../../infra/database';
+import { orderOpener } from '../access/order-access';
 import { instant, PACKED_ROW, unpackRow, type PackedRow } from './packed-rows';
 
 /** All that the lab holds on a sampled order's results, withdrawn values included. */
@@ -24,8 +25,8 @@ const MAILS = `
   from report_mails where order_id = orders.id and outcome = 'sent' order by id desc`;
 
 // One statement, so that a report's patient and version always agree with its values.
-const LEDGERS = `
-  select seen_report_version as seen_version,
+const LEDGER = `
+    seen_report_version as seen_version,
     (select ${instant('max(at)')} from patient_corrections where order_id = orders.id)
       as patient_corrected_at,
     json_build_object(
@@ -35,12 +36,14 @@ const LEDGERS = `
       'timezone', (select timezone from cities where id = orders.city_id),
       'orderedAt', ${instant('created_at')}, 'takenAt', ${instant('taken_at')},
       'version', report_version) as heading,
-    ${list(TESTS)} as tests, to_json(array(${ROWS})) as rows, ${list(MAILS)} as mails
-  from orders where taken_at is not null`;
+    ${list(TESTS)} as tests, to_json(array(${ROWS})) as rows, ${list(MAILS)} as mails`;
+
+const LEDGERS = `select ${LEDGER} from orders where taken_at is not null`;
 
 // PostgreSQL keeps the plan of the first, and plans the second anew for each list.
 const findOne = preparedQuery<PackedLedger>(`${LEDGERS} and id = :orderId`);
 const findMany = preparedQuery<PackedLedger>(`${LEDGERS} and id = any (:orderIds::uuid[])`);
+const open = orderOpener<PackedLedger>(LEDGER);
 
 const unpack = (packed: PackedLedger): Ledger => ({ ...packed, rows: packed.rows.map(unpackRow) });
 
@@ -50,6 +53,12 @@ export const noReport = (): ApiError =>
 /** Undefined until the sample is taken. The caller has checked access. */
 export async function findLedger(db: Database, orderId: string): Promise<Ledger | undefined> {
   return (await findOne(db, { orderId })).map(unpack)[0];
+}
+
+/** `openOrder` and `findLedger` in one round trip. */
+export async function openLedger(...call: Parameters<typeof open>): Promise<Ledger | undefined> {
+  const packed = await open(...call);
+  return packed.heading.takenAt ? unpack(packed) : undefined;
 }
 
 export async function readLedger(db: Database, orderId: string): Promise<Ledger> {

@@ -5,8 +5,7 @@ import { awaitedSlots } from '@lab/core/rules/result-row';
 import { preparedQuery, type Database } from '../../infra/database';
 import type { Deps } from '../../infra/deps';
 import type { Actor } from '../access/actor';
-import { openOrder } from '../access/order-access';
-import { findLedger, noReport, readLedger, type Ledger } from './read-ledger';
+import { noReport, openLedger, type Ledger } from './read-ledger';
 
 type Context = Pick<Deps, 'db' | 'now'>;
 
@@ -28,8 +27,9 @@ export async function readReport(
   orderId: string,
   action = 'read report',
 ): Promise<Report> {
-  await openOrder(deps, actor, orderId, action);
-  const [report] = (await toReports(deps.db, [await readLedger(deps.db, orderId)])) as [Report];
+  const ledger = await openLedger(deps, actor, orderId, action);
+  if (!ledger) throw noReport();
+  const [report] = (await toReports(deps.db, [ledger])) as [Report];
   // Whom a patient writes to is not the lab staff's business.
   return actor.role === 'patient' ? report : { ...report, mails: [] };
 }
@@ -51,8 +51,7 @@ export async function listResults(
   actor: Actor,
   orderId: string,
 ): Promise<Page<Result>> {
-  await openOrder(deps, actor, orderId, 'read results');
-  const ledger = await findLedger(deps.db, orderId);
+  const ledger = await openLedger(deps, actor, orderId, 'read results');
   const reports = await toReports(deps.db, ledger ? [ledger] : []);
   return { items: reports.flatMap(resultsOf), next: null };
 }

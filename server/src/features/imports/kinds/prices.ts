@@ -1,8 +1,6 @@
 import { pipeline } from 'node:stream/promises';
-import type { Knex } from 'knex';
-import type pg from 'pg';
 import { from as copyFrom } from 'pg-copy-streams';
-import type { Database } from '../../../infra/database';
+import { onConnection, type Database } from '../../../infra/database';
 import { withPlainDashes, type Cell } from '../cells/cell';
 import { codeOf } from '../cells/codes';
 import { date } from '../cells/dates';
@@ -61,8 +59,9 @@ async function copyFile({ trx, batches, findings }: Importing<Price>): Promise<v
   await trx.raw(`create temporary table file_prices (
     city_id bigint, test_id bigint, valid_from date, line integer, amount numeric
   ) on commit drop`);
-  const connection = (await (trx.client as Knex.Client).acquireConnection()) as pg.Client;
-  await pipeline(copyText, connection.query(copyFrom('copy file_prices from stdin')));
+  await onConnection(trx, (connection) =>
+    pipeline(copyText, connection.query(copyFrom('copy file_prices from stdin'))),
+  );
   await trx.raw('analyze file_prices (city_id, test_id, valid_from)');
 }
 

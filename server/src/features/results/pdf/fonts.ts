@@ -1,10 +1,12 @@
 import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
-import { create } from 'fontkit';
+import { create, type Font, type GlyphRun } from 'fontkit';
+import { LRUCache } from 'lru-cache';
 
 export type Weight = 'regular' | 'bold';
-type Font = ReturnType<typeof create>;
 export type Fonts = Record<Weight, Font | string>;
+
+const REMEMBERED_LETTERS = 20_000;
 
 const { resolve } = createRequire(import.meta.url);
 
@@ -13,7 +15,25 @@ export const FONT_FILES = {
   bold: resolve('dejavu-fonts-ttf/ttf/DejaVuSansCondensed-Bold.ttf'),
 };
 
-const openFont = (file: string): Font => create(readFileSync(file));
+/** pdfkit scales the positions in place. */
+const copyOf = (run: GlyphRun): GlyphRun =>
+  Object.assign(Object.create(Reflect.getPrototypeOf(run)) as GlyphRun, run, {
+    positions: run.positions.map((position) => ({ ...position })),
+  });
+
+/** Shaping words is a third of a report's work, and most of them are in every report. */
+function openFont(file: string): Font {
+  const font = create(readFileSync(file)) as Font;
+  const shape = font.layout.bind(font);
+  const shaped = new LRUCache<string, GlyphRun>({
+    maxSize: REMEMBERED_LETTERS,
+    sizeCalculation: (_run, word) => word.length + 1,
+    memoMethod: (word) => shape(word),
+  });
+  // Reports ask for no OpenType features.
+  font.layout = (word: string) => copyOf(shaped.memo(word));
+  return font;
+}
 
 let fonts: Fonts | undefined;
 
