@@ -1,3 +1,4 @@
+import { createHash } from 'node:crypto';
 import { once } from 'node:events';
 import { finishPending } from '@lab/server/features/lab-feed/process-message';
 import fc from 'fast-check';
@@ -36,7 +37,8 @@ test('the command line issues and revokes a key, and only its hash is kept', asy
       .expect(200, /MSA\|AA/);
   }
   await client(lab.url, key).get('/orders').expect(401);
-  expect((await lab.db('labFeedKeys').pluck('keyHash')).join()).not.toContain(key);
+  const { keyHash } = await lab.db('labFeedKeys').where({ name: 'main' }).first();
+  expect(keyHash).toEqual(createHash('sha256').update(key).digest());
   await labCommand(lab.databaseUrl, 'feed', 'key', 'revoke', 'main');
   await send().expect(401);
 });
@@ -69,6 +71,15 @@ test('both doors take a large attachment, and refuse a message over the limit', 
     expect.stringContaining('the limit is 2000000 bytes'),
     expect.stringContaining('MSA|AA'),
   ]);
+});
+
+test('many rows with one code and no sub-id are corrected in their order', async () => {
+  const order = await feed.order([panel]);
+  const values = Array.from({ length: 100 }, (_, index) => String(index));
+  const rows = (status, mark) => values.map((value) => obx(glucose, mark + value, { 11: status }));
+  await feed.send(order.message(rows('F', '<')));
+  await feed.send(order.message(rows('C', '')));
+  expect(await order.shown()).toEqual(values);
 });
 
 test('a connection too many is dropped at once, and idle ones later', async () => {

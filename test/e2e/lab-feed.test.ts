@@ -35,7 +35,7 @@ test('an operator works through the inbox', async () => {
   await handled('The patient now matches');
   expect(await mistyped.shown()).toEqual(['5']);
 
-  await tap(page, 'Assign to an order');
+  await page.getByRole('button', { name: 'Assign to an order' }).first().click();
   await tap(page, new RegExp(lost.number));
   await tap(page, 'Assign and publish');
   await see(page, 'The patient now sees 6');

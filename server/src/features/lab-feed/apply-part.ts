@@ -55,7 +55,10 @@ export async function applyPart(deps: Locked, orderId: string, delivery: Deliver
 
   const obstacle = obstacleTo(delivery, order, now);
   if (obstacle) {
-    if (judged.length === 0 || judged.some(({ verdict }) => verdict !== 'old news')) {
+    // Such as a first report that comes again after its patient was corrected.
+    const isSpentRepeat =
+      arrival.firstId < arrival.id && judged.every(({ verdict }) => verdict === 'old news');
+    if (!isSpentRepeat) {
       await addWaiting(trx, arrival, { reason: obstacle, orderId, part });
     }
     judged = judged.flatMap(despiteObstacle);

@@ -12,7 +12,7 @@ const MAX_HEADER_BYTES = 4096;
 const MAX_SEGMENTS = 5000;
 const MAX_ROWS = 1000;
 const MAX_REQUESTS = 200;
-/** Of any segment but an attachment. */
+/** Not counting an attachment. Notes that follow each other count as one segment. */
 const MAX_SEGMENT_LENGTH = 65_536;
 const SEXES: Record<string, Sex> = { M: 'm', F: 'f', М: 'm', Ж: 'f' };
 
@@ -38,15 +38,18 @@ function charsetOf(msh: Segment, fallback: Charset): Charset {
   throw new Unreadable('Table value not found', cause);
 }
 
+function checkLength(length: number): void {
+  if (length > MAX_SEGMENT_LENGTH) throw overLimit(`${MAX_SEGMENT_LENGTH} characters in a segment`);
+}
+
 function readSegments(bytes: Buffer, charset: Charset): Segment[] {
   const text = decode(bytes, charset);
   const lines = text.split('\r', MAX_SEGMENTS + 1);
   if (lines.length > MAX_SEGMENTS) throw overLimit(`${MAX_SEGMENTS} segments in a message`);
   const read = segmentReader(text, charset);
   return lines.map((line, index) => {
-    if (line.length > MAX_SEGMENT_LENGTH && !/^OBX\W\d*\WED\W/.test(line)) {
-      throw overLimit(`${MAX_SEGMENT_LENGTH} characters in a segment`);
-    }
+    const [name, , type, , , value = ''] = line.split(text.charAt(3), 6);
+    checkLength(line.length - (name === 'OBX' && type === 'ED' ? value.length : 0));
     const segment = read(line);
     // Skipping either would cut a value short.
     if (!/^[A-Z][A-Z\d]{2}$/.test(segment.name) || ['ADD', 'DSC'].includes(segment.name)) {
@@ -128,6 +131,7 @@ function readParts(segments: Segment[]): Part[] {
       notes = row.notes;
     } else if (segment.name === 'NTE') {
       notes.push(segment.text(3));
+      checkLength(notes.reduce((length, note) => length + note.length, 0));
     }
   }
   if (parts.length === 0) throw new Unreadable('Segment sequence error', 'The message has no OBR');

@@ -91,7 +91,7 @@ export function matchCatalogue(requests: Request[], order: FedOrder): MatchedReq
       request.rows.map((row) => ({ filler: request.filler, code: row.code, testId: test?.id })),
     );
     const known =
-      memory.places.find((place) => place.filler === filler && place.service === code) ??
+      memory.places.find((place) => filler && place.filler === filler && place.service === code) ??
       [...memory.places, ...inMessage].findLast(isParent);
     if (known) return tests.find(({ id }) => id === known.testId);
     return reflex ? matched.at(-1)?.test : undefined;
