@@ -1,6 +1,6 @@
 import { parseValue } from '@lab/core/rules/value';
 import { publish } from '@lab/server/features/results/publish';
-import { see, tap, useBrowser, webApp } from '../support/browser';
+import { accessProblems, see, tap, useBrowser, webApp } from '../support/browser';
 import { ok } from '../support/client';
 import { eventually } from '../support/eventually';
 import { useLab } from '../support/lab';
@@ -89,8 +89,11 @@ test('acceptance check 8: two results give a chart with 2 points and a range ban
   await visit([[glucose, '4.2']], { daysAgo: 90 });
   const order = await visit([[glucose, '5.20']]);
   const page = await open('/results');
+  await see(page, '1 out of range');
+  expect(await accessProblems(page)).toEqual([]);
   await tap(page, new RegExp(order.number));
   expect(await rowText(page, /^Glucose/)).toMatch('5.20 mmol/l High Range 3.0–5.0 Earlier 4.2');
+  expect(await accessProblems(page)).toEqual([]);
 
   await tap(page, /^Glucose/);
   await expectLineThrough(page, 2);
@@ -98,6 +101,7 @@ test('acceptance check 8: two results give a chart with 2 points and a range ban
   expect(await page.getByRole('img', { name: /^Chart/ }).getAttribute('aria-label')).toMatch(
     /Glucose: 2 results .* latest 5.20 mmol\/l. Out of range: 1/,
   );
+  expect(await accessProblems(page)).toEqual([]);
   await tap(page, 'About this analyte');
   await see(page, 'The sugar in blood');
   await see(page, 'A recent meal');

@@ -157,7 +157,10 @@ test('awkward values read the same in the API, on screen, in the PDF, the mail a
     );
 
     // PDF.js reads the micro sign as the Greek letter.
-    const printed = words(name, shown, PRINTED[flag], unit, range ?? 'Not set').normalize('NFKC');
+    const printed = words(name, shown, PRINTED[flag], unit, range ?? 'Not set').replace(
+      '\u00b5',
+      '\u03bc',
+    );
     expect(saved).toContain(printed);
     expect(mailed).toContain(printed);
 

@@ -9,7 +9,7 @@ export type Entry = { key: string } & (
   | { kind: 'veil' }
 );
 
-export type Line =
+type Line =
   | (Entry & { first: boolean; last: boolean })
   | { kind: 'heading'; key: string; test: Named | null };
 

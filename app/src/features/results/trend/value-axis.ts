@@ -1,4 +1,4 @@
-export interface ValueAxis {
+interface ValueAxis {
   /** A value's height, from 0 at the bottom of the plot to 1 at its top. */
   share: (value: number) => number;
   ticks: number[];
