@@ -11,6 +11,19 @@ interface Props extends BottomTabBarProps {
   icons: Record<string, LucideIcon>;
 }
 
+/** Sits on the corner of a tab's icon. */
+export function TabBadge({ count }: { count: string | number | undefined }): ReactNode {
+  const styles = useStyles();
+  if (!count) return null;
+  return (
+    <View style={styles.badge}>
+      <Text variant="label" strong color="onAccent" maxFontSizeMultiplier={1}>
+        {count}
+      </Text>
+    </View>
+  );
+}
+
 /** Tabs as wide as their words: equal fifths of a small phone would cut «Результаты». */
 export function TabBar({ state, descriptors, navigation, insets, icons }: Props): ReactNode {
   const styles = useStyles();
@@ -47,13 +60,7 @@ export function TabBar({ state, descriptors, navigation, insets, icons }: Props)
               >
                 {title}
               </Text>
-              {!!tabBarBadge && (
-                <View style={styles.badge}>
-                  <Text variant="label" strong color="onAccent" maxFontSizeMultiplier={1}>
-                    {tabBarBadge}
-                  </Text>
-                </View>
-              )}
+              <TabBadge count={tabBarBadge} />
             </Touchable>
           );
         })}

@@ -1,16 +1,12 @@
 import type { WaitingItem } from '@lab/core/api/lab-feed';
-import { reason } from '@lab/core/api/results-entry';
 import { revalidateLogic, useStore } from '@tanstack/react-form';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
 import { ErrorBanner } from '../../ui/banner';
 import { useAppForm } from '../../ui/form';
-import { NO_EXPLANATION } from '../operator/entry/review-step';
+import { CHANGE_KINDS, explained, NO_EXPLANATION } from '../operator/entry/explanation';
 import { useRelease } from './use-release';
 import { WaitingValues } from './waiting-values';
-
-const explained = z.object({ kind: z.string().min(1, 'Choose one of the two'), reason });
 
 export function ReplaceSheet({
   item,
@@ -29,7 +25,7 @@ export function ReplaceSheet({
       release.mutate({ replacement: { reason, withdraw: kind === 'withdrawal' } }),
   });
   const withdraws = useStore(form.store, ({ values }) => values.kind === 'withdrawal');
-  const kinds = (['correction', 'withdrawal'] as const).map((value) => ({
+  const kinds = CHANGE_KINDS.map((value) => ({
     value,
     label: t(`operator:review.${value}.label`),
   }));

@@ -1,9 +1,9 @@
 import { countWaiting, listWaiting, type WaitingItem } from '@lab/core/api/lab-feed';
 import { useInfiniteQuery, useQuery, type UseInfiniteQueryResult } from '@tanstack/react-query';
 import { useApi } from '../../infra/services';
+import { LIVE } from '../operator/desk-queries';
 
 const PAGE_SIZE = 20;
-const LIVE = { refetchInterval: 15_000, staleTime: 0, gcTime: 0 };
 
 export function useWaiting(): UseInfiniteQueryResult<WaitingItem[]> {
   const api = useApi();

@@ -16,7 +16,7 @@ import type { Api } from '../../infra/api';
 import { useApi } from '../../infra/services';
 
 // Several people work on the same orders, so nothing is shown from an earlier visit.
-const LIVE = { refetchInterval: 15_000, staleTime: 0, gcTime: 0 };
+export const LIVE = { refetchInterval: 15_000, staleTime: 0, gcTime: 0 };
 
 /** Once the sample is taken, the patient and their ranges come in one answer and can't disagree. */
 type DeskOrder = { order: Order } | EntrySheet;

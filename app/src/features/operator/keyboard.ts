@@ -8,4 +8,4 @@ export const enterField = (field: TextInput | null | undefined): void => field?.
 
 export const dropFocus = (): void => Keyboard.dismiss();
 
-export const focusButton: (button: View | null) => void = dropFocus;
+export const focusButton: (button: View | null) => void = () => Keyboard.dismiss();

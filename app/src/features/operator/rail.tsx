@@ -9,9 +9,11 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import { Icon } from '../../ui/icon';
 import { Column } from '../../ui/layout';
 import { Logo } from '../../ui/logo';
+import { TabBadge } from '../../ui/tab-bar';
 import { Text } from '../../ui/text';
 import { makeStyles, radius, size, space } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
+import { useWaitingBadge } from '../lab-feed/use-waiting';
 import { LanguageSheet } from '../profile/language-sheet';
 import { DESK_SECTIONS } from './desk-sections';
 import { RAIL_WIDTH } from './desk-width';
@@ -20,12 +22,13 @@ import { useLeaveDesk } from './use-leave-desk';
 interface ItemProps {
   icon: LucideIcon;
   label: string;
+  badge?: string;
   /** Makes the item a tab. */
   selected?: boolean;
   onPress: () => unknown;
 }
 
-function RailItem({ icon, label, selected, onPress }: ItemProps): ReactNode {
+function RailItem({ icon, label, badge, selected, onPress }: ItemProps): ReactNode {
   const styles = useStyles();
   const ink = selected ? 'accent' : 'muted';
   return (
@@ -47,6 +50,7 @@ function RailItem({ icon, label, selected, onPress }: ItemProps): ReactNode {
       >
         {label}
       </Text>
+      <TabBadge count={badge} />
     </Touchable>
   );
 }
@@ -62,6 +66,7 @@ export function Rail({ section, covered }: Props): ReactNode {
   const styles = useStyles();
   const router = useRouter();
   const leave = useLeaveDesk();
+  const waiting = useWaitingBadge();
   const [choosingLanguage, setChoosingLanguage] = useState(false);
   return (
     <SafeAreaView edges={['top', 'bottom']} role="navigation" style={styles.rail}>
@@ -69,11 +74,12 @@ export function Rail({ section, covered }: Props): ReactNode {
         <Logo />
       </Column>
       <Column role="tablist" grow gap="lg" style={styles.sections}>
-        {DESK_SECTIONS.map(({ href, label, icon }) => (
+        {DESK_SECTIONS.map(({ route, href, label, icon }) => (
           <RailItem
             key={href}
             icon={icon}
             label={t(label)}
+            badge={route === 'feed' ? waiting : undefined}
             selected={href === section}
             onPress={() => (covered ? router.dismissTo(href) : router.navigate(href))}
           />

@@ -9,8 +9,9 @@ import { IconButton } from '../../../ui/icon-button';
 import { dropFocus } from '../keyboard';
 import type { DraftStore } from './draft-store';
 import { EntryStep } from './entry-step';
+import { NO_EXPLANATION } from './explanation';
 import { useDraftStore } from './open-drafts';
-import { NO_EXPLANATION, ReviewStep } from './review-step';
+import { ReviewStep } from './review-step';
 
 interface Props {
   sheet: EntrySheet;

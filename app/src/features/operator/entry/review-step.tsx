@@ -1,11 +1,10 @@
-import { publishResults, reason, type EntrySheet } from '@lab/core/api/results-entry';
+import { publishResults, type EntrySheet } from '@lab/core/api/results-entry';
 import { asWithdrawal, toResultEntry, type Change } from '@lab/core/rules/draft-entry';
 import { revalidateLogic, useStore } from '@tanstack/react-form';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import Send from 'lucide-react-native/icons/send';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
 import { useApi } from '../../../infra/services';
 import { Banner, ErrorBanner } from '../../../ui/banner';
 import { Button } from '../../../ui/button';
@@ -21,15 +20,9 @@ import { useShortcuts } from '../keyboard';
 import { ActionBar } from '../order/action-bar';
 import { OrderFrame } from '../order/order-frame';
 import { useJustShown } from '../use-just-shown';
+import { CHANGE_KINDS, explained, NO_EXPLANATION, type Explanation } from './explanation';
 import { ReviewLines } from './review-lines';
 import { StepHeading } from './step-heading';
-
-const KINDS = ['correction', 'withdrawal'] as const;
-
-/** Why published values change. Neither kind is preselected: a wrong one would leak a value. */
-const explained = z.object({ kind: z.string().min(1, 'Choose one of the two'), reason });
-type Explanation = z.infer<typeof explained>;
-export const NO_EXPLANATION: Explanation = { kind: '', reason: '' };
 
 interface Props {
   sheet: EntrySheet;
@@ -58,7 +51,9 @@ export function ReviewStep({ sheet, changes, outdated, explanation, onLeave }: P
       publish.mutate(value, { onSuccess: finish });
     },
   });
-  const kind = useStore(form.store, ({ values }) => KINDS.find((each) => each === values.kind));
+  const kind = useStore(form.store, ({ values }) =>
+    CHANGE_KINDS.find((each) => each === values.kind),
+  );
   const planned: Change[] = kind === 'withdrawal' ? changes.map(asWithdrawal) : changes;
   const publish = useDeskChange(({ reason }: Explanation): Promise<unknown> => {
     const body = {
@@ -133,7 +128,10 @@ export function ReviewStep({ sheet, changes, outdated, explanation, onLeave }: P
                   <field.Choice
                     hideLabel
                     label={t('review.which')}
-                    options={KINDS.map((value) => ({ value, label: t(`review.${value}.label`) }))}
+                    options={CHANGE_KINDS.map((value) => ({
+                      value,
+                      label: t(`review.${value}.label`),
+                    }))}
                   />
                 )}
               </form.AppField>
