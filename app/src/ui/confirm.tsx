@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, Modal, ScrollView, View } from 'react-native';
+import { Keyboard, ScrollView, View } from 'react-native';
 import { proxy, useSnapshot } from 'valtio';
 import { Button } from './button';
+import { DialogLayer } from './layer';
 import { Row } from './layout';
 import { Text } from './text';
 import { makeStyles, radius, size, space } from './theme';
@@ -38,13 +39,7 @@ export function ConfirmDialog(): ReactNode {
   const { open } = useSnapshot(dialog);
   if (!open) return null;
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={open.title}
-      onRequestClose={dismissQuestion}
-    >
+    <DialogLayer label={open.title} onBack={dismissQuestion}>
       <ScrollView style={styles.scrim} contentContainerStyle={styles.centred}>
         <View style={styles.dialog}>
           <Text role="heading" aria-level={2} variant="heading">
@@ -67,7 +62,7 @@ export function ConfirmDialog(): ReactNode {
           </Row>
         </View>
       </ScrollView>
-    </Modal>
+    </DialogLayer>
   );
 }
 

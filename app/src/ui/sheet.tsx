@@ -3,7 +3,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   KeyboardAvoidingView,
-  Modal,
   ScrollView,
   StyleSheet,
   useWindowDimensions,
@@ -13,6 +12,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { confirm } from './confirm';
 import { GutterContext } from './gutter';
 import { IconButton } from './icon-button';
+import { SheetLayer } from './layer';
 import { Column, Row } from './layout';
 import { Overlays } from './overlays';
 import { Text } from './text';
@@ -47,16 +47,10 @@ export function Sheet({ title, onClose, children, footer, tall, dirty }: Props):
   }
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      aria-label={title}
-      onRequestClose={() => void close()}
-    >
+    <SheetLayer label={title} onBack={() => void close()}>
       <KeyboardAvoidingView
         behavior="padding"
+        onAccessibilityEscape={() => void close()}
         style={[styles.scrim, wide && styles.centred, { paddingTop: insets.top + space.xl }]}
       >
         <View
@@ -93,7 +87,7 @@ export function Sheet({ title, onClose, children, footer, tall, dirty }: Props):
         </View>
       </KeyboardAvoidingView>
       <Overlays />
-    </Modal>
+    </SheetLayer>
   );
 }
 

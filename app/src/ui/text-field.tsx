@@ -34,6 +34,8 @@ export function TextField(props: TextFieldProps): ReactNode {
           maxFontSizeMultiplier={2}
           placeholderTextColor={colors.muted}
           cursorColor={colors.accent}
+          // iOS keeps the caret above the keyboard only in a field that does not itself scroll.
+          {...(input.multiline && { scrollEnabled: input.numberOfLines !== undefined })}
           {...input}
           style={[styles.input, input.multiline && styles.multiline, style]}
           onFocus={(event) => {

@@ -1,34 +1,20 @@
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Modal, Platform, ScrollView, View } from 'react-native';
-import { FullWindowOverlay } from 'react-native-screens';
+import { BackHandler, ScrollView, View } from 'react-native';
 import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
+import { CoverLayer } from '../../ui/layer';
 import { makeStyles, space } from '../../ui/theme';
 import { useSignOut } from '../sign-in/use-sign-out';
 import { useLock } from './use-lock';
-
-/** Covers open sheets too. iOS can't present a second modal beside one that is showing. */
-function AboveEverything({ children }: { children: ReactNode }): ReactNode {
-  if (Platform.OS === 'ios') return <FullWindowOverlay>{children}</FullWindowOverlay>;
-  return (
-    <Modal
-      statusBarTranslucent
-      navigationBarTranslucent
-      onRequestClose={() => BackHandler.exitApp()}
-    >
-      {children}
-    </Modal>
-  );
-}
 
 /** Hides its screens while locked. They stay mounted, so nothing typed is lost. */
 export function AppLock({ children }: { children: ReactNode }): ReactNode {
   const { t } = useTranslation(['account', 'common']);
   const styles = useStyles();
   const signOut = useSignOut();
-  const { locked, unlock } = useLock();
+  const { locked, covered, unlock } = useLock();
   return (
     <>
       <View
@@ -38,17 +24,21 @@ export function AppLock({ children }: { children: ReactNode }): ReactNode {
       >
         {children}
       </View>
-      {locked && (
-        <AboveEverything>
-          <ScrollView style={styles.cover} contentContainerStyle={styles.centred}>
-            <EmptyState
-              icon={LockKeyhole}
-              title={t('lock.title')}
-              action={{ label: t('lock.unlock'), onPress: unlock }}
-            />
-            <Button variant="text" label={t('common:signOut')} onPress={signOut} />
+      {covered && (
+        <CoverLayer label={t('lock.title')} onBack={() => BackHandler.exitApp()}>
+          <ScrollView testID="cover" style={styles.cover} contentContainerStyle={styles.centred}>
+            {locked && (
+              <>
+                <EmptyState
+                  icon={LockKeyhole}
+                  title={t('lock.title')}
+                  action={{ label: t('lock.unlock'), onPress: unlock }}
+                />
+                <Button variant="text" label={t('common:signOut')} onPress={signOut} />
+              </>
+            )}
           </ScrollView>
-        </AboveEverything>
+        </CoverLayer>
       )}
     </>
   );

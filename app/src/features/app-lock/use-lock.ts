@@ -19,9 +19,11 @@ function hideFromSwitcher(): () => void {
 }
 
 /** With the app lock on, the app is locked at launch and whenever it has been left. */
-export function useLock(): { locked: boolean; unlock: () => void } {
+export function useLock(): { locked: boolean; covered: boolean; unlock: () => void } {
   const { enabled } = useSnapshot(appLock);
   const [locked, setLocked] = useState(enabled);
+  // iOS blurs only what lies under an open sheet, but lets the app draw while in its switcher.
+  const [inSwitcher, setInSwitcher] = useState(false);
   const unlock = useCallback(() => {
     void askToUnlock().then((unlocked) => unlocked && setLocked(false));
   }, []);
@@ -35,6 +37,7 @@ export function useLock(): { locked: boolean; unlock: () => void } {
     const showInSwitcher = hideFromSwitcher();
     let left = false;
     const changes = AppState.addEventListener('change', (state) => {
+      setInSwitcher(state === 'inactive' && !isPrompting());
       if (state === 'background' && !isPrompting()) {
         left = true;
         Keyboard.dismiss();
@@ -50,5 +53,5 @@ export function useLock(): { locked: boolean; unlock: () => void } {
     };
   }, [enabled, unlock]);
 
-  return { locked, unlock };
+  return { locked, covered: locked || (enabled && inSwitcher), unlock };
 }

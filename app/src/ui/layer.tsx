@@ -1,0 +1,62 @@
+import { createContext, use, useLayoutEffect, type ReactNode } from 'react';
+import { Keyboard, Modal, Platform, StyleSheet, View } from 'react-native';
+import { FullWindowOverlay } from 'react-native-screens';
+
+// iOS gets one native modal at a time. It drops a modal that opens while another is closing, and
+// if two close together the lower one stays on screen for good, over a frozen app.
+
+interface Props {
+  label: string;
+  /** Android's back button, or a keyboard's Escape. */
+  onBack: () => void;
+  children: ReactNode;
+}
+
+const InsideModal = createContext(false);
+
+function NativeModal({ label, onBack, fades, children }: Props & { fades?: boolean }): ReactNode {
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
+      animationType={fades ? 'fade' : 'none'}
+      aria-label={label}
+      onRequestClose={onBack}
+    >
+      <InsideModal value>{children}</InsideModal>
+    </Modal>
+  );
+}
+
+function OverWindow({ children }: Props): ReactNode {
+  // Unlike a modal, it would leave the keyboard of the field below open on top of it.
+  useLayoutEffect(() => Keyboard.dismiss(), []);
+  return <FullWindowOverlay>{children}</FullWindowOverlay>;
+}
+
+/** Above the screen, or above the sheet that it is inside. */
+export function SheetLayer(props: Props): ReactNode {
+  const isSecond = use(InsideModal) && Platform.OS === 'ios';
+  return isSecond ? <OverWindow {...props} /> : <NativeModal fades {...props} />;
+}
+
+/** Above its siblings, in a parent that fills the window. */
+export function DialogLayer(props: Props): ReactNode {
+  if (Platform.OS !== 'ios') return <NativeModal {...props} />;
+  return (
+    <View
+      accessibilityViewIsModal
+      onAccessibilityEscape={props.onBack}
+      style={StyleSheet.absoluteFill}
+    >
+      {props.children}
+    </View>
+  );
+}
+
+/** Above whatever is open, wherever that is. */
+export function CoverLayer(props: Props): ReactNode {
+  return Platform.OS === 'ios' ? <OverWindow {...props} /> : <NativeModal {...props} />;
+}
