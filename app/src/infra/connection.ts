@@ -3,32 +3,57 @@ import { focusManager, onlineManager } from '@tanstack/react-query';
 import { useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 
+const PROBE_TIMEOUT_MS = 10_000;
+const PROBE_EVERY_MS = { online: 60_000, offline: 5_000 };
+
+let server: string | undefined;
+/** The probe whose answer still counts. */
+let underWay: AbortController | undefined;
+let nextProbe: ReturnType<typeof setTimeout> | undefined;
+
+function conclude(online: boolean): void {
+  underWay = undefined;
+  clearTimeout(nextProbe);
+  if (server) nextProbe = setTimeout(probe, PROBE_EVERY_MS[online ? 'online' : 'offline']);
+  onlineManager.setOnline(online);
+}
+
+function probe(): void {
+  if (!server) return;
+  const attempt = (underWay = new AbortController());
+  const deadline = setTimeout(() => attempt.abort(), PROBE_TIMEOUT_MS);
+  void fetch(`${server}/health`, { method: 'HEAD', signal: attempt.signal })
+    .catch(() => undefined)
+    .then((response) => {
+      clearTimeout(deadline);
+      if (underWay === attempt) conclude(response?.status === 200);
+    });
+}
+
 /** Tells the queries when our server can be reached and when the app is in front. */
-export function watchConnection(server: string): () => void {
-  NetInfo.configure({
-    // By default a phone would probe a third party, which says nothing of our server.
-    useNativeReachability: false,
-    reachabilityUrl: `${server}/health`,
-    reachabilityRequestTimeout: 10_000,
-    reachabilityTest: (response) => Promise.resolve(response.status === 200),
-  });
-  const stopProbing = NetInfo.addEventListener(({ isInternetReachable }) => {
-    if (typeof isInternetReachable === 'boolean') onlineManager.setOnline(isInternetReachable);
-  });
-  const appState = AppState.addEventListener('change', (state) =>
-    focusManager.setFocused(state === 'active'),
+export function watchConnection(url: string): () => void {
+  server = url;
+  // NetInfo's own probe won't do: on Android, whether Google answers overrides its outcome.
+  NetInfo.configure({ reachabilityShouldRun: () => false });
+  const stopListening = NetInfo.addEventListener(({ isConnected }) =>
+    isConnected === false ? conclude(false) : probe(),
   );
+  const appState = AppState.addEventListener('change', (state) => {
+    if (state === 'active') probe();
+    focusManager.setFocused(state === 'active');
+  });
   return () => {
-    stopProbing();
+    server = undefined;
+    stopListening();
     appState.remove();
   };
 }
 
-export const noteAnswer = (): void => onlineManager.setOnline(true);
+export const noteAnswer = (): void => conclude(true);
 
-/** One lost request proves little, so the probe decides, at once instead of within a minute. */
+/** One lost request proves little, so a probe decides. */
 export function noteSilence(): void {
-  if (onlineManager.isOnline()) void NetInfo.refresh();
+  if (onlineManager.isOnline() && !underWay) probe();
 }
 
 const subscribe = (listener: () => void): (() => void) => onlineManager.subscribe(listener);

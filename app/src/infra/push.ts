@@ -39,7 +39,8 @@ Notifications.setNotificationHandler({
     Promise.resolve({
       shouldShowBanner: true,
       shouldShowList: true,
-      shouldPlaySound: false,
+      // Android shows no banner for a silent one.
+      shouldPlaySound: true,
       shouldSetBadge: false,
     }),
 });
@@ -113,7 +114,7 @@ function useDeviceRegistration(): void {
     return () => {
       changes.remove();
       if (session.account) return;
-      // After a sign-out with no network, the server still holds this device's token.
+      // The server may not hear of the sign-out for a while.
       void Promise.allSettled([
         Notifications.unregisterForNotificationsAsync(),
         Notifications.dismissAllNotificationsAsync(),

@@ -37,7 +37,9 @@ export async function sendRequest<Answer>(
   request: Outgoing,
   { read, large }: Reader<Answer>,
 ): Promise<Answer> {
-  const body = request.body === undefined ? undefined : JSON.stringify(request.body);
+  // iOS may label a POST with no type as a form, which the server refuses.
+  const fields = request.body ?? (method === 'POST' ? {} : undefined);
+  const body = fields === undefined ? undefined : JSON.stringify(fields);
   const deadline = new AbortController();
   let timer = setTimeout(() => deadline.abort(), TIMEOUT_MS);
   try {
