@@ -8,15 +8,6 @@ declare module '@tanstack/react-query' {
   }
 }
 
-/** Raise it only when the app can no longer read what it stored: an update alone loses nothing. */
-const FORMAT = 1;
-
-/** Apart from the data, so that an unchanged answer of megabytes is not written again. */
-interface Stamp {
-  format: number;
-  updatedAt: number;
-}
-
 export interface QueryCache {
   client: QueryClient;
   close: () => void;
@@ -29,12 +20,12 @@ export function openQueryCache({ mayStore }: { mayStore: boolean }): QueryCache 
 
   async function restore(query: Query): Promise<void> {
     const store = storeOf(query);
-    const stamp = await store?.read<Stamp>(`stamp${query.queryHash}`);
-    if (stamp?.format !== FORMAT) return;
+    const updatedAt = await store?.read<number>(`time${query.queryHash}`);
+    if (!updatedAt) return;
     const data = await store?.read(`data${query.queryHash}`);
     if (data === undefined || query.state.data !== undefined) return;
     storedData.set(query, data);
-    client.setQueryData(query.queryKey, data, { updatedAt: stamp.updatedAt });
+    client.setQueryData(query.queryKey, data, { updatedAt });
   }
 
   async function save(query: Query): Promise<void> {
@@ -43,10 +34,8 @@ export function openQueryCache({ mayStore }: { mayStore: boolean }): QueryCache 
       if (!(await storeOf(query)?.write(`data${query.queryHash}`, data))) return;
       storedData.set(query, data);
     }
-    await storeOf(query)?.write(`stamp${query.queryHash}`, {
-      format: FORMAT,
-      updatedAt,
-    } satisfies Stamp);
+    // Apart from the data, so that an unchanged answer of megabytes is not written again.
+    await storeOf(query)?.write(`time${query.queryHash}`, updatedAt);
   }
 
   const client = new QueryClient({

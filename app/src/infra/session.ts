@@ -2,7 +2,7 @@ import type { User } from '@lab/core/api/account';
 import { proxy, ref } from 'valtio';
 import { resetAccountState, restoreAccountState } from './account-state';
 import { openQueryCache } from './query-cache';
-import { dropFilesExcept } from './storage/saved-files';
+import { dropAllFiles } from './storage/saved-files';
 import { stores } from './storage/stores';
 
 interface Account {
@@ -26,8 +26,7 @@ function switchTo(account: Account | null): void {
 
 async function wipeDevice(): Promise<void> {
   resetAccountState();
-  await Promise.all([stores.token.clear(), stores.personal.clear()]);
-  dropFilesExcept([]);
+  await Promise.all([stores.token.clear(), stores.personal.clear(), dropAllFiles()]);
 }
 
 export async function beginSession({ token, user }: Account): Promise<void> {

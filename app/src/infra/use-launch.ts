@@ -8,14 +8,20 @@ import { watchConnection } from './connection';
 import { sendRequest } from './send-request';
 import { useApi } from './services';
 import { restoreSession } from './session';
+import { watchSignOuts } from './sign-outs';
+import { dropSharedCopies } from './storage/share-file';
 
 /** True once the fonts, the language and the last session are loaded. */
 export function useLaunch(): boolean {
   const { url } = useApi();
   const [ready, setReady] = useState(false);
 
+  useEffect(() => watchConnection(url), [url]);
+  useEffect(() => watchSignOuts(url), [url]);
+  // The last launch may have been killed before it could.
+  useEffect(dropSharedCopies, []);
+
   useEffect(() => {
-    const stopWatching = watchConnection(url);
     const fetchUser = (token: string): Promise<User> =>
       sendRequest<User>(
         url,
@@ -28,7 +34,6 @@ export function useLaunch(): boolean {
       restoreLanguage(),
       restoreSession(fetchUser),
     ]).then(() => setReady(true));
-    return stopWatching;
   }, [url]);
 
   return ready;

@@ -1,11 +1,12 @@
-import { signOut } from '@lab/core/api/auth';
 import { useApi } from '../../infra/services';
-import { endSession } from '../../infra/session';
+import { endSession, session } from '../../infra/session';
+import { signOutOnServer } from '../../infra/sign-outs';
 
-/** Wipes the device at once, whether or not the server can be told. */
+/** Wipes the device at once, without waiting for the server. */
 export function useSignOut(): () => Promise<void> {
-  const api = useApi();
-  return async () => {
-    await Promise.allSettled([api.call(signOut), endSession()]);
+  const { url } = useApi();
+  return () => {
+    if (session.account) void signOutOnServer(url, session.account.token);
+    return endSession();
   };
 }

@@ -1,3 +1,6 @@
+import { pack, unpack } from './format';
+import { takeTurns } from './take-turns';
+
 /** JSON values by key. What can't be read counts as absent. */
 export interface Store {
   read: <Value>(key: string) => Promise<Value | undefined>;
@@ -16,27 +19,17 @@ export interface Shelf {
 
 /** A full disk or a browser that forbids storage must not stop the app, so nothing here throws. */
 export function createStore(shelf: Shelf): Store {
-  // One step at a time: a write that began before a wipe must not land after it.
-  let last: Promise<unknown> = Promise.resolve();
-  function inTurn<Outcome>(
-    step: () => Promise<Outcome> | Outcome,
-    onFailure: Outcome,
-  ): Promise<Outcome> {
-    const outcome = last.then(step).catch(() => onFailure);
-    last = outcome;
-    return outcome;
-  }
-
+  const inTurn = takeTurns();
   return {
     read: <Value>(key: string) =>
       inTurn(async () => {
         const text = await shelf.get(key);
-        return text ? (JSON.parse(text) as Value) : undefined;
+        return text ? (unpack(text, key) as Value) : undefined;
       }, undefined),
     write: (key, value) =>
       inTurn(async () => {
         try {
-          await shelf.set(key, JSON.stringify(value));
+          await shelf.set(key, pack(value));
           return true;
         } catch {
           // The older value may hold a result that has since been withdrawn.

@@ -1,64 +1,31 @@
-import { aesDecryptAsync, aesEncryptAsync, AESEncryptionKey, AESSealedData } from 'expo-crypto';
-import * as SecureStore from 'expo-secure-store';
+import { Paths } from 'expo-file-system';
 import { openFolder } from './folder';
+import { keychain } from './keychain';
+import { sealFolder } from './seal-folder';
 import { createStore, type Shelf } from './store';
 
-// Left out of backups, so a copy of the encrypted files is of no use on another device.
-const THIS_DEVICE = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
-const CACHE_KEY = 'cache-key';
-
-const keychain: Shelf = {
-  get: (key) => SecureStore.getItemAsync(key, THIS_DEVICE),
-  set: (key, text) => SecureStore.setItemAsync(key, text, THIS_DEVICE),
-  remove: (key) => SecureStore.deleteItemAsync(key, THIS_DEVICE),
-  // The keychain can't be listed; the token is all that its store holds.
-  clear: () => keychain.remove('token'),
-};
+/** The keychain can't be listed, so each of its stores holds one known key. */
+const secret = (key: string): Shelf => ({ ...keychain, clear: () => keychain.remove(key) });
 
 function plainFiles(): Shelf {
-  const folder = openFolder('public');
+  const folder = openFolder(Paths.document, 'public');
   return { ...folder, get: (name) => folder.find(name)?.text() };
 }
 
-async function loadKey(): Promise<AESEncryptionKey> {
-  const stored = await keychain.get(CACHE_KEY);
-  if (stored) return AESEncryptionKey.import(stored, 'hex');
-  const key = await AESEncryptionKey.generate();
-  await keychain.set(CACHE_KEY, await key.encoded('hex'));
-  return key;
-}
-
-function encryptedFiles(): Shelf {
-  const folder = openFolder('personal');
-  let key: AESEncryptionKey | undefined;
+function sealedFiles(): Shelf {
+  const folder = openFolder(Paths.document, 'personal');
+  const sealed = sealFolder(folder);
   return {
-    async get(name) {
-      const sealed = await folder.find(name)?.bytes();
-      if (!sealed) return undefined;
-      key ??= await loadKey();
-      return new TextDecoder().decode(
-        await aesDecryptAsync(AESSealedData.fromCombined(sealed), key),
-      );
-    },
-    async set(name, text) {
-      key ??= await loadKey();
-      const sealed = await aesEncryptAsync(new TextEncoder().encode(text), key);
-      folder.set(name, await sealed.combined());
-    },
+    get: (name) => sealed.get(name).then((bytes) => bytes && new TextDecoder().decode(bytes)),
+    set: (name, text) => sealed.set(name, new TextEncoder().encode(text)),
     remove: folder.remove,
-    async clear() {
-      key = undefined;
-      try {
-        folder.clear();
-      } finally {
-        await keychain.remove(CACHE_KEY);
-      }
-    },
+    clear: sealed.clear,
   };
 }
 
 export const stores = {
-  token: createStore(keychain),
-  personal: createStore(encryptedFiles()),
+  token: createStore(secret('token')),
+  signOuts: createStore(secret('sign-outs')),
+  personal: createStore(sealedFiles()),
   public: createStore(plainFiles()),
 };

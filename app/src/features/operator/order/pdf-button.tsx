@@ -5,7 +5,7 @@ import Download from 'lucide-react-native/icons/download';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApi } from '../../../infra/services';
-import { dropFilesExcept, saveFile } from '../../../infra/storage/saved-files';
+import { shareFile } from '../../../infra/storage/share-file';
 import { Button } from '../../../ui/button';
 import { useErrorToast } from '../../../ui/use-error-toast';
 
@@ -13,10 +13,8 @@ export function PdfButton({ order: { id } }: { order: Order }): ReactNode {
   const { t } = useTranslation('results');
   const api = useApi();
   const save = useMutation({
-    mutationFn: () => saveFile(id, () => api.download(getReportPdf, { params: { id } })),
+    mutationFn: () => api.download(getReportPdf, { params: { id } }).then(shareFile),
     onError: useErrorToast(),
-    // No patient's report stays on an operator's device.
-    onSettled: () => dropFilesExcept([]),
   });
   return (
     <Button

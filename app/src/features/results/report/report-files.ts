@@ -43,7 +43,7 @@ export function useStaleFilesDropped(): void {
   const { locale } = useMe();
   useEffect(() => {
     if (!data) return;
-    dropFilesExcept(
+    void dropFilesExcept(
       data.flatMap(({ report }) =>
         report ? [keyOf(report, locale, 'pdf'), keyOf(report, locale, 'fhir')] : [],
       ),

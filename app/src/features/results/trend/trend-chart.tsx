@@ -78,6 +78,7 @@ export function TrendChart({ results, timezone, picked, onPick }: Props): ReactN
         accessible
         role="img"
         aria-label={summary}
+        testID="trend-chart"
         style={styles.frame}
         // A screen further back in a browser's stack has no width.
         onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || width)}
