@@ -1,69 +1,44 @@
 import { usePhone } from '../support/phone';
 
-const mockLocation = {};
-
-jest.mock('expo-location', () => {
-  const permission = async () => ({
-    status: mockLocation.permission,
-    canAskAgain: mockLocation.permission !== 'denied',
-  });
-  return {
-    ...jest.requireActual('expo-location'),
-    hasServicesEnabledAsync: async () => mockLocation.on,
-    getForegroundPermissionsAsync: permission,
-    requestForegroundPermissionsAsync() {
-      mockLocation.permission = mockLocation.answer;
-      return permission();
-    },
-    getLastKnownPositionAsync: async () => null,
-    getCurrentPositionAsync: async () => ({ coords: { latitude: 55.74, longitude: 37.62 } }),
-  };
-});
-
 const { lab, phone } = usePhone();
-
-async function openOffices(location) {
-  Object.assign(mockLocation, { on: true, ...location });
-  const patient = await lab.patient();
-  phone.launch();
-  await phone.signIn(patient.user.phone);
-  await phone.tap('Offices', 'tab');
-}
 
 async function changeInSettings(location) {
   await phone.leave();
-  Object.assign(mockLocation, location);
+  Object.assign(phone.device.location, location);
   await phone.comeBack();
 }
 
-test('location is asked for on a tap, and a change in the settings is noticed on return', async () => {
-  await openOffices({ permission: 'undetermined', answer: 'denied' });
+async function shownMap() {
+  const frame = await phone.layOut('map-frame');
+  return phone.until(() => frame.findByType('MapView'));
+}
+
+test('location is asked for on a tap; then the map shows an office, which is called and routed to', async () => {
+  const [me, office] = [55.74, 55.75].map((latitude) => ({ latitude, longitude: 37.62 }));
+  Object.assign(phone.device.location, { answer: 'denied', position: me });
+  phone.launch();
+  await phone.signIn((await lab.patient()).user.phone);
+  await phone.tap('Offices', 'tab');
   await phone.see('Enable location for nearest offices');
-  expect(mockLocation.permission).toBe('undetermined');
+  expect(phone.device.location.permission).toBe('undetermined');
   await phone.tap('Allow location');
   await phone.see('Open settings');
   await changeInSettings({ permission: 'granted', on: false });
   await phone.see('Location is switched off');
   await changeInSettings({ on: true });
   await phone.see('1.1 km');
-});
 
-test("an office is called, and its route is drawn inside the map's first view", async () => {
-  await openOffices({ permission: 'granted' });
-  await phone.see('1.1 km');
+  await phone.tap('Map', 'radio');
+  const pins = (await shownMap()).findAllByType('Marker');
+  expect(pins.map(({ props }) => props.coordinate)).toEqual([me, office]);
+  await phone.tap('ул. Садовая, 12');
   await phone.tap(/^Call/);
   await phone.tap(/^Route/);
   await phone.see('1.1 km on foot');
 
-  // Nothing is laid out under Jest.
-  const layout = { width: 390, height: 400 };
-  phone.screen.getByTestId('map-frame').props.onLayout({ nativeEvent: { layout } });
-  const map = await phone.until(() => phone.screen.UNSAFE_getByType('MapView'));
+  const map = await shownMap();
   const { latitude, latitudeDelta } = map.props.initialRegion;
-  expect(map.findByType('Polyline').props.coordinates).toEqual([
-    { latitude: 55.74, longitude: 37.62 },
-    { latitude: 55.75, longitude: 37.62 },
-  ]);
+  expect(map.findByType('Polyline').props.coordinates).toEqual([me, office]);
   expect(latitude).toBeCloseTo(55.745, 4);
   expect(latitudeDelta).toBeGreaterThan(0.01);
   expect(latitudeDelta).toBeLessThan(0.02);

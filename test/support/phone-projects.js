@@ -15,6 +15,18 @@ const UNTRANSFORMED = [
   'kdbush',
 ];
 
+const swc = (parser) => [
+  '@swc/jest',
+  {
+    sourceMaps: true,
+    jsc: {
+      parser,
+      target: 'es2022',
+      transform: { react: { runtime: 'automatic' }, useDefineForClassFields: false },
+    },
+  },
+];
+
 export const phoneProjects = ['ios', 'android'].map((platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
@@ -24,14 +36,20 @@ export const phoneProjects = ['ios', 'android'].map((platform) => ({
   setupFiles: ['<rootDir>/test/support/phone/native-modules.ts'],
   modulePathIgnorePatterns: ['<rootDir>/.cache'],
   transform: {
-    '\\.m?[jt]sx?$': [
+    // Babel is many times slower, so it gets only what is written in Flow.
+    '/node_modules/@?react-native/.+\\.js$': [
       'babel-jest',
-      { presets: ['babel-preset-expo'], caller: { name: 'metro', bundler: 'jest', platform } },
+      {
+        presets: ['babel-preset-expo'],
+        caller: { name: 'metro', bundler: 'jest', platform, engine: 'hermes' },
+      },
     ],
+    '\\.m?jsx?$': swc({ syntax: 'ecmascript', jsx: true }),
+    '\\.ts$': swc({ syntax: 'typescript' }),
+    '\\.tsx$': swc({ syntax: 'typescript', tsx: true }),
   },
   transformIgnorePatterns: [
     `/node_modules/(?!(${UNTRANSFORMED.join('|')}))`,
     '/node_modules/@react-native/babel-preset/',
-    '/node_modules/react-native-(reanimated|worklets)/plugin/',
   ],
 }));

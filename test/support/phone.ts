@@ -1,5 +1,7 @@
 import { startApp } from './phone/app-process';
+import { unseal } from './phone/crypto';
 import { device, emit, newDevice } from './phone/device';
+import { nativeFaults } from './phone/native-rules';
 
 const FIRST_LAUNCH_TIMEOUT_MS = 600_000;
 
@@ -21,7 +23,7 @@ export function usePhone(labOptions) {
 
   // Babel's first pass over the app can block for a minute, which would time out a running server.
   beforeAll(async () => {
-    device.online = false;
+    device.network = 'none';
     phone.launch();
     await phone.screen.findByText('Get code', {}, { timeout: FIRST_LAUNCH_TIMEOUT_MS });
     phone.kill();
@@ -34,7 +36,8 @@ export function usePhone(labOptions) {
   const lab = globalThis.node.useLab(labOptions, { beforeAll, afterEach, afterAll, expect });
 
   const patience = {
-    timeout: 30_000,
+    timeout: 45_000,
+    interval: 100,
     // In place of the whole tree, which runs to thousands of lines.
     onTimeout(error) {
       const words = [phone.screen.toJSON()].flat().flatMap(wordsOf).join(' | ');
@@ -43,7 +46,11 @@ export function usePhone(labOptions) {
   };
   const happen = (event, value) => app?.testing.act(async () => emit(event, value));
   // A sheet or dialog is drawn after the screen under it.
-  const topmost = async (matches) => (await matches).at(-1);
+  async function topmost(search) {
+    const matches = await search;
+    expect(nativeFaults(phone.screen.toJSON())).toEqual([]);
+    return matches.at(-1);
+  }
 
   const phone = {
     device,
@@ -61,19 +68,29 @@ export function usePhone(labOptions) {
       app?.kill();
       app = undefined;
     },
+    /** Kills the app, does `steps` on a new phone, and takes this one up again. */
+    async onAnother(steps) {
+      phone.kill();
+      const own = { ...device };
+      Object.assign(device, newDevice());
+      await steps();
+      phone.kill();
+      Object.assign(device, own);
+    },
 
     until: (check) => app.testing.waitFor(check, patience),
-    see: (text) => phone.screen.findAllByText(text, { exact: false }, patience),
+    see: (text) => topmost(phone.screen.findAllByText(text, { exact: false }, patience)),
+    seeNo: (text) =>
+      phone.until(() => expect(phone.screen.queryAllByText(text, { exact: false }).length).toBe(0)),
     async tap(name, role = 'button') {
       app.testing.fireEvent.press(
         await topmost(phone.screen.findAllByRole(role, { name, disabled: false }, patience)),
       );
     },
     async type(label, text) {
-      app.testing.fireEvent.changeText(
-        await topmost(phone.screen.findAllByLabelText(label, {}, patience)),
-        text,
-      );
+      const field = await topmost(phone.screen.findAllByLabelText(label, {}, patience));
+      app.testing.fireEvent(field, 'focus');
+      app.testing.fireEvent.changeText(field, text);
     },
     /** Picks a YYYY-MM-DD date in the system's picker. */
     async pickDate(label, date) {
@@ -84,6 +101,20 @@ export function usePhone(labOptions) {
         : device.datePicker;
       await app.testing.act(async () => picker.onValueChange({}, new Date(`${date}T00:00:00Z`)));
       if (ios) await phone.tap('Done');
+    },
+    /** Tells a view its size, since nothing is laid out under Jest. */
+    async layOut(testId) {
+      const view = await topmost(phone.screen.findAllByTestId(testId, {}, patience));
+      app.testing.fireEvent(view, 'layout', {
+        nativeEvent: { layout: { width: 390, height: 400 } },
+      });
+      return view;
+    },
+    /** Gives what the share sheet got. */
+    async savePdf() {
+      await phone.tap('Save PDF');
+      await phone.until(() => expect(device.shared.length).toBe(1));
+      return device.shared.pop();
     },
     /** Signs in from the sign-in screen. */
     async signIn(number) {
@@ -100,12 +131,14 @@ export function usePhone(labOptions) {
       await phone.see('Get code');
     },
 
-    setOnline(online) {
-      device.online = online;
+    setNetwork(state) {
+      device.network = state;
       return happen('network');
     },
+    openSwitcher: () => happen('app-change', 'inactive'),
     leave: () => happen('app-change', 'background'),
     comeBack: () => happen('app-change', 'active'),
+    letMinutesPass: (minutes) => app.testing.act(async () => app.fireLongTimers(minutes * 60_000)),
     renewPushToken(token) {
       device.push.token = token;
       return happen('push-token', { data: token });
@@ -123,6 +156,14 @@ export function usePhone(labOptions) {
       [...device.disk]
         .filter(([uri, content]) => content && (uri + content).includes(text))
         .map(([uri]) => uri),
+    /** The text of every file, with the sealed ones opened by the keychain's keys. */
+    allItHolds: () =>
+      [...device.disk]
+        .map(([uri, content]) => {
+          const key = device.keychain.get(`${uri.split('/').at(-2)}-key`);
+          return content && key ? unseal(content, Buffer.from(key, 'hex')) : content;
+        })
+        .join('\n'),
   };
   return { lab, phone };
 }

@@ -1,33 +1,54 @@
+import { readdirSync } from 'node:fs';
 import path from 'node:path';
 import { device, listen } from './device';
 
+const ROUTES = path.join(__dirname, '../../../app/src/app');
+const routeFiles = readdirSync(ROUTES, { recursive: true })
+  .filter((file) => file.endsWith('.tsx'))
+  .map((file) => `./${file}`);
+
 const { network } = globalThis.node;
-const timers = { setTimeout, setInterval };
+const timers = { setTimeout, setInterval, clearTimeout, clearInterval };
 
 /** The network and timers of one launch. What they would still deliver after a kill is dropped. */
 function openRuntime() {
   let alive = true;
-  const pending = [];
+  const pending = new Map();
   const tracked =
     (schedule) =>
-    (...args) => {
-      const timer = schedule(...args);
-      pending.push(timer);
+    (run, delay, ...args) => {
+      const timer = schedule(run, delay, ...args);
+      pending.set(timer, { run, delay });
       return timer;
     };
+  function cancel(timer) {
+    pending.delete(timer);
+    timers.clearTimeout(timer);
+  }
   Object.assign(globalThis, network, {
     setTimeout: tracked(timers.setTimeout),
     setInterval: tracked(timers.setInterval),
+    clearTimeout: cancel,
+    clearInterval: cancel,
     async fetch(...args) {
-      if (!device.online) throw new TypeError('Network request failed');
+      if (device.network !== 'up') throw new TypeError('Network request failed');
       return network.fetch(...args).finally(() => alive || new Promise(() => undefined));
     },
   });
-  return () => {
-    alive = false;
-    pending.forEach(clearTimeout);
-    Object.assign(globalThis, timers);
-    device.listeners.clear();
+  return {
+    fireLongTimers(milliseconds) {
+      for (const [timer, { run, delay }] of [...pending]) {
+        if (delay < 60_000 || delay > milliseconds) continue;
+        clearTimeout(timer);
+        run();
+      }
+    },
+    close() {
+      alive = false;
+      for (const timer of pending.keys()) clearTimeout(timer);
+      Object.assign(globalThis, timers);
+      device.listeners.clear();
+    },
   };
 }
 
@@ -39,14 +60,13 @@ export function startApp({ server, address, monitor }) {
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   // First, because it installs a `fetch` of its own that does nothing under Jest.
   jest.requireActual('expo');
-  const closeRuntime = openRuntime();
+  const runtime = openRuntime();
 
   const { AppState, Linking } = jest.requireActual('react-native');
   AppState.addEventListener.mockImplementation((event, handle) => listen(`app-${event}`, handle));
   Linking.openURL.mockImplementation(async (url) => device.openedLinks.push(url));
 
   const { createElement } = jest.requireActual('react');
-  const { getMockContext } = jest.requireActual('expo-router/testing-library');
   const { ExpoRoot } = jest.requireActual('expo-router');
   const testing = jest.requireActual('@testing-library/react-native');
   const { createApi } = jest.requireActual('../../../app/src/infra/api');
@@ -54,7 +74,9 @@ export function startApp({ server, address, monitor }) {
   const { straightRoutes } = jest.requireActual('../../../dev/app/straight-routes');
 
   const value = { api: createApi(server, monitor), monitor, routeProvider: straightRoutes };
-  const context = getMockContext(path.join(__dirname, '../../../app/src/app'));
+  const context = Object.assign((route) => jest.requireActual(path.join(ROUTES, route)), {
+    keys: () => routeFiles,
+  });
   context.keys().forEach((route) => context(route));
   // Not `renderRouter`, which turns on fake timers.
   const view = testing.render(
@@ -66,9 +88,10 @@ export function startApp({ server, address, monitor }) {
   );
   return {
     testing,
+    fireLongTimers: runtime.fireLongTimers,
     kill() {
       view.unmount();
-      closeRuntime();
+      runtime.close();
     },
   };
 }

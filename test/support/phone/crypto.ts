@@ -24,11 +24,14 @@ export async function aesEncryptAsync(plain, key) {
   );
 }
 
-export async function aesDecryptAsync(sealed, key) {
-  const bytes = await sealed.combined();
-  const decipher = createDecipheriv('aes-256-gcm', key.bytes, bytes.subarray(0, NONCE_BYTES));
+export function unseal(bytes, keyBytes) {
+  const decipher = createDecipheriv('aes-256-gcm', keyBytes, bytes.subarray(0, NONCE_BYTES));
   decipher.setAuthTag(bytes.subarray(-TAG_BYTES));
-  return new Uint8Array(
-    Buffer.concat([decipher.update(bytes.subarray(NONCE_BYTES, -TAG_BYTES)), decipher.final()]),
-  );
+  return Buffer.concat([
+    decipher.update(bytes.subarray(NONCE_BYTES, -TAG_BYTES)),
+    decipher.final(),
+  ]);
 }
+
+export const aesDecryptAsync = async (sealed, key) =>
+  new Uint8Array(unseal(await sealed.combined(), key.bytes));

@@ -1,7 +1,8 @@
 /** A phone as it comes out of its box. Tests read and set these fields through `phone.device`. */
 export const newDevice = () => ({
   language: 'en',
-  online: true,
+  /** Or `none`, or `server down`. */
+  network: 'up',
   /** By URI; a folder's content is null. */
   disk: new Map(),
   keychain: new Map(),
@@ -13,8 +14,7 @@ export const newDevice = () => ({
   hiddenFromSwitcher: false,
   /** `answer` is what the holder says to the system's question. */
   push: { permission: 'undetermined', answer: 'granted', token: 'device-token', tapped: null },
-  /** `{ latitude, longitude }`, or null where location is denied. */
-  position: null,
+  location: { on: true, permission: 'undetermined', answer: 'granted', position: null },
   mapRegion: null,
   datePicker: null,
   listeners: new Set(),

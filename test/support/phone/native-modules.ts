@@ -40,25 +40,27 @@ jest.mock('expo-screen-capture', () => {
 
 jest.mock('expo-location', () => {
   const permission = async () => {
-    const granted = mockDevice.position !== null;
-    return { granted, status: granted ? 'granted' : 'denied', canAskAgain: granted };
+    const status = mockDevice.location.permission;
+    return { status, canAskAgain: status !== 'denied' };
   };
-  const position = async () => ({ coords: mockDevice.position, timestamp: Date.now() });
+  const position = async () => ({ coords: mockDevice.location.position });
   return {
     ...jest.requireActual('expo-location'),
-    hasServicesEnabledAsync: async () => true,
+    hasServicesEnabledAsync: async () => mockDevice.location.on,
     getForegroundPermissionsAsync: permission,
-    requestForegroundPermissionsAsync: permission,
-    getLastKnownPositionAsync: position,
+    requestForegroundPermissionsAsync() {
+      mockDevice.location.permission = mockDevice.location.answer;
+      return permission();
+    },
+    getLastKnownPositionAsync: async () => null,
     getCurrentPositionAsync: position,
   };
 });
 
 jest.mock('@react-native-community/netinfo', () => ({
   configure: () => undefined,
-  refresh: async () => undefined,
   addEventListener(handle) {
-    const report = () => handle({ isInternetReachable: mockDevice.online });
+    const report = () => handle({ isConnected: mockDevice.network !== 'none' });
     report();
     return mockListen('network', report).remove;
   },
