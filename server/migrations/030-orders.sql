@@ -112,9 +112,10 @@ create table order_name_words (
   all_words text not null,
   office_id bigint not null,
   created_at timestamptz not null,
-  primary key (word, created_at, order_id)
+  -- With the whole name in both indexes, namesakes are passed over without reading the table.
+  primary key (word, created_at, order_id) include (all_words)
 );
-create index on order_name_words (office_id, word, created_at, order_id);
+create index on order_name_words (office_id, word, created_at, order_id) include (all_words);
 -- Plans for the commonest surname. For an average one, it would sort all the orders that bear it.
 alter table order_name_words alter word set (n_distinct = 100);
 
