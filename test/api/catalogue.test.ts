@@ -53,6 +53,10 @@ describe('GET /tests', () => {
     expect(await names({ category: 'Blood tests', q: 'ферр' })).toEqual([ferritin.name]);
   });
 
+  test('takes an empty query field for an absent one', async () => {
+    expect(await names({ q: '', cityId: '', category: '', limit: '' })).toEqual(await names({}));
+  });
+
   test('gives a price only where the test is sold', async () => {
     const prices = async (query) =>
       (await ok(lab.guest.get('/tests', query))).items.map(({ price }) => price);

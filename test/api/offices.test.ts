@@ -46,7 +46,7 @@ test('pages follow each other by their cursors', async () => {
 test.each([
   { lat: 55 },
   { lat: 91, lng: 0 },
-  { lat: '', lng: '' },
+  { lat: 55, lng: '' },
   { cityId: 999 },
   { cursor: 'x' },
 ])('%j is refused', (query) => lab.guest.get('/offices', query).expect(400));

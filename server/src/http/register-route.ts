@@ -57,6 +57,7 @@ function addRoute(app: FastifyInstance, deps: Deps, route: Route): void {
     preValidation: (request, _reply, done) => {
       if (inputs.body) request.body ??= {};
       if (upload) request.body ??= Buffer.alloc(0);
+      if (query) request.query = withoutEmptyFields(request.query as object);
       done();
     },
     async handler(request, reply) {
@@ -73,6 +74,10 @@ function addRoute(app: FastifyInstance, deps: Deps, route: Route): void {
     },
   });
 }
+
+/** Scripts and forms write `?cityId=` for a field that they leave out. */
+const withoutEmptyFields = (query: object): object =>
+  Object.fromEntries(Object.entries(query).filter(([, value]) => value !== ''));
 
 export function registerRoute(app: FastifyInstance, deps: Deps, route: Route): void {
   if (!route.endpoint.upload) return addRoute(app, deps, route);
