@@ -65,7 +65,9 @@ test('a removed dependant takes no orders, keeps their results, and returns with
     await place(patient, { dependantId }),
     await withResult(patient, { dependantId }),
   ];
+  const own = await place(patient);
   await ok(patient.delete(`/me/dependants/${dependantId}`));
+  expect((await stored(own)).status).toBe('preliminary');
   expect((await stored(open)).status).toBe('cancelled');
   expect((await stored(done)).dependantId).toBe(dependantId);
   expect(await currentResults(patient, done)).toHaveLength(1);
@@ -150,6 +152,12 @@ describe('an account with orders that was unused for 90 days', () => {
     await grantOperator(lab.deps, patient.user.phone);
     await ok(verify({ notMine: true }));
     expect(await ok(patient.get('/me'))).toMatchObject({ role: 'patient' });
+  });
+
+  test('is not one whose app was opened meanwhile', async () => {
+    const { patient, verify } = await idleAccount();
+    await ok(patient.get('/me'));
+    expect((await ok(verify({ notMine: true }))).user.id).toBe(patient.user.id);
   });
 
   test('is not one unused for 89 days, which nobody can disown', async () => {

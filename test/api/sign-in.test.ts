@@ -1,4 +1,6 @@
 import { createHash } from 'node:crypto';
+import { registerDevice } from '@lab/server/features/account/register-device';
+import { authenticate } from '@lab/server/features/auth/authenticate';
 import { removeExpired } from '@lab/server/features/auth/remove-expired';
 import { ok } from '../support/client';
 import { useLab } from '../support/lab';
@@ -53,6 +55,10 @@ describe('a code', () => {
     for (const plain of [code, `${phone}\n${code}`]) {
       expect(codeHash).not.toEqual(createHash('sha256').update(plain).digest());
     }
+    const secret = jest.replaceProperty(lab.deps.settings, 'AUTH_SECRET', 'another secret');
+    await verify(phone, code).expect(401);
+    secret.restore();
+    await verify(phone, code).expect(200);
   });
 
   test('works once, also for parallel callers', async () => {
@@ -176,6 +182,14 @@ describe('a session', () => {
     await ok(second.post('/auth/sign-out').type('json'));
     await second.get('/me').expect(401);
     expect(await lab.db('deviceTokens')).toEqual([]);
+  });
+
+  test('that ends while a device is being registered takes no device', async () => {
+    const patient = await lab.signIn();
+    const actor = await authenticate(lab.deps, `Bearer ${patient.token}`);
+    await ok(patient.post('/auth/sign-out'));
+    const late = registerDevice(lab.deps, actor, { token: 'late', platform: 'ios' });
+    await expect(late).rejects.toMatchObject({ status: 401 });
   });
 
   test('is deleted once it has expired, as are old codes', async () => {
