@@ -1,24 +1,9 @@
 import { execFile } from 'node:child_process';
-import { existsSync } from 'node:fs';
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { promisify } from 'node:util';
-import { chromium } from 'playwright-core';
+import { launchChromium } from './chromium';
 import { oncePerRun } from './database';
-
-const BROWSER_NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'google-chrome-stable'];
-const MAC_BROWSERS = [
-  '/Applications/Chromium.app/Contents/MacOS/Chromium',
-  '/Applications/Google Chrome.app/Contents/MacOS/Google Chrome',
-];
-
-function findChromium() {
-  const folders = (process.env.PATH ?? '').split(path.delimiter);
-  const onPath = BROWSER_NAMES.flatMap((name) => folders.map((folder) => path.join(folder, name)));
-  const found = process.env.CHROMIUM_PATH ?? [...onPath, ...MAC_BROWSERS].find(existsSync);
-  if (!found) throw new Error('Chromium was not found. Install it, or set CHROMIUM_PATH.');
-  return found;
-}
 
 /** The production web build, made once per run: `useLab({ webApp })`. */
 export const webApp = () =>
@@ -56,9 +41,7 @@ export function useBrowser(lab) {
   const problems = [];
 
   beforeAll(async () => {
-    // Other hosts don't resolve, so a stray request is seen and goes nowhere.
-    const args = ['--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost'];
-    browser = await chromium.launch({ executablePath: findChromium(), args });
+    browser = await launchChromium();
   });
   afterEach(async () => {
     await Promise.all(browser.contexts().map((context) => context.close()));
