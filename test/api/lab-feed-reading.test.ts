@@ -103,8 +103,14 @@ test.each([
   expect(rowIn(withRow('1', { 7: text })).range).toEqual({ text, low, high });
 });
 
-test('an unescaped power of ten stays in its unit', () => {
-  expect(rowIn(withRow('1', { 6: '10^9/л' })).unit).toBe('10^9/л');
+test.each([
+  ['10^9/л', '10^9/л'],
+  ['10^3/mm^3', '10^3/mm^3'],
+  ['mL/min/1.73m^2^^L', 'mL/min/1.73m^2'],
+  ['10*9/L^10*9/L^UCUM', '10*9/L'],
+  ['^г/л', 'г/л'],
+])('OBX-6 %s is the unit %s', (sent, unit) => {
+  expect(rowIn(withRow('1', { 6: sent })).unit).toBe(unit);
 });
 
 test.each([
@@ -131,6 +137,7 @@ test.each([
   ['OBX has no OBR', oru({}, [obx(GLUCOSE, '1')])],
   ['OBR-7', oru({}, [obr({}, {}, { 7: '20270230' })])],
   ['1000 OBX', oru({}, [obr({}, {}), ...Array(1001).fill(obx(GLUCOSE, '1'))])],
+  ['per OBX', oru({}, [obr({}, { code: 'T'.repeat(9000) }), ...Array(500).fill('OBX|||A')])],
   ['begins with MSH', ''],
 ])('a refusal names its cause: %s', (cause, bytes) => {
   expect(() => requestsIn(bytes)).toThrow(cause);

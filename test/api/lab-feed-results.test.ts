@@ -102,6 +102,74 @@ describe('what is released', () => {
     expect(await order.results()).toMatchObject([{ sensitive: true }]);
   });
 
+  test('what stands beside a sensitive value or follows from it is veiled too', async () => {
+    const order = await feed.order([panel, hiv]);
+    const added = (code) => obr({}, { code });
+    const rows = [as('F', '5'), added('COMBO'), obx(hiv.analytes[0], '1')];
+    rows.push(obx({ code: 'SCO' }, '900'), added('BLOT'), obx({ code: 'GP120' }, '3'));
+    await feed.send(order.message(rows));
+    const results = await order.results();
+    expect(results.map(({ sensitive }) => sensitive)).toEqual([false, true, true, true]);
+  });
+
+  test('the note of an OBR with a sensitive value stays behind the veil', async () => {
+    const order = await feed.order([panel, hiv]);
+    await feed.send(order.message([as('F', '5')]));
+    await feed.send(order.message(['NTE|1||ВИЧ', as('C', '6'), obx(hiv.analytes[0], '1')]));
+    const [open, veiled] = await order.results();
+    expect(JSON.stringify(open)).not.toContain('ВИЧ');
+    expect(veiled).toMatchObject({ sensitive: true, comment: 'ВИЧ' });
+  });
+
+  test("a code that is ours by chance, or against its LOINC, keeps the lab's name", async () => {
+    const other = await lab.add.test(lab.city, { analytes: [{ loinc: '2276-4' }] });
+    const order = await feed.order([single, other]);
+    await feed.send(
+      order.message([
+        obx(glucose, '1', { 3: `${glucose.code}^Ferritin^L^2276-4^^LN` }),
+        obx({ code: `${urea.code}^Индекс`, unit: '%' }, '2'),
+        obx({ code: `${hiv.analytes[0].code}^Иное`, unit: '%' }, '3'),
+      ]),
+    );
+    expect(await order.results()).toMatchObject([
+      { name: 'Ferritin', analyteId: null },
+      { name: 'Индекс', analyteId: null },
+      { name: 'Иное', analyteId: null, sensitive: true },
+    ]);
+  });
+
+  test('an analyte that was not ordered is known by its code and unit', async () => {
+    const order = await feed.order([single]);
+    await feed.send(order.message([obx(urea, '2')]));
+    expect(await order.results()).toMatchObject([{ analyteId: urea.id }]);
+    await feed.send(order.message([obx({ code: urea.code }, '', { 11: 'W' })]));
+    expect(await order.shown()).toEqual([]);
+  });
+
+  test('a new note that no new value carries is listed, once', async () => {
+    const order = await feed.order([panel]);
+    for (const [turn, note] of ['Хилёз', 'Хилёз', 'Пересдать', 'Пересдать'].entries()) {
+      await feed.send(order.message([`NTE|1||${note}`, as('F', '5')], { 22: `2020010${turn}` }));
+    }
+    expect(await order.results()).toMatchObject([{ comment: 'Хилёз' }]);
+    expect(await feed.waiting()).toMatchObject([
+      { reason: 'unshowable', rows: [{ display: 'Пересдать' }] },
+    ]);
+  });
+
+  test.each([
+    ['its value', [isolate(1, 'a')], ''],
+    ['a final OBR without it', [], 'F'],
+  ])('a pending row that we do not know keeps the order open until %s', async (_, rows, status) => {
+    const order = await feed.order([single]);
+    const partial = order.message([as('F', '5'), isolate(1, '', 'I')], { 4: 'THEIRS' });
+    await feed.send(partial);
+    expect([await order.shown(), (await order.read()).status]).toEqual([['5'], 'in_progress']);
+    await feed.send(order.message([as('F', '5'), ...rows], { 4: 'THEIRS', 25: status }));
+    await feed.send(resent(partial));
+    expect((await order.read()).status).toBe('completed');
+  });
+
   test('an analyte that two ordered tests report is one value', async () => {
     const order = await feed.order([panel, single]);
     await feed.send(order.message([as('F', '5'), obr(order, single), as('F', '5')]));
@@ -139,6 +207,18 @@ describe('corrections and repeats', () => {
     await ok(publishValues(feed.operator, order, [[glucose, '7']], { reason: 'Повтор' }));
     await feed.send(order.message([as('C', '5'), obx(urea, '3')]));
     expect([await order.shown(), await feed.reasons()]).toEqual([['7', '3'], []]);
+  });
+
+  test.each([
+    ['C', 'C', ['7']],
+    ['C', 'W', []],
+    ['W', 'C', ['7']],
+  ])('a %s that a later %s overtook is left to an operator', async (late, first, shown) => {
+    const order = await feed.order([panel]);
+    await feed.send(order.message([as('F', '5')], { 22: '202001011300' }));
+    await feed.send(order.message([as(first, '7')], { 22: '202001011200' }));
+    await feed.send(order.message([as(late, '6')], { 22: '202001011100' }));
+    expect([await order.shown(), await feed.reasons()]).toEqual([shown, ['conflict']]);
   });
 
   test('a correction back to an earlier one is left to an operator', async () => {
@@ -260,6 +340,14 @@ describe('finding the order', () => {
       expect([await order.shown(), await feed.reasons()]).toEqual([shown, []]);
     },
   );
+
+  test('a release honours a later withdrawal that names no patient', async () => {
+    const order = await feed.order([panel]);
+    await feed.send(order.message([as('F', '5')], { 2: 'lost-3' }));
+    await feed.send(oru({}, [obr({ number: 'lost-3' }, panel), as('W')]));
+    await ok(feed.release((await feed.waiting())[0], { orderId: order.id }));
+    expect(await order.shown()).toEqual([]);
+  });
 
   test("an office's operator sees only its orders' items, and every look is audited", async () => {
     const order = await feed.order([panel]);

@@ -48,15 +48,20 @@ export async function labSystem(lab) {
 export const frame = (message) =>
   Buffer.concat([Buffer.from('\x0b'), Buffer.from(message), Buffer.from('\x1c\r')]);
 
-export async function openMllp(lab) {
-  const socket = connect({ host: '127.0.0.1', port: lab.server.mllpPort, noDelay: true });
+export async function openMllp(lab, localAddress) {
+  const socket = connect({
+    host: '127.0.0.1',
+    port: lab.server.mllpPort,
+    localAddress,
+    noDelay: true,
+  });
   await once(socket, 'connect');
   return socket;
 }
 
 /** Writes each chunk by itself, hangs up its own side, and gives the answering frames. */
-export async function overMllp(lab, chunks) {
-  const socket = await openMllp(lab);
+export async function overMllp(lab, chunks, localAddress) {
+  const socket = await openMllp(lab, localAddress);
   const answers = buffer(socket);
   for (const chunk of chunks) await new Promise((written) => socket.write(chunk, written));
   socket.end();

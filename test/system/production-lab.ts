@@ -32,6 +32,19 @@ export const run = (command, args, env) =>
 
 export const build = () => oncePerRun('build', () => run('npm', ['run', 'build']));
 
+export const requiredSettings = (databaseUrl, mail) => ({
+  DATABASE_URL: databaseUrl,
+  HOST: '127.0.0.1',
+  PORT: '0',
+  AUTH_SECRET: randomBytes(32).toString('hex'),
+  SMTP_URL: mail.url,
+  MAIL_FROM: 'lab@lab.example',
+  SMS_GATEWAY_ADDRESS: '{phone}@sms.example',
+  LAB_NAME: 'Лаборатория «Ока»',
+  SUPPORT_PHONE: '+7 000 000-00-00',
+  FEEDBACK_EMAIL: 'feedback@lab.example',
+});
+
 /** A lab set up with the documented commands alone, beside a local mail server and a local APNs. */
 export function useProductionLab() {
   const servers = [];
@@ -92,16 +105,7 @@ export function useProductionLab() {
     lab.mail = await startMailServer();
     lab.databaseUrl = await createDatabase('blank');
     settings = {
-      DATABASE_URL: lab.databaseUrl,
-      HOST: '127.0.0.1',
-      PORT: '0',
-      AUTH_SECRET: randomBytes(32).toString('hex'),
-      SMTP_URL: lab.mail.url,
-      MAIL_FROM: 'lab@lab.example',
-      SMS_GATEWAY_ADDRESS: '{phone}@sms.example',
-      LAB_NAME: 'Лаборатория «Ока»',
-      SUPPORT_PHONE: '+7 000 000-00-00',
-      FEEDBACK_EMAIL: 'feedback@lab.example',
+      ...requiredSettings(lab.databaseUrl, lab.mail),
       APNS_URL: `https://127.0.0.1:${lab.apns.port}`,
       APNS_KEY_FILE: `${lab.folder}/apns.p8`,
       APNS_KEY_ID: 'KEY',

@@ -3,11 +3,13 @@ import { comparePatients } from '@lab/core/rules/waiting-result';
 import type { Arrival } from './arrival';
 import type { Part } from './hl7/message';
 import { intentOf } from './hl7/row-status';
+import { looseNotes } from './loose-notes';
 import { readFedOrder, remember, type FedOrder } from './matching/fed-order';
 import { judgeRow, type Judged } from './matching/judge-row';
 import { matchCatalogue } from './matching/match-catalogue';
 import type { Statement } from './matching/memory';
 import { placeRows } from './matching/place-rows';
+import { progressAfter } from './progress';
 import { publishRows, type Locked } from './publish-rows';
 import { awaitsWork, samplingTime, startWork } from './start-work';
 import { addWaiting, type HeldRow } from './waiting/add-waiting';
@@ -62,20 +64,31 @@ export async function applyPart(deps: Locked, orderId: string, delivery: Deliver
       await addWaiting(trx, arrival, { reason: obstacle, orderId, part });
     }
     judged = judged.flatMap(despiteObstacle);
-    if (order.takenAt) judged = await publishRows(deps, order, [], judged);
-  } else {
-    if (awaitsWork(order)) {
-      await startWork(trx, orderId, samplingTime(part, order, now) ?? order.takenAt ?? now, now);
-    }
-    judged = await publishRows(deps, order, overrule ? [] : requests, judged, overrule);
+  } else if (awaitsWork(order)) {
+    await startWork(trx, orderId, samplingTime(part, order, now) ?? order.takenAt ?? now, now);
   }
 
+  // What an OBR itself says counts only together with all of its rows.
+  const whole = obstacle || overrule ? [] : requests;
+  const progress = progressAfter(order.memory, whole, judged);
+  if (!obstacle || order.takenAt) {
+    const moreToCome = progress.pending.length > 0;
+    const options = { requests: whole, moreToCome, replacement: overrule };
+    judged = await publishRows(deps, order, judged, options);
+  }
+
+  const notes = looseNotes(whole, judged, order.memory.notes);
   for (const reason of ['conflict', 'ambiguous', 'unshowable'] as const) {
-    const held = judged.flatMap(({ verdict, row, key }) =>
+    const held: HeldRow[] = judged.flatMap(({ verdict, row, key }) =>
       verdict === reason ? { ...row, key } : [],
     );
+    if (reason === 'unshowable') held.push(...notes.rows);
     if (held.length > 0) await addWaiting(trx, arrival, { reason, orderId, part, rows: held });
   }
-  const memory = { places, statements: [...statements, ...judged.flatMap(statementOf)] };
-  await remember(trx, orderId, part, memory);
+  await remember(trx, orderId, part, {
+    places,
+    statements: [...statements, ...judged.flatMap(statementOf)],
+    notes: notes.seen,
+    ...progress,
+  });
 }

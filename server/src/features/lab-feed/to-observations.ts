@@ -2,7 +2,8 @@ import type { Locale } from '@lab/core/api/fields';
 import type { Replacement } from '@lab/core/api/lab-feed';
 import type { Observation } from '../results/observation';
 import { marksOf } from './hl7/marks';
-import type { Release } from './matching/judge-row';
+import type { Request } from './hl7/message';
+import type { Judged, Release } from './matching/judge-row';
 import { loincOf } from './matching/match-catalogue';
 
 const NO_REASON_GIVEN: Record<Locale, string> = {
@@ -10,22 +11,31 @@ const NO_REASON_GIVEN: Record<Locale, string> = {
   en: 'Changed by the laboratory',
 };
 
-const joined = (notes: string[]): string =>
+export const joined = (notes: string[]): string =>
   notes
     .join('\n')
     .replace(/\n{3,}/g, '\n\n')
     .trim();
 
-/** What `publish` takes. A report has no note on a whole test, so its first value carries those. */
+/** A report has no note on a whole test, so the first new value that may carries those. */
+export const carrierOf = (request: Request, judged: Judged[]): Judged | undefined =>
+  judged.find(
+    (each) =>
+      each.request === request &&
+      each.takesNotes &&
+      each.verdict === 'publish' &&
+      each.statement.intent !== 'withdrawal',
+  );
+
+/** What `publish` takes. */
 export function toObservations(
   releases: Release[],
   locale: Locale,
   replacement?: Replacement,
 ): Observation[] {
-  const shown = releases.filter(({ statement }) => statement.intent !== 'withdrawal');
   return releases.flatMap((release): Observation[] => {
-    const { row, request, analyte, testId, statement, revises } = release;
-    const [ofRow, ofTest] = [joined(row.notes), joined(request.notes)];
+    const { row, request, analyte, testId, statement, revises, takesNotes } = release;
+    const [ofRow, ofTest] = [joined(row.notes), takesNotes ? joined(request.notes) : ''];
     const reason = replacement?.reason ?? (ofRow || ofTest || NO_REASON_GIVEN[locale]);
     const subject = {
       key: statement.key,
@@ -39,8 +49,8 @@ export function toObservations(
     if (statement.intent === 'withdrawal') return [withdrawn];
 
     const value = statement.intent === 'not_performed' ? null : row.value;
-    const carriesNote = !value || release === shown.find((each) => each.request === request);
-    const notes = new Set([request.parent.text, ofRow, carriesNote ? ofTest : '']);
+    const carriesNote = !value || release === carrierOf(request, releases);
+    const notes = new Set([takesNotes && request.parent.text, ofRow, carriesNote && ofTest]);
     const comment = [...notes].filter(Boolean).join('\n');
     const { unit, range } = row;
     const reading = { unit, range, marks: marksOf(row), method: row.method || null };

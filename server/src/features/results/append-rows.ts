@@ -7,6 +7,7 @@ interface Appended {
   rows: ResultContent[];
   lastSeq: number;
   version: number;
+  closeTestIds: string[];
   /** Nothing is awaited any more. An order that was completed stays so either way. */
   complete: boolean;
   at: Date;
@@ -37,6 +38,9 @@ const append = preparedQuery<Moved>(
        "nameEn" text, value jsonb, unit text, "unitEn" text, range jsonb, "ownRange" boolean,
        "conditionalRanges" jsonb, flag text, marks text[], "expectedText" text,
        "expectedTextEn" text, loinc text, method text, comment text, reason text)
+   ), closed as (
+     update order_lines set closed = true
+     where order_id = :orderId and array_position(:closeTestIds::bigint[], test_id) > 0
    ), spent_draft as (
      delete from result_drafts where :complete and order_id = :orderId
    )

@@ -14,6 +14,8 @@ import { refuseResults, type Fault } from './refuse-results';
 interface PublishOptions {
   /** Ordered tests for which no more values will come. */
   closeTestIds?: readonly string[];
+  /** Whether values that the order doesn't call for are still to come. They keep it open. */
+  moreToCome?: boolean;
   /** A withdrawn value too is replaced only with a reason, so a late repeat can't revive it. */
   guardWithdrawn?: boolean;
   /** The sender has seen the report as it stands, so a value like a withdrawn one is no repeat. */
@@ -111,23 +113,19 @@ export async function publish(
     ({ testId, closed }) => !closed && options.closeTestIds?.includes(testId),
   );
   const isNewVersion = rows.length > 0 || options.patientChange !== undefined;
-  if (closing.length > 0) {
-    const testIds = closing.map(({ testId }) => testId);
-    await trx('orderLines')
-      .where({ orderId: order.id })
-      .whereIn('testId', testIds)
-      .update({ closed: true });
-  } else if (!isNewVersion) {
+  const awaited = awaitedSlots(ledger.tests, [...ledger.rows, ...rows]);
+  const complete = !options.moreToCome && awaited.every(({ test }) => closing.includes(test));
+  if (!isNewVersion && closing.length === 0 && (!complete || order.status === 'completed')) {
     return { version: ledger.heading.version, status: order.status, changed: 0 };
   }
 
-  const awaited = awaitedSlots(ledger.tests, [...ledger.rows, ...rows]);
   const { version, status } = await appendRows(trx, {
     orderId: order.id,
     rows,
     lastSeq: ledger.rows.at(-1)?.seq ?? 0,
     version: ledger.heading.version + Number(isNewVersion),
-    complete: awaited.every(({ test }) => closing.includes(test)),
+    closeTestIds: closing.map(({ testId }) => testId),
+    complete,
     at: now(),
   });
   if (isNewVersion) {

@@ -28,6 +28,12 @@ export interface Row extends Coded {
   notes: string[];
 }
 
+/** A row for what an OBR says with no OBX. */
+export const blankRow = ({ code, name, codes }: Coded, status: string): Row => ({
+  ...{ code, name, codes, status, position: 0, type: '', subId: '', value: null, showable: true },
+  ...{ unit: '', range: null, flags: [], observedAt: '', method: '', notes: [] },
+});
+
 /** An OBR with its ORC. Times are as sent. */
 export interface Request extends Coded {
   /** OBR-2, then ORC-2. */

@@ -14,6 +14,8 @@ const MAX_ROWS = 1000;
 const MAX_REQUESTS = 200;
 /** Not counting an attachment. Notes that follow each other count as one segment. */
 const MAX_SEGMENT_LENGTH = 65_536;
+/** What an OBR says is kept with each of its rows, so a small message could fill much memory. */
+const MAX_REPEATED_LENGTH = 4_000_000;
 const SEXES: Record<string, Sex> = { M: 'm', F: 'f', М: 'm', Ж: 'f' };
 
 /** MSH with a character for each byte, since it must be read to learn the character set. */
@@ -102,6 +104,17 @@ function readCheckedRow(obx: Segment, position: number, where: string): Row {
   return row;
 }
 
+function checkRepeatedLength(parts: Part[]): void {
+  let length = 0;
+  for (const { requests, ...heading } of parts) {
+    for (const { rows, ...request } of requests) {
+      length += JSON.stringify([heading, request]).length * (rows.length + 1);
+      if (length <= MAX_REPEATED_LENGTH) continue;
+      throw overLimit(`${MAX_REPEATED_LENGTH} characters of OBR and its notes, counted per OBX`);
+    }
+  }
+}
+
 function readParts(segments: Segment[]): Part[] {
   const sender = [3, 4].map((field) => segments[0]?.text(field)).join('|');
   const parts: Part[] = [];
@@ -136,6 +149,7 @@ function readParts(segments: Segment[]): Part[] {
   }
   if (parts.length === 0) throw new Unreadable('Segment sequence error', 'The message has no OBR');
   parts.forEach(nameIsolates);
+  checkRepeatedLength(parts);
   return parts;
 }
 

@@ -84,10 +84,13 @@ function readValue(obx: Segment, type: string): Reading {
   }
 }
 
+/** A power is often sent unescaped: `10^3/mm^3` is one unit, and not the code "10". */
 function readUnit(obx: Segment): string {
-  const [first, second] = [obx.get(6), obx.get(6, 2)];
-  // `10^9/L`, sent unescaped, is one unit and not the code "10".
-  return /10$/.test(first) && /^-?\d/.test(second) ? `${first}^${second}` : first || second;
+  const parts = obx.repetitions(6)[0] ?? [];
+  const isRaised = (part: string, next = ''): boolean =>
+    part.endsWith('10') ? /^-?\d/.test(next) : /[mм]$/.test(part) && /^[23](\/|$)/.test(next);
+  const last = parts.findIndex((part, index) => !isRaised(part, parts[index + 1]));
+  return parts.slice(0, last + 1).join('^') || obx.get(6, 2);
 }
 
 export const joinSubId = (parts: string[] = []): string => parts.filter(Boolean).join('.');

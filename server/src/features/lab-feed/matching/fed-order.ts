@@ -17,6 +17,8 @@ export interface KnownAnalyte {
   id: string;
   code: string;
   loinc: string | null;
+  /** Each spelling of its unit. */
+  units: string[];
   ordered: boolean;
   /** Only sensitive tests measure it. */
   sensitive: boolean;
@@ -48,6 +50,7 @@ const find = preparedQuery<FedOrder>(
      to_json(array(
        select json_build_object(
          'id', id::text, 'code', code, 'loinc', loinc, 'ordered', id in (table ordered),
+         'units', array_remove(unit_aliases || unit || unit_en, null),
          'sensitive', (
            select coalesce(bool_and(sensitive), false)
            from test_analytes join tests on tests.id = test_id where analyte_id = analytes.id))
@@ -56,7 +59,7 @@ const find = preparedQuery<FedOrder>(
      )) as analytes,
      coalesce(
        (select memory from lab_order_memory where order_id = orders.id),
-       '{"places": [], "statements": []}') as memory
+       '{"places": [], "statements": [], "notes": [], "pending": [], "finished": []}') as memory
    from orders where id = :orderId`,
 );
 

@@ -2,6 +2,7 @@ import { isDeepStrictEqual } from 'node:util';
 import type { Intent } from '@lab/core/api/lab-feed';
 import type { Arrival } from '../arrival';
 import type { Row } from '../hl7/message';
+import { readTime } from '../hl7/read-time';
 import { intentOf, releasesValue } from '../hl7/row-status';
 import type { Statement } from './memory';
 import type { PlacedRow } from './place-rows';
@@ -55,18 +56,19 @@ export function judgeRow(
     return { ...placed, verdict: 'unshowable' };
   }
 
-  const statement = { key, intent, digest: statementDigest(row, request), messageId: arrival.id };
+  const revisedAt = readTime(isRevision(intent) ? request.reportedAt : '', 'utc')?.toMillis();
+  const digest = statementDigest(row, request);
+  const statement = { key, intent, digest, messageId: arrival.id, revisedAt };
   const said = all.filter((each) => (each.intent === 'pending') === (intent === 'pending'));
   const last = said.at(-1);
   const revisedAfter = (messageId: number): boolean =>
     all.some((each) => isRevision(each.intent) && each.messageId > messageId);
   const stillStands =
-    last?.digest === statement.digest || (intent === 'withdrawal' && last?.intent === intent);
+    last?.digest === digest || (intent === 'withdrawal' && last?.intent === intent);
   if (stillStands || revisedAfter(arrival.id)) return { ...placed, verdict: 'old news' };
 
   // A late repeat, or the lab going back to what it once said: nothing in a message tells which.
-  const saidBefore =
-    said.some(({ digest }) => digest === statement.digest) || revisedAfter(arrival.firstId);
+  const saidBefore = said.some((each) => each.digest === digest) || revisedAfter(arrival.firstId);
   if (intent === 'pending') {
     const isDoubtful = saidBefore || (!!last && last.messageId > arrival.id);
     const preliminary = isDoubtful ? undefined : row;
@@ -74,7 +76,8 @@ export function judgeRow(
   }
   const isRepeat = arrival.firstId < arrival.id;
   if (saidBefore && isRepeat && !isRevision(intent)) return { ...placed, verdict: 'old news' };
-  const revises = overruled || (isRevision(intent) && !saidBefore);
+  const wasOvertaken = said.some((each) => (each.revisedAt ?? 0) > (revisedAt ?? Infinity));
+  const revises = overruled || (isRevision(intent) && !saidBefore && !wasOvertaken);
   // If the withdrawal came before any value, the report holds no trace of it to stop this one.
   if (!revises && last?.intent === 'withdrawal') return { ...placed, verdict: 'conflict' };
   return { ...placed, row, verdict: 'publish', statement, revises };

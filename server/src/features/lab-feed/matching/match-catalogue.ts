@@ -1,4 +1,5 @@
-import type { Coded, Request, Row } from '../hl7/message';
+import { isSameUnit } from '@lab/core/rules/unit';
+import { blankRow, type Coded, type Request, type Row } from '../hl7/message';
 import type { FedOrder, FedTest, KnownAnalyte } from './fed-order';
 
 export interface MatchedRow {
@@ -6,13 +7,15 @@ export interface MatchedRow {
   analyte: KnownAnalyte | undefined;
   /** The ordered test that the report shows it under. With none, it is veiled. */
   testId: string | null;
+  /** False for an unveiled value whose OBR also speaks of a sensitive one. */
+  takesNotes: boolean;
 }
 
 export interface MatchedRequest {
   request: Request;
   /** The ordered test that OBR-4 names. */
   named: FedTest | undefined;
-  /** That, or a reflex test's parent. */
+  /** That, or a reflex test's parent. None if it is unveiled and the OBR holds a sensitive value. */
   test: FedTest | undefined;
   rows: MatchedRow[];
 }
@@ -24,18 +27,34 @@ export const loincOf = ({ codes }: Coded): string | undefined =>
 const hasCode = ({ codes }: Coded, ours: { code: string }): boolean =>
   codes.some(({ code }) => code === ours.code);
 
-function analyteOf(coded: Coded, analytes: KnownAnalyte[]): KnownAnalyte | undefined {
+function analyteOf(
+  coded: Coded & { unit?: string },
+  analytes: KnownAnalyte[],
+): KnownAnalyte | undefined {
+  const { name, unit = '' } = coded;
   const loinc = loincOf(coded);
-  const byCode = analytes.filter((analyte) => hasCode(coded, analyte));
   const byLoinc = analytes.filter((analyte) => analyte.loinc === loinc);
+  const byCode = analytes.filter((analyte) => hasCode(coded, analyte));
+  const agreeing = byCode.filter((analyte) => !loinc || !analyte.loinc || analyte.loinc === loinc);
+  // Its code names one of ours and its LOINC another.
+  if (byLoinc.length > 0 && byCode.length > 0 && agreeing.length === 0) return undefined;
   const choices = [
     byCode.filter(({ ordered }) => ordered),
     byLoinc.filter(({ ordered }) => ordered),
-    // A code of the lab's may be one of ours by chance.
-    byCode.filter((analyte) => !loinc || !analyte.loinc || analyte.loinc === loinc),
+    // A code of the lab's may be one of ours by chance, so the unit has to bear it out.
+    agreeing.filter(({ units }) => (unit || !name) && units.some((own) => isSameUnit(own, unit))),
     byLoinc,
   ];
   return choices.find(({ length }) => length === 1)?.[0];
+}
+
+/** Even a code that is too doubtful to name the value is reason to veil it. */
+function mayBeSensitive(row: Row, { tests, analytes }: FedOrder): boolean {
+  const loinc = loincOf(row);
+  const veiled = tests.flatMap(({ sensitive, analyteIds }) => (sensitive ? analyteIds : []));
+  return analytes
+    .filter(({ id, sensitive }) => sensitive || veiled.includes(id))
+    .some((analyte) => analyte.loinc === loinc || hasCode(row, analyte));
 }
 
 function testNamed(request: Request, { tests, analytes }: FedOrder): FedTest | undefined {
@@ -46,23 +65,15 @@ function testNamed(request: Request, { tests, analytes }: FedOrder): FedTest | u
   );
 }
 
-function testOfRow(
+function testMeasuring(
   analyte: KnownAnalyte | undefined,
   ofRequest: FedTest | undefined,
   tests: FedTest[],
 ): FedTest | undefined {
   const measuring = tests.filter(({ analyteIds }) => analyte && analyteIds.includes(analyte.id));
-  if (measuring.length === 0) {
-    return analyte?.sensitive && !ofRequest?.sensitive ? undefined : ofRequest;
-  }
   const veiling = measuring.find(({ sensitive }) => sensitive);
   return veiling ?? measuring.find((test) => test === ofRequest) ?? measuring[0];
 }
-
-const NOT_PERFORMED = {
-  ...{ position: 0, type: '', subId: '', value: null, showable: true, unit: '', range: null },
-  ...{ flags: [], status: 'X', observedAt: '', method: '' },
-};
 
 /** A cancelled OBR with no OBX speaks for each value of its test. */
 function rowsOf(request: Request, test: FedTest | undefined, { analytes }: FedOrder): Row[] {
@@ -71,9 +82,9 @@ function rowsOf(request: Request, test: FedTest | undefined, { analytes }: FedOr
   const measured = analytes
     .filter(({ id }) => test?.analyteIds.includes(id))
     .map(({ code }) => ({ code, name: '', codes: [{ code, system: 'L' }] }));
-  return (measured.length > 0 ? measured : [request]).map(({ code, name, codes }) => ({
-    ...NOT_PERFORMED,
-    ...{ code, name, codes, notes },
+  return (measured.length > 0 ? measured : [request]).map((of) => ({
+    ...blankRow(of, 'X'),
+    notes,
   }));
 }
 
@@ -99,10 +110,18 @@ export function matchCatalogue(requests: Request[], order: FedOrder): MatchedReq
 
   for (const request of requests) {
     const named = testNamed(request, order);
-    const test = named ?? parentOf(request);
-    const rows = rowsOf(request, named, order).map((row) => {
+    const own = named ?? parentOf(request);
+    const given = rowsOf(request, named, order);
+    const sensitive = new Set(given.filter((row) => mayBeSensitive(row, order)));
+    // What stands beside a sensitive value, or follows from it, may give it away.
+    const isTelling = own?.sensitive || sensitive.size > 0;
+    const test = isTelling && !own?.sensitive ? undefined : own;
+    const rows = given.map((row) => {
       const analyte = analyteOf(row, analytes);
-      return { row, analyte, testId: testOfRow(analyte, test, tests)?.id ?? null };
+      const under =
+        testMeasuring(analyte, own, tests) ?? (sensitive.has(row) ? test : (named ?? test));
+      const takesNotes = !isTelling || !under || under.sensitive;
+      return { row, analyte, testId: under?.id ?? null, takesNotes };
     });
     matched.push({ request, named, test, rows });
   }

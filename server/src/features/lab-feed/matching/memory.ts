@@ -22,6 +22,8 @@ export interface Statement {
   intent: Intent;
   digest: string;
   messageId: number;
+  /** Of a correction or a withdrawal: OBR-22, in milliseconds. */
+  revisedAt?: number;
   /** Of a preliminary row: what a later status U makes final. */
   preliminary?: Row;
 }
@@ -30,4 +32,10 @@ export interface Memory {
   places: Place[];
   /** In the order in which they were applied. */
   statements: Statement[];
+  /** Digests of the notes on an OBR that were shown or listed. */
+  notes: string[];
+  /** Values that the lab has announced and not given, and that the order doesn't call for. */
+  pending: Pick<Place, 'key' | 'service'>[];
+  /** OBR-4 of each request that has come final. */
+  finished: string[];
 }

@@ -24,11 +24,10 @@ function isSameRequest(own: Request, later: Request): boolean {
   return numbersOf(later).every((number) => numbersOf(own).includes(number));
 }
 
-const withdrawalsOf = (request: Request): Request => ({
-  ...request,
-  status: '',
-  rows: request.rows.filter((row) => intentOf(row) === 'withdrawal'),
-});
+function withdrawalsOf(request: Request): Request[] {
+  const rows = request.rows.filter((row) => intentOf(row) === 'withdrawal');
+  return rows.length > 0 ? [{ ...request, status: '', rows }] : [];
+}
 
 /**
  * While an item waited, the lab may have corrected or withdrawn its values. What it said since of
@@ -55,12 +54,12 @@ export async function applyLaterWord(
     for (const { id, outcome } of covered) {
       if (!outcome) await closeWaiting(deps, actor, id, { outcome: 'released' });
     }
-    // Of a message that an operator has dismissed, only the withdrawals still count.
     const dismissed = covered.some(({ outcome }) => outcome === 'dismissed');
-    const requests = readMessage(message.bytes, message.charset)
-      .filter(isTheirs)
-      .flatMap((part) => part.requests.filter(isReleased))
-      .map((request) => (dismissed ? withdrawalsOf(request) : request));
+    const requests = readMessage(message.bytes, message.charset).flatMap((part) => {
+      const later = part.sender === released.sender ? part.requests.filter(isReleased) : [];
+      // If an operator has dismissed it, or its patient differs, only the withdrawals count.
+      return dismissed || !isTheirs(part) ? later.flatMap(withdrawalsOf) : later;
+    });
     if (requests.length === 0) continue;
     await applyPart(deps, orderId, {
       arrival: message,
