@@ -15,10 +15,15 @@ export const FONT_FILES = {
   bold: resolve('dejavu-fonts-ttf/ttf/DejaVuSansCondensed-Bold.ttf'),
 };
 
-/** pdfkit scales the positions in place. */
+/** pdfkit scales the positions in place, and is much slower at it on a copy made by spreading. */
 const copyOf = (run: GlyphRun): GlyphRun =>
   Object.assign(Object.create(Reflect.getPrototypeOf(run)) as GlyphRun, run, {
-    positions: run.positions.map((position) => ({ ...position })),
+    positions: run.positions.map(({ xAdvance, yAdvance, xOffset, yOffset }) => ({
+      xAdvance,
+      yAdvance,
+      xOffset,
+      yOffset,
+    })),
   });
 
 /** Shaping words is a third of a report's work, and most of them are in every report. */

@@ -1,3 +1,4 @@
+import { LRUCache } from 'lru-cache';
 import PDFDocument from 'pdfkit';
 import type { Fonts, Weight } from './fonts';
 
@@ -53,6 +54,12 @@ export const heightOf = (band: Band): number =>
     ),
   );
 
+/** Names, units and ranges come again in report after report. */
+const brokenTexts = new LRUCache<string, Omit<Line, 'x'>[]>({
+  maxSize: 200_000,
+  sizeCalculation: (_lines, key) => key.length,
+});
+
 /** A4 pages filled from the top. It breaks lines itself, so that a row is measured only once. */
 export class Sheet {
   readonly doc: PDFKit.PDFDocument;
@@ -72,7 +79,7 @@ export class Sheet {
   layOut(cells: Cell[]): Band {
     return cells.map(({ x, width, alignRight, paragraphs }) =>
       paragraphs.flatMap(([text, style]) =>
-        (text ? this.breakLines(text, style, width) : []).map((line) => ({
+        (text ? this.linesOf(text, style, width) : []).map((line) => ({
           ...line,
           x: alignRight ? x + width - line.width : x,
         })),
@@ -129,6 +136,13 @@ export class Sheet {
     if (!boxed) return;
     doc.roundedRect(x - 4, baseline - size - 2, width + 8, size + 7, 4);
     doc.lineWidth(0.8).stroke('black');
+  }
+
+  private linesOf(text: string, style: Style, room: number): Omit<Line, 'x'>[] {
+    const key = JSON.stringify([text, style, room]);
+    const lines = brokenTexts.get(key) ?? this.breakLines(text, style, room);
+    brokenTexts.set(key, lines);
+    return lines;
   }
 
   private breakLines(text: string, style: Style, room: number): Omit<Line, 'x'>[] {

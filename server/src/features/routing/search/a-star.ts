@@ -11,7 +11,8 @@ export const MAX_AREAS = 1 << (31 - SLOT_BITS);
 const NO_STATE = -1;
 
 /** About a millisecond's work. */
-const STEPS_PER_SLICE = 4000;
+/** Each round trip of every other request may wait for a whole slice. */
+const STEPS_PER_SLICE = 500;
 
 /** Where a route may turn straight back along the road that it came by. */
 export type UTurns = 'anywhere' | 'in dead ends';
