@@ -29,10 +29,11 @@ export function withPrice<Test extends TestSummary>(
 ): Test & PricedTest {
   const offer = inCity?.prices.get(test.id);
   return {
-    ...test,
     price: offer?.price ?? null,
     discountPercent: offer?.discountPercent || null,
     discountedPrice: offer?.amount ?? null,
     currency: inCity?.city.currency ?? null,
+    // Last, because V8 is slow to add fields to a spread copy.
+    ...test,
   };
 }
