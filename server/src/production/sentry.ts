@@ -12,6 +12,8 @@ export function startSentry(dsn: string): Monitoring {
     dsn,
     defaultIntegrations: false,
     sendClientReports: false,
+    skipOpenTelemetrySetup: true,
+    registerEsmLoaderHooks: false,
     beforeSend: ({ event_id, timestamp, platform, level, environment, exception, user }) => ({
       type: undefined,
       event_id,
