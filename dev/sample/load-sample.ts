@@ -1,6 +1,7 @@
 import { dateIn } from '@lab/core/rules/calendar';
 import { importRows } from '@lab/server/features/imports/import-rows';
 import type { Database } from '@lab/server/infra/database';
+import { SAMPLE_OPERATOR } from './accounts';
 import { commonTests } from './catalogue/common/common-tests';
 import { familyTests } from './catalogue/families/family-tests';
 import { loadHistory } from './load-history';
@@ -10,7 +11,7 @@ import { cityRows, priceRows } from './network/price-lists';
 import { promotionRows } from './network/promotion-rows';
 import { asCells } from './network/row';
 
-/** Fills an empty database through the importer. On later calls it only renews the promotions. */
+/** Fills an empty database through the importer. On later calls it only renews what would expire. */
 export function loadSample(db: Database, announce?: (line: string) => void): Promise<void> {
   const now = new Date();
   const tests = [...commonTests, ...familyTests];
@@ -21,7 +22,9 @@ export function loadSample(db: Database, announce?: (line: string) => void): Pro
       const isSample: unknown = await trx('promotions')
         .where({ code: promotions[0]?.code })
         .first();
-      if (isSample) await importRows(trx, 'promotions', asCells(promotions));
+      if (!isSample) return;
+      await importRows(trx, 'promotions', asCells(promotions));
+      await trx('users').where({ phone: SAMPLE_OPERATOR }).update({ roleGrantedAt: now });
       return;
     }
     announce?.('Loading the sample network…');

@@ -11,6 +11,7 @@ create table users (
   doctor_email text,
   locale text not null default 'en' check (locale in ('ru', 'en')),
   office_id bigint references offices check (office_id is null or role = 'operator'),
+  role_granted_at timestamptz,
   chosen_office_id bigint references offices,
   created_at timestamptz not null,
   last_used_at timestamptz not null

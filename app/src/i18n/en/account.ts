@@ -133,6 +133,7 @@ export const account = {
     unsupported_country: 'Codes go only to Russia, Kazakhstan, Belarus, Armenia and Kyrgyzstan',
     too_many_codes: 'Too many codes were requested. Try again later',
     code_incorrect: 'Code incorrect',
+    operator_idle: 'This number was unused for 90 days. Ask the lab to restore its access',
     birth_date_incorrect: 'Birth date incorrect',
     birth_date_in_future: 'This date is in the future',
     too_many_dependants: 'The family is full. Remove someone first',

@@ -137,6 +137,7 @@ export const account: Translation<typeof english> = {
     unsupported_country: 'Коды приходят только в Россию, Казахстан, Беларусь, Армению и Кыргызстан',
     too_many_codes: 'Запрошено слишком много кодов. Повторите позже',
     code_incorrect: 'Неверный код',
+    operator_idle: 'С этого номера не входили 90 дней. Попросите лабораторию вернуть доступ',
     birth_date_incorrect: 'Неверная дата рождения',
     birth_date_in_future: 'Эта дата ещё не наступила',
     too_many_dependants: 'В семье слишком много людей. Сначала уберите кого-нибудь',

@@ -15,10 +15,11 @@ export async function grantOperator(
       ? { id: null }
       : await db('offices').where({ code: officeCode }).first<{ id: string } | undefined>('id');
   if (!office) throw new ExplainedError(`No office has the code "${officeCode}".`);
+  const role = { role: 'operator', officeId: office.id, roleGrantedAt: now() };
   const [{ id }] = (await db('users')
-    .insert({ phone, role: 'operator', officeId: office.id, createdAt: now(), lastUsedAt: now() })
+    .insert({ phone, ...role, createdAt: now(), lastUsedAt: now() })
     .onConflict('phone')
-    .merge(['role', 'officeId'])
+    .merge(role)
     .returning('id')) as [{ id: string }];
   return id;
 }

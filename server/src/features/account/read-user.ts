@@ -6,6 +6,7 @@ export interface UserRow extends Omit<User, 'phone' | 'dependants' | 'createdAt'
   phone: string | null;
   createdAt: Date;
   lastUsedAt: Date;
+  roleGrantedAt: Date | null;
 }
 
 export interface DependantRow extends Dependant {

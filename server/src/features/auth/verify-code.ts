@@ -31,9 +31,16 @@ async function countMiss(
   return refusal;
 }
 
+const isRecent = (instant: Date | null, now: Date): boolean =>
+  instant !== null && instant > shifted(now, -LIFETIME.trustInNumber);
+
+/** An operator's idle number may have a new holder too, and only the lab can vouch for it. */
+const isIdleOperator = ({ role, lastUsedAt, roleGrantedAt }: UserRow, now: Date): boolean =>
+  role === 'operator' && !isRecent(lastUsedAt, now) && !isRecent(roleGrantedAt, now);
+
 /** The birth dates that prove an idle account to be the caller's; none if it needs no proof. */
 async function proofsOfOwnership(trx: Transaction, user: UserRow, now: Date): Promise<string[]> {
-  if (user.lastUsedAt > shifted(now, -LIFETIME.trustInNumber)) return [];
+  if (isRecent(user.lastUsedAt, now)) return [];
   const orders = await trx('orders')
     .where({ userId: user.id })
     .distinct<{ patientBirthDate: string }[]>('patientBirthDate');
@@ -67,6 +74,9 @@ async function tryAnswers(
       const refusal = new ApiError(401, 'birth_date_incorrect', 'Birth date incorrect');
       return countMiss(trx, attempt, now, refusal);
     }
+  } else if (holder && isIdleOperator(holder, now)) {
+    const message = 'This number was unused for 90 days. Ask the lab to grant the role again';
+    return new ApiError(403, 'operator_idle', message);
   }
 
   const [{ id }] = (await trx('users')
