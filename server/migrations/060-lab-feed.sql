@@ -26,7 +26,7 @@ create index on lab_messages (id) where state = 'pending';
 create index on lab_messages (content_digest);
 create index on lab_messages using gin (refs) where state = 'done';
 
--- The orders that each sender's filler number has come with.
+-- The orders that each sender's filler number has come with, or that a request was assigned to.
 create table lab_fillers (
   filler text not null,
   order_id uuid not null references orders,

@@ -301,7 +301,7 @@ describe('finding the order', () => {
     expect(await order.shown()).toEqual(status === 204 ? ['5'] : []);
   });
 
-  test("a cancelled order's result can be assigned to another, once", async () => {
+  test("a cancelled order's result can be assigned once, and its withdrawal follows it", async () => {
     const [order, other] = [await feed.order([panel]), await feed.order([panel])];
     await ok(order.owner.post(`/orders/${order.id}/cancel`));
     await feed.send(order.message([as('F', '5')]));
@@ -315,7 +315,7 @@ describe('finding the order', () => {
     expect([await order.shown(), await other.shown()]).toEqual([[], ['5']]);
 
     await feed.send(order.message([as('W')]));
-    expect(await feed.reasons()).toEqual(['order_cancelled']);
+    expect([await other.shown(), await feed.reasons()]).toEqual([[], ['order_cancelled']]);
   });
 
   test('a withdrawal applies at once, whoever the patient is', async () => {

@@ -1,5 +1,5 @@
 import type { Intent } from '@lab/core/api/lab-feed';
-import type { Row } from './message';
+import type { Request, Row } from './message';
 
 /** OBX-11, HL7's table 0085. */
 const INTENTS: Record<string, Intent> = {
@@ -22,6 +22,12 @@ const INTENTS: Record<string, Intent> = {
 export const intentOf = ({ status }: Row): Intent => INTENTS[status] ?? 'unknown';
 
 export const releasesValue = (row: Row): boolean => ['final', 'correction'].includes(intentOf(row));
+
+/** The request with only its withdrawals, if it has any. */
+export function withdrawalsOf(request: Request): Request[] {
+  const rows = request.rows.filter((row) => intentOf(row) === 'withdrawal');
+  return rows.length > 0 ? [{ ...request, status: '', rows }] : [];
+}
 
 export const isAttachment = ({ type }: Pick<Row, 'type'>): boolean =>
   type === 'ED' || type === 'RP';

@@ -4,6 +4,7 @@ import { comparePatients } from '@lab/core/rules/waiting-result';
 import { preparedQuery, type Transaction } from '../../../infra/database';
 import { digestOf } from '../digest';
 import type { Part, Request } from '../hl7/message';
+import { withdrawalsOf } from '../hl7/row-status';
 
 interface Candidate {
   id: string;
@@ -32,6 +33,17 @@ export const referencesOf = (parts: Part[]): string[] => [
   ...new Set(parts.flatMap((part) => [...part.requests.flatMap(placersOf), ...fillersOf(part)])),
 ];
 
+const assignmentsOf = ({ sender, requests }: Part): string[] =>
+  requests.flatMap(({ placers, filler, code }) =>
+    filler || placers.length > 0 ? digestOf([sender, placers, filler, code]) : [],
+  );
+
+/** Lets a later withdrawal follow results that an operator has moved to this order. */
+export async function noteAssignment(trx: Transaction, part: Part, orderId: string): Promise<void> {
+  const rows = assignmentsOf(part).map((filler) => ({ filler, orderId }));
+  if (rows.length > 0) await trx('labFillers').insert(rows).onConflict().ignore();
+}
+
 // Always locked in one order, so two messages can't hold each other up.
 const lockCandidates = preparedQuery<Candidate>(
   `select id, number, patient_sex as sex, patient_birth_date as birth_date,
@@ -56,8 +68,12 @@ function ordersNamed(candidates: Candidate[], alone: Part): Candidate[] {
 
 /** Splits a message by order, and locks those orders. */
 export async function findOrders(trx: Transaction, parts: Part[]): Promise<Addressed[]> {
-  const candidates = await lockCandidates(trx, { refs: referencesOf(parts) });
-  return parts.flatMap((part) => {
+  const withdrawals = parts.flatMap((part) =>
+    part.requests.flatMap(withdrawalsOf).map((request) => ({ ...part, requests: [request] })),
+  );
+  const refs = [...referencesOf(parts), ...withdrawals.flatMap(assignmentsOf)];
+  const candidates = await lockCandidates(trx, { refs });
+  const addressed = parts.flatMap((part) => {
     const groups = new Map<string, Addressed>();
     let before: Addressed | undefined;
     for (const request of part.requests) {
@@ -74,4 +90,12 @@ export async function findOrders(trx: Transaction, parts: Part[]): Promise<Addre
     }
     return [...groups.values()];
   });
+  const others = candidates.filter(({ id }) => addressed.every(({ orderId }) => orderId !== id));
+  const followed = withdrawals.flatMap((part) => {
+    const [assignment = ''] = assignmentsOf(part);
+    return others.flatMap(({ id, fillers }) =>
+      fillers.includes(assignment) ? { orderId: id, part } : [],
+    );
+  });
+  return [...followed, ...addressed];
 }

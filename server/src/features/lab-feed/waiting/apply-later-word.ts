@@ -6,7 +6,7 @@ import { digestOf } from '../digest';
 import type { Charset } from '../hl7/charset';
 import type { Part, Request } from '../hl7/message';
 import { readMessage } from '../hl7/read-message';
-import { intentOf } from '../hl7/row-status';
+import { withdrawalsOf } from '../hl7/row-status';
 import { numbersOf, referencesOf } from '../matching/find-orders';
 import type { Locked } from '../publish-rows';
 import { closeWaiting, type WaitingRow } from './visible-waiting';
@@ -22,11 +22,6 @@ function isSameRequest(own: Request, later: Request): boolean {
   if (own.code !== later.code || own.filler !== later.filler) return false;
   if (!own.filler) return own.placers.join() === later.placers.join();
   return numbersOf(later).every((number) => numbersOf(own).includes(number));
-}
-
-function withdrawalsOf(request: Request): Request[] {
-  const rows = request.rows.filter((row) => intentOf(row) === 'withdrawal');
-  return rows.length > 0 ? [{ ...request, status: '', rows }] : [];
 }
 
 /**

@@ -9,6 +9,7 @@ import { lockOrder } from '../../access/order-access';
 import { notPublishable } from '../../results/publish';
 import { applyPart } from '../apply-part';
 import { ARRIVAL, type Arrival } from '../arrival';
+import { noteAssignment } from '../matching/find-orders';
 import { applyLaterWord } from './apply-later-word';
 import { closeWaiting, openWaiting } from './visible-waiting';
 
@@ -47,6 +48,7 @@ export function releaseWaiting(
     }
 
     await closeWaiting(deps, actor, id, { outcome: 'released' });
+    if (way === 'assign') await noteAssignment(trx, part, orderId);
     const [arrival] = (await findArrival(trx, { id: messageId })) as [Arrival];
     const overrule = replacement && heldRows ? { ...replacement, rows: heldRows } : undefined;
     await applyPart(deps, orderId, { arrival, part, vouched: true, overrule });
