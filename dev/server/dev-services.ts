@@ -6,6 +6,7 @@ import { createInbox, type Inbox } from './inbox';
 const SAMPLE_SETTINGS = {
   AUTH_SECRET: 'development',
   LAB_NAME: 'Медицинская лаборатория «Образец»',
+  LAB_NAME_EN: 'Sample Medical Laboratory',
   LAB_NOTICE: 'Демонстрационные данные: не для медицинских решений',
   LAB_NOTICE_EN: 'Sample data: not for medical decisions',
   SUPPORT_PHONE: '+7 000 000-00-00',

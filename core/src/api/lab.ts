@@ -3,6 +3,7 @@ import { endpoint } from './endpoint';
 
 const lab = z.object({
   name: z.string(),
+  nameEn: z.string().nullable(),
   supportPhone: z.string(),
   feedbackEmail: z.string(),
   licence: z.string().nullable(),

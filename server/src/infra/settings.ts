@@ -24,6 +24,7 @@ export const serverSettings = databaseSettings.extend({
   METRICS_PORT: port.optional(),
   AUTH_SECRET: required,
   LAB_NAME: required,
+  LAB_NAME_EN: z.string().optional(),
   LAB_LICENCE: z.string().optional(),
   LAB_NOTICE: z.string().optional(),
   LAB_NOTICE_EN: z.string().optional(),

@@ -50,6 +50,7 @@ function PersonalCard(): ReactNode {
 
 export function ProfileScreen(): ReactNode {
   const { t } = useTranslation(['account', 'common']);
+  const format = useFormat();
   const lab = useLab();
   const { refetch } = useRefreshedMe();
   const version = t('profile.version', { version: Constants.expoConfig?.version });
@@ -62,7 +63,7 @@ export function ProfileScreen(): ReactNode {
       <SecuritySection />
       <LabNotice />
       <Text variant="label" color="muted" align="center">
-        {[lab?.name, lab?.licence, version].filter(Boolean).join('\n')}
+        {[lab && format.name(lab), lab?.licence, version].filter(Boolean).join('\n')}
       </Text>
     </Screen>
   );

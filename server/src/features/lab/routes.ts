@@ -11,6 +11,7 @@ export const labRoutes = [
   }),
   route(getLab, ({ settings }) => ({
     name: settings.LAB_NAME,
+    nameEn: settings.LAB_NAME_EN ?? null,
     supportPhone: settings.SUPPORT_PHONE,
     feedbackEmail: settings.FEEDBACK_EMAIL,
     licence: settings.LAB_LICENCE ?? null,

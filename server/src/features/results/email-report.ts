@@ -1,4 +1,5 @@
 import type { Report } from '@lab/core/api/results';
+import { inLanguage } from '@lab/core/rules/language';
 import { ApiError } from '../../http/api-error';
 import type { Deps } from '../../infra/deps';
 import type { Mail } from '../../infra/senders';
@@ -55,13 +56,14 @@ function logSuccess({ db }: Deps, id: string, attempt: Attempt): Promise<void> {
 
 async function mailOf(deps: Deps, actor: Actor, report: Report, to: string): Promise<Mail> {
   const words = REPORT_WORDS[actor.locale];
-  const { LAB_NAME, SUPPORT_PHONE } = deps.settings;
+  const { LAB_NAME, LAB_NAME_EN, SUPPORT_PHONE } = deps.settings;
+  const lab = inLanguage(actor.locale, LAB_NAME, LAB_NAME_EN);
   const number = words.number(report.orderNumber);
   const isCorrected = report.correctedAt ?? report.withdrawnAt;
   return {
     to,
     subject: `${isCorrected ? words.correctedReport : words.title}, ${words.order} ${number}`,
-    text: `${words.mail(report.patient.name, number)}\n\n${LAB_NAME}\n${SUPPORT_PHONE}\n`,
+    text: `${words.mail(report.patient.name, number)}\n\n${lab}\n${SUPPORT_PHONE}\n`,
     attachments: [{ ...(await printReport(deps, actor, report)), contentType: 'application/pdf' }],
   };
 }

@@ -42,7 +42,7 @@ export async function printReport(
     report,
     previous: previousNumbers(earlier, report),
     lab: {
-      name: LAB_NAME,
+      name: inLanguage(locale, LAB_NAME, deps.settings.LAB_NAME_EN),
       licence: LAB_LICENCE,
       notice: inLanguage(locale, LAB_NOTICE, LAB_NOTICE_EN),
       address: city ? `${inLanguage(locale, city.name, city.nameEn)}, ${street}` : street,
