@@ -2,6 +2,7 @@ import { Tabs } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TabBar } from '../../ui/tab-bar';
+import { TabScene } from '../../ui/tab-scene';
 import { useWaitingBadge } from '../lab-feed/use-waiting';
 import { DESK_SECTIONS } from './desk-sections';
 import { useDeskWidth } from './desk-width';
@@ -15,6 +16,7 @@ export function DeskTabs(): ReactNode {
   return (
     <Tabs
       screenOptions={{ headerShown: false }}
+      screenLayout={({ children }) => <TabScene>{children}</TabScene>}
       tabBar={(bar) => !wide && <TabBar {...bar} icons={ICONS} />}
     >
       {DESK_SECTIONS.map(({ route, label }) => (

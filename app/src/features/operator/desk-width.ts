@@ -1,14 +1,14 @@
 import { useWindowDimensions } from 'react-native';
+import { useRoom } from '../../ui/use-room';
 
 export const RAIL_WIDTH = 72;
 export const QUEUE_WIDTH = 380;
-const WIDE_FROM = 1000;
 const TABLE_FROM = 800;
 
 /** `wide`: the queue stands beside the order. `table`: an order's values fit in columns. */
 export function useDeskWidth(): { wide: boolean; table: boolean } {
   const { width, fontScale } = useWindowDimensions();
-  const wide = width >= WIDE_FROM * fontScale;
+  const { wide } = useRoom();
   const orderWidth = wide ? width - RAIL_WIDTH - QUEUE_WIDTH : width;
   return { wide, table: orderWidth >= TABLE_FROM * fontScale };
 }
