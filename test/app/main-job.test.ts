@@ -24,7 +24,7 @@ async function findAndOrder() {
   await phone.tap(/Садовая/);
   await phone.tap(/Садовая/, 'radio');
   await phone.tap(/^Place order/);
-  await phone.see('Tell you when results are ready?');
+  await phone.see('Get notified when results are ready?');
   expect(phone.device.push.permission).toBe('undetermined');
   await phone.tap('Notify me');
   await phone.see('Preliminary');

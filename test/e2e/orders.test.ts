@@ -52,7 +52,7 @@ test('acceptance check 4: two tests and an office make a preliminary order at th
   await page.reload();
   await tap(page, 'Place order');
   await page.getByRole('alert').getByText('Choose an office').waitFor();
-  await tap(page, 'Office');
+  await tap(page, 'Choose an office');
   await tap(page, /Лесная/, 'radio');
   await page.getByRole('button', { name: 'Place order' }).dblclick();
 
@@ -182,14 +182,14 @@ test('a test that staff added stays veiled until tapped, and the order becomes a
   const order = await place([blood]);
   await ok(operator.post(`/orders/${order.id}/tests`, { testId: hiv.id }));
   const page = await browser.open('/orders', { as: patient });
-  await tap(page, /Blood count · 1 hidden test/);
+  await tap(page, /Blood count · 1 confidential test/);
   await see(page, 'Changed by the lab');
   await see(page, 'Bring a passport');
   await tap(page, 'Repeat order');
   await see(page, 'Place order');
   expect(await page.content()).not.toContain(hiv.name);
   await tap(page, 'Back');
-  await tap(page, /Hidden test/);
+  await tap(page, /Confidential test/);
   await see(page, hiv.name);
 
   await tap(page, 'Change to a home visit');

@@ -55,7 +55,11 @@ function createFormat(locale: Locale): Format {
       locale === 'ru' ? 'ru' : 'en-GB',
       { ...DATE_STYLES[style], timeZone: 'UTC' },
     ));
-    const text = formatter.format(new Date(`${value}T12:00:00Z`)).replace(/\sг\.$/, '');
+    const text = formatter
+      .format(new Date(`${value}T12:00:00Z`))
+      .replace(/\sг\.$/, '')
+      // A line never breaks between a day and its month.
+      .replace(/^(\d+) /, '$1\u00a0');
     return style.startsWith('weekday') ? text.charAt(0).toUpperCase() + text.slice(1) : text;
   }
 

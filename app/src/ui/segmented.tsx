@@ -5,6 +5,7 @@ import type { ChoiceProps } from './option';
 import { Text } from './text';
 import { makeStyles, radius, size, space } from './theme';
 import { Touchable } from './touchable';
+import { useRoom } from './use-room';
 
 export function Segmented<Value>({
   label,
@@ -13,6 +14,7 @@ export function Segmented<Value>({
   onChange,
 }: ChoiceProps<Value>): ReactNode {
   const styles = useStyles();
+  const { tight } = useRoom();
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
       {options.map((option) => {
@@ -24,7 +26,7 @@ export function Segmented<Value>({
             role="radio"
             aria-checked={selected}
             onPress={() => onChange(option.value)}
-            style={styles.target}
+            style={[styles.target, !tight && styles.equal]}
           >
             <View style={[styles.segment, selected && styles.selected]}>
               {option.icon && <Icon icon={option.icon} color={ink} size={18} />}
@@ -40,8 +42,20 @@ export function Segmented<Value>({
 }
 
 const useStyles = makeStyles((colors) => ({
-  track: { flexDirection: 'row', borderRadius: radius.card, backgroundColor: colors.sunken },
-  target: { flex: 1, minHeight: size.touch, padding: space.xs, borderRadius: radius.card },
+  track: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    borderRadius: radius.card,
+    backgroundColor: colors.sunken,
+  },
+  equal: { flexBasis: 0 },
+  target: {
+    flexGrow: 1,
+    maxWidth: '100%',
+    minHeight: size.touch,
+    padding: space.xs,
+    borderRadius: radius.card,
+  },
   segment: {
     flexGrow: 1,
     flexDirection: 'row',

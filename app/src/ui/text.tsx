@@ -2,6 +2,9 @@ import type { ReactNode } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
 import { fonts, typography, useColors, type ColorName } from './theme';
 
+/** As in the phones' own apps, large text grows less than small text. */
+const LARGEST_SIZE = 40;
+
 interface Props extends TextProps {
   variant?: keyof typeof typography;
   color?: ColorName;
@@ -23,10 +26,12 @@ export function Text({
   const colors = useColors();
   return (
     <NativeText
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={Math.min(2, LARGEST_SIZE / typography[variant].fontSize)}
       {...rest}
       style={[
         styles.base,
+        // Inter's tabular figures come with a hyphen as wide as a digit, which tears words apart.
+        !(typeof rest.children === 'string' && rest.children.includes('-')) && styles.tabular,
         styles[variant],
         strong && styles.strong,
         grow && styles.grow,
@@ -40,9 +45,10 @@ export function Text({
 
 const styles = StyleSheet.create({
   ...typography,
-  base: { fontVariant: ['tabular-nums'], flexShrink: 1 },
+  base: { flexShrink: 1, maxWidth: '100%' },
+  tabular: { fontVariant: ['tabular-nums'] },
   strong: { fontFamily: fonts.strong },
-  grow: { flex: 1 },
+  grow: { flex: 1, minWidth: 0 },
   center: { textAlign: 'center' },
   right: { textAlign: 'right' },
 });

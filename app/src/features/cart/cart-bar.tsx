@@ -9,6 +9,7 @@ import { Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { makeStyles, radius, size, space } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
+import { useRoom } from '../../ui/use-room';
 import { useCatalogue } from '../catalogue/use-catalogue';
 import { useCart } from './use-cart';
 import { usePricedCart } from './use-priced-cart';
@@ -18,22 +19,30 @@ export function CartBar(): ReactNode {
   const styles = useStyles();
   const format = useFormat();
   const router = useRouter();
+  const { tight } = useRoom();
   const { testIds } = useCart();
   const { data: catalogue } = useCatalogue();
   const priced = usePricedCart(catalogue);
   if (testIds.length === 0) return null;
   const count = t('orders:tests', { count: testIds.length });
   const total = catalogue && priced && format.money(priced.total, catalogue.currency);
+  const summary = total ? `${count} · ${total}` : count;
   return (
-    <Touchable onPress={() => router.navigate('/cart')} style={styles.bar}>
+    <Touchable
+      aria-label={tight ? `${summary} ${t('open')}` : undefined}
+      onPress={() => router.navigate('/cart')}
+      style={styles.bar}
+    >
       <Icon icon={ShoppingBasket} color="onAccent" />
       <Row grow wrap justify="space-between" style={styles.words}>
         <Text strong color="onAccent">
-          {total ? `${count} · ${total}` : count}
+          {summary}
         </Text>
-        <Text strong color="onAccent">
-          {t('open')}
-        </Text>
+        {!tight && (
+          <Text strong color="onAccent">
+            {t('open')}
+          </Text>
+        )}
       </Row>
       <Icon icon={ChevronRight} color="onAccent" />
     </Touchable>

@@ -16,7 +16,7 @@ export function OfficeField(): ReactNode {
   return (
     <>
       <PickerField
-        label={t('office')}
+        label={t(office ? 'office' : 'chooseOffice')}
         hideLabel
         icon={MapPin}
         text={office && format.pick(office.address, office.addressEn)}

@@ -10,6 +10,7 @@ import { RowsCard } from '../../ui/card';
 import { EmptyState } from '../../ui/empty-state';
 import { ListRow } from '../../ui/list-row';
 import { SectionHeader } from '../../ui/section-header';
+import { useRoom } from '../../ui/use-room';
 import { categoriesOf, UNCATEGORISED } from './categories';
 import { categoryIcon } from './icons';
 import { PromotionCarousel } from './promotion-carousel';
@@ -23,6 +24,7 @@ interface Props {
 export function CatalogueHome({ catalogue, banner }: Props): ReactNode {
   const { t } = useTranslation('catalogue');
   const format = useFormat();
+  const { tight } = useRoom();
   const lab = useLab();
   const categories = useMemo(() => categoriesOf(catalogue.tests), [catalogue.tests]);
   if (categories.length === 0) {
@@ -41,9 +43,9 @@ export function CatalogueHome({ catalogue, banner }: Props): ReactNode {
             key={name}
             icon={categoryIcon(name)}
             title={name === UNCATEGORISED ? t('uncategorised') : format.pick(name, nameEn)}
-            value={String(count)}
+            value={tight ? undefined : String(count)}
             onPress={() =>
-              router.push({ pathname: '/catalogue/category/[name]', params: { name } })
+              router.navigate({ pathname: '/catalogue/category/[name]', params: { name } })
             }
           />
         ))}

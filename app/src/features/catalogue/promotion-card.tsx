@@ -8,6 +8,7 @@ import { Icon } from '../../ui/icon';
 import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { makeStyles, radius, space } from '../../ui/theme';
+import { useRoom } from '../../ui/use-room';
 import { categoryIcon } from './icons';
 import type { Catalogue } from './use-catalogue';
 
@@ -22,6 +23,7 @@ export function PromotionCard({ promotion, catalogue, brief }: Props): ReactNode
   const { t } = useTranslation('catalogue');
   const styles = useStyles();
   const format = useFormat();
+  const { tight } = useRoom();
   const { testIds, discountPercent } = promotion;
   const title = format.pick(promotion.title, promotion.titleEn);
   const body = format.pick(promotion.body, promotion.bodyEn);
@@ -46,13 +48,15 @@ export function PromotionCard({ promotion, catalogue, brief }: Props): ReactNode
           </Text>
         </Row>
       </Column>
-      <View style={styles.disc}>
-        <Icon
-          icon={categoryIcon(catalogue.test(testIds[0] ?? '')?.category ?? '')}
-          color="accent"
-          size={32}
-        />
-      </View>
+      {!tight && (
+        <View style={styles.disc}>
+          <Icon
+            icon={categoryIcon(catalogue.test(testIds[0] ?? '')?.category ?? '')}
+            color="accent"
+            size={32}
+          />
+        </View>
+      )}
     </Row>
   );
 }

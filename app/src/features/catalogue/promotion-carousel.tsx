@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { Row } from '../../ui/layout';
 import { SectionHeader } from '../../ui/section-header';
-import { makeStyles, space } from '../../ui/theme';
+import { makeStyles, size, space } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 import { PromotionCard } from './promotion-card';
 import type { Catalogue } from './use-catalogue';
@@ -26,12 +26,34 @@ export function PromotionCarousel({ catalogue }: { catalogue: Catalogue }): Reac
   const hasMore = promotions.length > 1;
   // The edge of the next card shows that there is one.
   const width = Math.min(window.width - (hasMore ? space.xxxl : space.xxl), MAX_CARD_WIDTH);
+  const header = (
+    <SectionHeader
+      title={t('promotions.title')}
+      action={{ label: t('promotions.all'), onPress: () => open() }}
+    />
+  );
+  // A mouse can't swipe, and a strip would be cut off short of the window's edge.
+  const sideBySide = window.width > size.column;
+  const cards = promotions.map((promotion) => (
+    <Touchable
+      key={promotion.id}
+      onPress={() => open(promotion.id)}
+      style={sideBySide ? styles.half : { width }}
+    >
+      <PromotionCard brief promotion={promotion} catalogue={catalogue} />
+    </Touchable>
+  ));
+  if (sideBySide) {
+    return (
+      <>
+        {header}
+        <Row align="stretch">{cards.slice(0, 2)}</Row>
+      </>
+    );
+  }
   return (
     <>
-      <SectionHeader
-        title={t('promotions.title')}
-        action={{ label: t('promotions.all'), onPress: () => open() }}
-      />
+      {header}
       <ScrollView
         horizontal
         showsHorizontalScrollIndicator={false}
@@ -45,11 +67,7 @@ export function PromotionCarousel({ catalogue }: { catalogue: Catalogue }): Reac
         style={styles.strip}
         contentContainerStyle={styles.cards}
       >
-        {promotions.map((promotion) => (
-          <Touchable key={promotion.id} onPress={() => open(promotion.id)} style={{ width }}>
-            <PromotionCard brief promotion={promotion} catalogue={catalogue} />
-          </Touchable>
-        ))}
+        {cards}
       </ScrollView>
       {hasMore && (
         <Row aria-hidden gap="xs" justify="center" style={styles.dots}>
@@ -63,6 +81,7 @@ export function PromotionCarousel({ catalogue }: { catalogue: Catalogue }): Reac
 }
 
 const useStyles = makeStyles((colors) => ({
+  half: { flex: 1 },
   strip: { flexGrow: 0, marginHorizontal: -space.lg },
   cards: { gap: space.sm, paddingHorizontal: space.lg },
   dots: { marginBottom: -space.md },

@@ -6,6 +6,7 @@ import { Card } from '../../ui/card';
 import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { makeStyles, space } from '../../ui/theme';
+import { useRoom } from '../../ui/use-room';
 import { useCity } from '../cities/use-cities';
 import { PriceText } from './price-text';
 import type { Price } from './use-catalogue';
@@ -22,6 +23,7 @@ export function TestHeading({ test, price }: Props): ReactNode {
   const { t } = useTranslation('catalogue');
   const styles = useStyles();
   const format = useFormat();
+  const { tight } = useRoom();
   const city = useCity();
   const name = format.name(test);
   const facts = [t('code', { code: test.code }), format.pick(test.category, test.categoryEn)];
@@ -37,14 +39,14 @@ export function TestHeading({ test, price }: Props): ReactNode {
         </Text>
       </Column>
       <Card style={styles.card}>
-        <Row gap="md" align="stretch">
-          <Column grow>
+        <Row gap="md" align="stretch" wrap={tight} justify="space-between">
+          <Column grow={!tight} style={styles.price}>
             <Text variant="label" color="muted">
               {city ? `${t('test.price')} · ${format.name(city)}` : t('test.price')}
             </Text>
             <PriceText large price={price} />
           </Column>
-          <Column style={styles.turnaround}>
+          <Column style={!tight && styles.turnaround}>
             <Text variant="label" color="muted">
               {t('test.turnaround')}
             </Text>
@@ -60,6 +62,7 @@ export function TestHeading({ test, price }: Props): ReactNode {
 
 const useStyles = makeStyles((colors) => ({
   card: { paddingVertical: space.md },
+  price: { maxWidth: '100%' },
   turnaround: {
     maxWidth: '50%',
     paddingLeft: space.lg,

@@ -14,6 +14,7 @@ import { Row } from '../../ui/layout';
 import { OfflineBanner } from '../../ui/offline-banner';
 import { QueryState } from '../../ui/query-state';
 import { Screen } from '../../ui/screen';
+import { useRoom } from '../../ui/use-room';
 import { useCart } from '../cart/use-cart';
 import { TestGuide } from './test-guide';
 import { TestHeading } from './test-heading';
@@ -26,6 +27,7 @@ function OrderButton({ test, price }: { test: IndexedTest; price: Price | undefi
   const { t } = useTranslation('catalogue');
   const format = useFormat();
   const cart = useCart();
+  const { tight } = useRoom();
   if (cart.has(test.id)) {
     return (
       <Row>
@@ -39,7 +41,7 @@ function OrderButton({ test, price }: { test: IndexedTest; price: Price | undefi
           grow
           variant="tinted"
           label={t('test.goToCart')}
-          trailingIcon={ChevronRight}
+          trailingIcon={tight ? undefined : ChevronRight}
           onPress={openCart}
         />
       </Row>

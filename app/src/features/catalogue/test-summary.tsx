@@ -40,7 +40,7 @@ export function TestSummary({ test, price, inCart, words }: Props): ReactNode {
           : name}
       </Text>
       <Text variant="secondary" color="muted">
-        {facts.filter(Boolean).join(' · ')}
+        {facts.filter(Boolean).join('\u00a0· ')}
       </Text>
       <PriceText price={price} note={inCart ? t('inCart') : undefined} />
     </>

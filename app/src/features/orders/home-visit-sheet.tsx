@@ -41,16 +41,16 @@ export function HomeVisitSheet({ order, city, onClose }: Props): ReactNode {
       footer={
         <form.AppForm>
           <ErrorBanner error={change.error} />
-          <Fees
-            currency={city.currency}
-            collectionFee={order.collectionFee}
-            homeVisitFee={city.homeVisitFee}
-          />
           <form.Submit label={t('visit.book')} loading={change.isPending} />
         </form.AppForm>
       }
     >
       <VisitFields form={form} fields={VISIT_FIELDS} city={city} />
+      <Fees
+        currency={city.currency}
+        collectionFee={order.collectionFee}
+        homeVisitFee={city.homeVisitFee}
+      />
     </Sheet>
   );
 }

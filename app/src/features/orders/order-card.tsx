@@ -1,4 +1,5 @@
 import type { Order } from '@lab/core/api/orders';
+import { isUnderWay } from '@lab/core/rules/order-status';
 import { useRouter } from 'expo-router';
 import type { LucideIcon } from 'lucide-react-native';
 import House from 'lucide-react-native/icons/house';
@@ -6,12 +7,15 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import User from 'lucide-react-native/icons/user';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useFormat } from '../../i18n/use-format';
 import { useMe } from '../../infra/use-me';
 import { Card } from '../../ui/card';
 import { Icon } from '../../ui/icon';
 import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
+import { space } from '../../ui/theme';
+import { RepeatOrderButton } from './repeat-order-button';
 import { slotText } from './slot-text';
 import { StatusBadge } from './status-badge';
 import { useTestNames } from './use-test-names';
@@ -20,7 +24,7 @@ function Fact({ icon, text }: { icon: LucideIcon; text: string }): ReactNode {
   return (
     <Row>
       <Icon icon={icon} size={16} />
-      <Text variant="secondary" color="muted" numberOfLines={1} grow>
+      <Text variant="secondary" color="muted" grow>
         {text}
       </Text>
     </Row>
@@ -35,30 +39,38 @@ export function OrderCard({ order }: { order: Order }): ReactNode {
   const hasFamily = useMe().dependants.length > 0;
   const { office, slotDate, slotWindow } = order;
   return (
-    <Card onPress={() => router.navigate(`/orders/${order.id}`)}>
-      <Row wrap justify="space-between" align="flex-start">
-        <Column>
-          <Text strong>{t('number', { number: order.number })}</Text>
-          <Text variant="label" color="muted">
-            {format.day(order.createdAt, order.timezone)}
-          </Text>
+    <Card style={styles.card}>
+      <Card onPress={() => router.navigate(`/orders/${order.id}`)}>
+        <Row wrap justify="space-between" align="flex-start">
+          <Column>
+            <Text strong>{t('number', { number: order.number })}</Text>
+            <Text variant="label" color="muted">
+              {format.day(order.createdAt, order.timezone)}
+            </Text>
+          </Column>
+          <StatusBadge status={order.status} />
+        </Row>
+        <Text variant="secondary" numberOfLines={2}>
+          {namesOf(order.lines, { veiled: true })}
+        </Text>
+        <Column gap="xs">
+          {hasFamily && <Fact icon={User} text={order.patient.name} />}
+          {slotDate && slotWindow ? (
+            <Fact
+              icon={House}
+              text={`${t('mode.home')} · ${format.date(slotDate)}, ${slotText(slotWindow)}`}
+            />
+          ) : (
+            <Fact icon={MapPin} text={format.pick(office.address, office.addressEn)} />
+          )}
         </Column>
-        <StatusBadge status={order.status} />
-      </Row>
-      <Text variant="secondary" numberOfLines={2}>
-        {namesOf(order.lines, { veiled: true })}
-      </Text>
-      <Column gap="xs">
-        {hasFamily && <Fact icon={User} text={order.patient.name} />}
-        {slotDate && slotWindow ? (
-          <Fact
-            icon={House}
-            text={`${t('mode.home')} · ${format.date(slotDate)}, ${slotText(slotWindow)}`}
-          />
-        ) : (
-          <Fact icon={MapPin} text={format.pick(office.address, office.addressEn)} />
-        )}
-      </Column>
+      </Card>
+      {!isUnderWay(order.status) && <RepeatOrderButton order={order} style={styles.repeat} />}
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { padding: 0, gap: 0 },
+  repeat: { margin: space.lg, marginTop: 0 },
+});

@@ -8,6 +8,7 @@ import { Card } from '../../ui/card';
 import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { palettes, radius, space } from '../../ui/theme';
+import { useRoom } from '../../ui/use-room';
 import { StatusBadge } from './status-badge';
 
 // Scanners need dark on light, in the dark theme too.
@@ -17,21 +18,27 @@ const { text: ink, surface: paper } = palettes.light;
 export function OrderCode({ order: { number, status, mode } }: { order: Order }): ReactNode {
   const { t } = useTranslation('orders');
   const scannable = BEFORE_SAMPLE.includes(status);
+  const stacked = useRoom().tight && scannable;
   return (
     <Card>
-      <Row gap="lg" wrap>
+      <Row gap="lg" wrap={!stacked} style={stacked && styles.stacked}>
         {scannable && (
           <View accessible role="img" aria-label={t('code.label', { number })} style={styles.code}>
             <QRCode value={number} size={105} color={ink} backgroundColor={paper} />
           </View>
         )}
-        <Column gap="sm" style={styles.words}>
+        <Column gap="sm" style={stacked ? styles.centred : styles.words}>
           <StatusBadge status={status} />
           <Text variant="value" selectable>
             {t('number', { number })}
           </Text>
           {scannable && (
-            <Text variant="secondary" color="muted" style={styles.hint}>
+            <Text
+              variant="secondary"
+              color="muted"
+              align={stacked ? 'center' : undefined}
+              style={!stacked && styles.hint}
+            >
               {t(`code.${mode}`)}
             </Text>
           )}
@@ -43,6 +50,8 @@ export function OrderCode({ order: { number, status, mode } }: { order: Order })
 
 const styles = StyleSheet.create({
   code: { padding: space.sm, margin: -space.xs, borderRadius: radius.chip, backgroundColor: paper },
+  stacked: { flexDirection: 'column' },
+  centred: { alignItems: 'center', alignSelf: 'stretch' },
   words: { flexGrow: 1, flexShrink: 1 },
   // Wraps to the number's width instead of pushing the column under the code.
   hint: { width: 0, minWidth: '100%' },

@@ -43,7 +43,7 @@ function OrderDetail({ order, report }: OrderRecord): ReactNode {
         <Button
           icon={FileText}
           label={t('openReport')}
-          onPress={() => router.push(`/report/${order.id}`)}
+          onPress={() => router.navigate(`/report/${order.id}`)}
         />
       )}
       {!isUnderWay(order.status) && <RepeatOrderButton order={order} />}

@@ -3,6 +3,7 @@ import { useRouter } from 'expo-router';
 import Repeat from 'lucide-react-native/icons/repeat';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { ViewStyle } from 'react-native';
 import { useMe } from '../../infra/use-me';
 import { Button } from '../../ui/button';
 import { confirm } from '../../ui/confirm';
@@ -10,7 +11,13 @@ import { cart, refillCart, rememberAddress, rememberPlace } from '../cart/cart-s
 import { choosePerson } from '../people/use-people';
 
 /** Refills the cart for the same person and, within the user's city, the same place. */
-export function RepeatOrderButton({ order }: { order: Order }): ReactNode {
+export function RepeatOrderButton({
+  order,
+  style,
+}: {
+  order: Order;
+  style?: ViewStyle;
+}): ReactNode {
   const { t } = useTranslation('orders');
   const router = useRouter();
   const me = useMe();
@@ -32,5 +39,14 @@ export function RepeatOrderButton({ order }: { order: Order }): ReactNode {
     router.navigate('/cart');
   }
 
-  return <Button variant="tinted" compact icon={Repeat} label={t('repeat')} onPress={repeat} />;
+  return (
+    <Button
+      variant="tinted"
+      compact
+      icon={Repeat}
+      label={t('repeat')}
+      onPress={repeat}
+      style={style}
+    />
+  );
 }

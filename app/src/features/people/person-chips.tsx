@@ -5,6 +5,7 @@ import { useFormat } from '../../i18n/use-format';
 import { Chip } from '../../ui/chip';
 import { IconButton } from '../../ui/icon-button';
 import { Row } from '../../ui/layout';
+import { useRoom } from '../../ui/use-room';
 import { useToday } from '../cities/use-cities';
 import { DependantSheet } from './dependant-sheet';
 import { givenName } from './given-name';
@@ -14,6 +15,7 @@ import { choosePerson, useChosenPerson, usePeople, type Person, type Purpose } f
 export function PersonChips({ purpose }: { purpose: Purpose }): ReactNode {
   const { t } = useTranslation('account');
   const format = useFormat();
+  const { tight } = useRoom();
   const today = useToday();
   const people = usePeople(purpose);
   const chosen = useChosenPerson(purpose);
@@ -34,7 +36,7 @@ export function PersonChips({ purpose }: { purpose: Purpose }): ReactNode {
               grow
               label={labelOf(person)}
               caption={person.removed ? t('people.removed') : undefined}
-              icon={personIcon(person.birthDate, today)}
+              icon={tight ? undefined : personIcon(person.birthDate, today)}
               selected={person.dependantId === chosen.dependantId}
               onPress={() => choosePerson(person.dependantId)}
             />

@@ -27,8 +27,9 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
+    justifyContent: 'flex-end',
     columnGap: space.sm,
     rowGap: space.xs,
   },
-  name: { flexGrow: 1, flexBasis: '40%' },
+  name: { flexGrow: 1 },
 });

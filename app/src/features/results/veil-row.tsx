@@ -1,6 +1,7 @@
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Button } from '../../ui/button';
 import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
@@ -11,8 +12,8 @@ export function VeilRow({ veil, title }: { veil: Veil; title: string }): ReactNo
   const { t } = useTranslation('results');
   const lifted = useIsLifted(veil);
   return (
-    <Row>
-      <Column grow>
+    <Row wrap justify="space-between">
+      <Column style={styles.words}>
         <Text variant="secondary" color={lifted ? 'muted' : 'text'}>
           {title}
         </Text>
@@ -42,3 +43,5 @@ export function VeilRow({ veil, title }: { veil: Veil; title: string }): ReactNo
     </Row>
   );
 }
+
+const styles = StyleSheet.create({ words: { flexShrink: 1 } });

@@ -1,7 +1,8 @@
 import Languages from 'lucide-react-native/icons/languages';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { chooseLanguage, LANGUAGE_NAMES, useLocale } from '../../i18n/language';
+import { useFormat } from '../../i18n/use-format';
 import { useLab } from '../../infra/use-lab';
 import { Button } from '../../ui/button';
 import { Column, Row } from '../../ui/layout';
@@ -9,6 +10,7 @@ import { Logo } from '../../ui/logo';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { size, space } from '../../ui/theme';
+import { useRoom } from '../../ui/use-room';
 import { LabNotice } from '../profile/lab-notice';
 
 interface Props {
@@ -19,15 +21,20 @@ interface Props {
 
 export function SignInFrame({ title, message, children }: Props): ReactNode {
   const lab = useLab();
+  const format = useFormat();
+  const { tight, wide } = useRoom();
   const other = useLocale() === 'ru' ? 'en' : 'ru';
+  const labName = lab && (
+    <Text variant="secondary" strong>
+      {format.name(lab)}
+    </Text>
+  );
   return (
     <Screen>
       <Column gap="lg" style={styles.column}>
-        <Row gap="md">
+        <Row gap="md" justify="space-between">
           <Logo />
-          <Text variant="secondary" strong grow numberOfLines={3}>
-            {lab?.name}
-          </Text>
+          {!tight && <Column grow>{labName}</Column>}
           <Button
             compact
             variant="text"
@@ -37,7 +44,9 @@ export function SignInFrame({ title, message, children }: Props): ReactNode {
             style={styles.language}
           />
         </Row>
-        <Column gap="sm" style={styles.words}>
+        {tight && labName}
+        {wide && <View style={styles.lead} />}
+        <Column gap="sm" style={!tight && styles.words}>
           <Text role="heading" variant="title">
             {title}
           </Text>
@@ -59,6 +68,7 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
     paddingTop: space.lg,
   },
+  lead: { flexGrow: 0.5 },
   language: { marginHorizontal: -space.md },
   words: { paddingTop: space.xl },
 });

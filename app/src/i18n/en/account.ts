@@ -10,7 +10,7 @@ export const account = {
     phone: 'Phone number',
     getCode: 'Get code',
     codeTitle: 'Enter the code',
-    codeSent: 'We sent 6 digits to {{phone}}. They work for 5 minutes.',
+    codeSent: 'We sent a 6-digit code to {{phone}}. It works for 5 minutes.',
     code: 'Code',
     submit: 'Sign in',
     resend: 'Send a new code',
@@ -37,7 +37,7 @@ export const account = {
     birthDate: 'Birth date',
     birthDateHint: 'Normal ranges depend on sex and age',
     editNote:
-      'Changes do not touch samples already taken. To order for someone else, add them to your family.',
+      'Changes do not affect samples already taken. To order for someone else, add them to your family.',
   },
   countries: { RU: 'Russia', KZ: 'Kazakhstan', BY: 'Belarus', AM: 'Armenia', KG: 'Kyrgyzstan' },
   city: {
@@ -123,7 +123,7 @@ export const account = {
     on: 'On',
     off: 'Off',
     channel: 'Results',
-    offerTitle: 'Tell you when results are ready?',
+    offerTitle: 'Get notified when results are ready?',
     offerMessage: 'A notification gives only the order number, never a test or a value.',
     offerAction: 'Notify me',
     offerCancel: 'Not now',

@@ -78,6 +78,6 @@ export const offices = {
     openMaps: 'Open in the maps app',
     credit: 'Roads © OpenStreetMap contributors, ODbL',
   },
-  errors: { no_route: 'We know of no way from where you are to this office.' },
+  errors: { no_route: "We couldn't find a way from here to this office." },
   validation: {},
 };

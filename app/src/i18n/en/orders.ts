@@ -9,9 +9,9 @@ export const orders = {
   allOrders: 'All orders',
   tests_one: '{{count}} test',
   tests_other: '{{count}} tests',
-  hiddenTests_one: '{{count}} hidden test',
-  hiddenTests_other: '{{count}} hidden tests',
-  reveal: 'Hidden test · Show',
+  hiddenTests_one: '{{count}} confidential test',
+  hiddenTests_other: '{{count}} confidential tests',
+  reveal: 'Confidential test · Show',
   status: {
     preliminary: 'Preliminary',
     confirmed: 'Confirmed',

@@ -13,7 +13,7 @@ export const account: Translation<typeof english> = {
     phone: 'Номер телефона',
     getCode: 'Получить код',
     codeTitle: 'Введите код',
-    codeSent: 'Отправили 6 цифр на {{phone}}. Код действует 5 минут.',
+    codeSent: 'Отправили код из 6 цифр на {{phone}}. Он действует 5 минут.',
     code: 'Код',
     submit: 'Войти',
     resend: 'Отправить новый код',

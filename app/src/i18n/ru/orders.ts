@@ -1,7 +1,7 @@
 import type { orders as english } from '../en/orders';
 import type { Translation } from '../translation';
 
-const dateOutOfRange = 'Выберите дату в пределах 14 дней, начиная с завтра';
+const dateOutOfRange = 'Выберите дату в ближайшие 14 дней, начиная с завтрашнего';
 
 export const orders: Translation<typeof english> = {
   title: 'Заказы',
@@ -16,11 +16,11 @@ export const orders: Translation<typeof english> = {
   tests_few: '{{count}} анализа',
   tests_many: '{{count}} анализов',
   tests_other: '{{count}} анализа',
-  hiddenTests_one: '{{count}} скрытый анализ',
-  hiddenTests_few: '{{count}} скрытых анализа',
-  hiddenTests_many: '{{count}} скрытых анализов',
+  hiddenTests_one: '{{count}} конфиденциальный анализ',
+  hiddenTests_few: '{{count}} конфиденциальных анализа',
+  hiddenTests_many: '{{count}} конфиденциальных анализов',
   hiddenTests_other: '{{count}} скрытых анализа',
-  reveal: 'Скрытый анализ · Показать',
+  reveal: 'Конфиденциальный анализ · Показать',
   status: {
     preliminary: 'Предварительный',
     confirmed: 'Подтверждён',

@@ -39,7 +39,7 @@ export function WeeklyHours({ office, now }: { office: Office; now: Date }): Rea
           const isToday = day === weekday;
           const name = format.date(addDays(today, day - weekday), 'weekdayLong');
           return (
-            <Row key={day} accessible align="flex-start" justify="space-between">
+            <Row key={day} accessible wrap align="flex-start" justify="space-between">
               <Text strong={isToday} color={isToday ? 'text' : 'muted'}>
                 {isToday ? t('detail.today', { day: name }) : name}
               </Text>

@@ -33,7 +33,7 @@ export function OfficeCard({ found, search }: { found: FoundOffice; search: Sear
   ];
   return (
     <Card gap="md">
-      <Touchable onPress={() => router.push(`/offices/${office.id}`)} style={styles.summary}>
+      <Touchable onPress={() => router.navigate(`/offices/${office.id}`)} style={styles.summary}>
         <Row wrap justify="space-between" align="baseline" style={styles.heading}>
           <Text strong>
             {city && city.id !== me.cityId ? `${format.name(city)}, ${address}` : address}

@@ -15,6 +15,7 @@ import { SearchField } from '../../../ui/search-field';
 import { Text } from '../../../ui/text';
 import { space } from '../../../ui/theme';
 import { Touchable } from '../../../ui/touchable';
+import { useRoom } from '../../../ui/use-room';
 import { NamedRow } from '../named-row';
 import { ResultBadges } from '../result-value';
 import { openTrend } from '../trend/open-trend';
@@ -39,6 +40,7 @@ function AnalyteRow({ result, count, report }: LatestResult & { report: Report }
   const { t } = useTranslation('results');
   const format = useFormat();
   const text = useReadingText();
+  const { tight } = useRoom();
   return (
     <Touchable style={styles.row} onPress={() => openTrend(report, result)}>
       <NamedRow name={format.name(result)}>
@@ -46,10 +48,10 @@ function AnalyteRow({ result, count, report }: LatestResult & { report: Report }
           {text.amount(result)}
         </Text>
       </NamedRow>
-      <Row wrap gap="xs">
+      <Row wrap gap="xs" justify="flex-end">
         <Text variant="label" color="muted" style={styles.when}>
           {format.day(result.takenAt, report.timezone, 'numeric')}
-          {count > 1 && ` · ${t('measured', { count })}`}
+          {count > 1 && !tight && ` · ${t('measured', { count })}`}
         </Text>
         <ResultBadges result={result} />
       </Row>

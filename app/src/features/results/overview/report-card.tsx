@@ -101,7 +101,7 @@ export const ReportCard = memo(function ReportCard({ report }: { report: Report 
     !lifted && report.sensitive && report.groups.every(({ sensitive }) => sensitive);
   return (
     <Card gap="md">
-      <Touchable onPress={() => router.push(`/report/${report.orderId}`)}>
+      <Touchable onPress={() => router.navigate(`/report/${report.orderId}`)}>
         <Column gap="md">
           <Column>
             <Row>

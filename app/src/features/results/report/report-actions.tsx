@@ -11,12 +11,14 @@ import { Button } from '../../../ui/button';
 import { Row } from '../../../ui/layout';
 import { Text } from '../../../ui/text';
 import { space } from '../../../ui/theme';
+import { useRoom } from '../../../ui/use-room';
 import { useReportFile } from './report-files';
 import { SendSheet } from './send-sheet';
 import { useSendReport } from './use-send-report';
 
 export function ReportActions({ report }: { report: Report }): ReactNode {
   const { t } = useTranslation('results');
+  const { tight } = useRoom();
   const online = useOnline();
   const { doctorEmail } = useMe();
   const pdf = useReportFile(report, 'pdf');
@@ -56,7 +58,7 @@ export function ReportActions({ report }: { report: Report }): ReactNode {
           grow
           compact
           variant="tinted"
-          icon={Download}
+          icon={tight ? undefined : Download}
           label={t('report.savePdf')}
           loading={pdf.saving}
           needsNetwork={pdf.needsNetwork}
@@ -66,7 +68,7 @@ export function ReportActions({ report }: { report: Report }): ReactNode {
           grow
           compact
           needsNetwork
-          icon={Send}
+          icon={tight ? undefined : Send}
           label={t('send.action')}
           loading={send.isPending}
           onPress={() => (doctorEmail ? send.mutate(doctorEmail) : askForAddress())}

@@ -3,6 +3,7 @@ import FileQuestionMark from 'lucide-react-native/icons/file-question-mark';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ActivityIndicator } from 'react-native';
 import { useFormat } from '../../../i18n/use-format';
 import { useOnline } from '../../../infra/connection';
 import { Badge } from '../../../ui/badge';
@@ -10,6 +11,8 @@ import { EmptyState, ErrorState } from '../../../ui/empty-state';
 import { OfflineBanner } from '../../../ui/offline-banner';
 import { Screen } from '../../../ui/screen';
 import { SkeletonCards } from '../../../ui/skeleton';
+import { useColors } from '../../../ui/theme';
+import { useRoom } from '../../../ui/use-room';
 import { givenName } from '../../people/given-name';
 import { useRecords } from '../../records/use-records';
 import { OutOfRangeBadge } from '../out-of-range-badge';
@@ -37,6 +40,8 @@ export function ReportScreen(): ReactNode {
   const { id, from } = useLocalSearchParams<{ id: string; from?: 'push' }>();
   const { t } = useTranslation('results');
   const format = useFormat();
+  const { tight } = useRoom();
+  const { muted } = useColors();
   const online = useOnline();
   const records = useRecords();
   const reports = useReports(records.data);
@@ -64,6 +69,7 @@ export function ReportScreen(): ReactNode {
   }
 
   const summary = summariseReport(report, lifted);
+  const outOfRange = <OutOfRangeBadge count={summary.outOfRange.length} />;
   return (
     <Screen
       title={t('report.title', { date: format.day(report.takenAt, report.timezone) })}
@@ -72,9 +78,13 @@ export function ReportScreen(): ReactNode {
       alignStart
       action={
         isChecking && online ? (
-          <Badge tone="neutral" label={t('report.checking')} />
+          tight ? (
+            <ActivityIndicator aria-label={t('report.checking')} color={muted} />
+          ) : (
+            <Badge tone="neutral" label={t('report.checking')} />
+          )
         ) : (
-          <OutOfRangeBadge count={summary.outOfRange.length} />
+          !tight && outOfRange
         )
       }
       scroll={false}
@@ -86,6 +96,7 @@ export function ReportScreen(): ReactNode {
         onRefresh={records.refetch}
         header={
           <>
+            {tight && outOfRange}
             <OfflineBanner query={records} />
             <ReportNotices report={report} summary={summary} />
           </>
