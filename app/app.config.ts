@@ -24,7 +24,10 @@ const config: ExpoConfig = {
     bundleIdentifier: APP_ID,
     buildNumber: APP_BUILD_NUMBER,
     supportsTablet: true,
-    infoPlist: { CFBundleAllowMixedLocalizations: true },
+    infoPlist: {
+      CFBundleAllowMixedLocalizations: true,
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+    },
     // Only the system's own TLS and AES are used.
     config: { usesNonExemptEncryption: false },
   },
