@@ -1,5 +1,6 @@
 import { pdfText } from '../support/pdf-text';
 import { usePhone } from '../support/phone';
+import { startPdfWorker } from '../support/results';
 
 const { lab, phone } = usePhone();
 
@@ -32,8 +33,9 @@ async function findAndOrder() {
 }
 
 async function publishAtDesk(order) {
+  const operator = await lab.operator();
   phone.launch();
-  await phone.signIn((await lab.operator()).user.phone);
+  await phone.signIn(operator.user.phone);
   await phone.tap(new RegExp(order.number));
   for (const step of ['Confirm order', 'Take sample', 'All correct, sample taken', 'Start work'])
     await phone.tap(step);
@@ -43,6 +45,7 @@ async function publishAtDesk(order) {
   await phone.tap('Publish');
   await phone.see('Results published');
 
+  await startPdfWorker(operator, order);
   await phone.tap('Order details');
   await phone.savePdf();
   await phone.letMinutesPass(2);

@@ -5,7 +5,7 @@ import { FORMAT } from '../../app/src/infra/storage/format';
 import { ok } from '../support/client';
 import { usePhone } from '../support/phone';
 import { loadImage, saveImage } from '../support/phone/device-image';
-import { orderInProgress, publishValues } from '../support/results';
+import { orderInProgress, publishValues, startPdfWorker } from '../support/results';
 
 const { lab, phone } = usePhone();
 
@@ -109,6 +109,7 @@ test('a phone that was last online in any stored format opens whole', async () =
 test('a saved PDF opens offline, and a withdrawal takes it and its value off the phone', async () => {
   const patient = await lab.patient({ locale: 'en' });
   const order = await publishIron(patient, '27.125');
+  await startPdfWorker(patient, order);
   phone.launch();
   await phone.signIn(patient.user.phone);
   await phone.see('Categories');

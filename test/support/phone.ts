@@ -1,9 +1,10 @@
 import { startApp } from './phone/app-process';
 import { unseal } from './phone/crypto';
 import { device, emit, newDevice } from './phone/device';
+import { shareLibraries } from './phone/libraries';
 import { nativeFaults } from './phone/native-rules';
 
-const FIRST_LAUNCH_TIMEOUT_MS = 600_000;
+const TIMEOUT_MS = 600_000;
 
 const wordsOf = (node) =>
   typeof node === 'string' ? [node] : [node?.children ?? []].flat().flatMap(wordsOf);
@@ -16,18 +17,20 @@ export function usePhone(labOptions) {
   const faults = [];
   const monitor = {
     setUser: () => undefined,
-    reportCrash: (error) => faults.push(error),
+    reportCrash: (error) => void faults.push(error),
     reportFailedCall: ({ path }, status) => faults.push(`${path}: ${status}`),
   };
   let app;
 
-  // Babel's first pass over the app can block for a minute, which would time out a running server.
+  jest.setTimeout(TIMEOUT_MS);
+  // Before the server starts: it shares this thread, and a first load blocks that for long.
   beforeAll(async () => {
+    shareLibraries();
     device.network = 'none';
     phone.launch();
-    await phone.screen.findByText('Get code', {}, { timeout: FIRST_LAUNCH_TIMEOUT_MS });
+    await phone.screen.findByText('Get code', {}, { timeout: TIMEOUT_MS });
     phone.kill();
-  }, FIRST_LAUNCH_TIMEOUT_MS);
+  });
   beforeEach(() => void Object.assign(device, newDevice()));
   afterEach(() => {
     phone.kill();

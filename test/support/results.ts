@@ -23,3 +23,6 @@ export const currentResults = async (reader, order) =>
   (await ok(reader.get('/results', { orderId: order.id }))).items;
 
 export const reportOf = (reader, order) => ok(reader.get(`/results/${order.id}`));
+
+/** On a busy machine, a server's first PDF can take longer than the app waits. */
+export const startPdfWorker = (reader, order) => reader.get(`/results/${order.id}/pdf`).expect(200);

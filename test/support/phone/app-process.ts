@@ -52,32 +52,40 @@ function openRuntime() {
   };
 }
 
-/** Starts the app with every module loaded anew, so it knows only what the device has stored. */
-export function startApp({ server, address, monitor }) {
-  jest.resetModules();
+/** The app's modules loaded anew, so that it knows only what the device has stored. */
+function loadApp({ server, monitor }) {
+  let app;
+  jest.isolateModules(() => {
+    const { createApi } = jest.requireActual('../../../app/src/infra/api');
+    const { ServicesContext } = jest.requireActual('../../../app/src/infra/services');
+    const { straightRoutes } = jest.requireActual('../../../dev/app/straight-routes');
+    const routes = new Map(
+      routeFiles.map((file) => [file, jest.requireActual(path.join(ROUTES, file))]),
+    );
+    app = {
+      ServicesContext,
+      services: { api: createApi(server, monitor), monitor, routeProvider: straightRoutes },
+      context: Object.assign((file) => routes.get(file), { keys: () => routeFiles }),
+    };
+  });
+  return app;
+}
+
+export function startApp({ address, ...settings }) {
   process.env.RNTL_SKIP_AUTO_CLEANUP = 'true';
   // A real server answers when it will, not inside React's `act`.
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
-  // First, because it installs a `fetch` of its own that does nothing under Jest.
-  jest.requireActual('expo');
-  const runtime = openRuntime();
-
+  // React takes a stack trace for every element, and Jest makes each a hundred frames deep.
+  Error.stackTraceLimit = 10;
+  const { createElement } = jest.requireActual('react');
+  const { ExpoRoot } = jest.requireActual('expo-router');
+  const testing = jest.requireActual('@testing-library/react-native');
   const { AppState, Linking } = jest.requireActual('react-native');
   AppState.addEventListener.mockImplementation((event, handle) => listen(`app-${event}`, handle));
   Linking.openURL.mockImplementation(async (url) => device.openedLinks.push(url));
 
-  const { createElement } = jest.requireActual('react');
-  const { ExpoRoot } = jest.requireActual('expo-router');
-  const testing = jest.requireActual('@testing-library/react-native');
-  const { createApi } = jest.requireActual('../../../app/src/infra/api');
-  const { ServicesContext } = jest.requireActual('../../../app/src/infra/services');
-  const { straightRoutes } = jest.requireActual('../../../dev/app/straight-routes');
-
-  const value = { api: createApi(server, monitor), monitor, routeProvider: straightRoutes };
-  const context = Object.assign((route) => jest.requireActual(path.join(ROUTES, route)), {
-    keys: () => routeFiles,
-  });
-  context.keys().forEach((route) => context(route));
+  const runtime = openRuntime();
+  const { ServicesContext, services: value, context } = loadApp(settings);
   // Not `renderRouter`, which turns on fake timers.
   const view = testing.render(
     createElement(

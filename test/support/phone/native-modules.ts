@@ -73,7 +73,7 @@ jest.mock('@react-native-community/datetimepicker', () => ({
 }));
 
 jest.mock('react-native-maps', () => {
-  const react = jest.requireActual('react');
+  const react = jest.requireMock('react');
   function MapView({ ref, ...props }) {
     react.useImperativeHandle(ref, () => ({
       animateToRegion: (region) => void (mockDevice.mapRegion = region),
