@@ -20,10 +20,13 @@ export const ChartLine = memo(function ChartLine({
   const colors = useColors();
   const { width, plot, points } = layout;
   const height = plot.bottom - plot.top;
+  const line = points.map(({ x, y }) => ({ x, value: plot.bottom - y, labelComponent: noLabel }));
   return (
     <View style={styles.layer}>
       <LineChart
-        data={points.map(({ x, y }) => ({ x, value: plot.bottom - y, labelComponent: noLabel }))}
+        // The library mounts label views for each point of its first line, and none for the second.
+        data={line.slice(0, 1)}
+        data2={line}
         width={width}
         height={height}
         maxValue={height}
@@ -34,8 +37,8 @@ export const ChartLine = memo(function ChartLine({
         yAxisExtraHeight={plot.top + 1}
         yAxisLabelWidth={0}
         yAxisThickness={0}
-        color={thin ? colors.border : colors.text}
-        thickness={thin ? 1 : 2}
+        color2={thin ? colors.border : colors.text}
+        thickness2={thin ? 1 : 2}
         interpolateMissingValues={false}
         animationDuration={0}
         hideAxesAndRules
