@@ -3,7 +3,8 @@ import 'intl-pluralrules';
 import { locale, type Locale } from '@lab/core/api/fields';
 import { getLocales } from 'expo-localization';
 import i18next from 'i18next';
-import { initReactI18next, useTranslation } from 'react-i18next';
+import { useSyncExternalStore } from 'react';
+import { initReactI18next } from 'react-i18next';
 import { Platform } from 'react-native';
 import { stores } from '../infra/storage/stores';
 import { resources } from './resources';
@@ -42,4 +43,11 @@ export async function chooseLanguage(language: Locale): Promise<void> {
   await Promise.all([i18next.changeLanguage(language), stores.public.write(STORE_KEY, language)]);
 }
 
-export const useLocale = (): Locale => useTranslation().i18n.language as Locale;
+function onLanguageChange(listener: () => void): () => void {
+  i18next.on('languageChanged', listener);
+  return () => i18next.off('languageChanged', listener);
+}
+
+// Not `useTranslation`, which copies the whole i18next instance for each component that mounts.
+export const useLocale = (): Locale =>
+  useSyncExternalStore(onLanguageChange, () => i18next.language as Locale);

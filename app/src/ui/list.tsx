@@ -1,6 +1,6 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { useIsFocused } from 'expo-router';
-import { Activity, Fragment, type ReactNode, type Ref } from 'react';
+import { Activity, Fragment, useEffect, useState, type ReactNode, type Ref } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { GutterContext, useGutter } from './gutter';
 import { ListCell } from './list-cell';
@@ -27,6 +27,19 @@ function PausedWhenCovered({ children }: { children: ReactNode }): ReactNode {
 
 const Frame = Platform.OS === 'web' ? PausedWhenCovered : Fragment;
 
+const DRAW_DISTANCE = 250;
+const OPENING_MS = 300;
+
+/** A screen opens with the rows that can be seen. Those just past its edge follow. */
+function useDrawDistance(): number {
+  const [distance, setDistance] = useState(0);
+  useEffect(() => {
+    const timer = setTimeout(() => setDistance(DRAW_DISTANCE), OPENING_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return distance;
+}
+
 /** A list of any length, for a `Screen` with `scroll={false}` or a tall `Sheet`. */
 export function List<Item>({ header, spaced, flush, onRefresh, ...list }: Props<Item>): ReactNode {
   const { paddingHorizontal, ...column } = useGutter();
@@ -36,6 +49,7 @@ export function List<Item>({ header, spaced, flush, onRefresh, ...list }: Props<
         <Frame>
           <FlashList
             CellRendererComponent={ListCell}
+            drawDistance={useDrawDistance()}
             keyboardShouldPersistTaps="handled"
             // Otherwise a new first row, or a new search's best match, lands above the screen.
             maintainVisibleContentPosition={{ disabled: true }}

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
-import { fonts, typography, useColors, type ColorName } from './theme';
+import { fonts, makeStyles, typography, type ColorName } from './theme';
 
 /** As in the phones' own apps, large text grows less than small text. */
 const LARGEST_SIZE = 40;
@@ -23,7 +23,7 @@ export function Text({
   style,
   ...rest
 }: Props): ReactNode {
-  const colors = useColors();
+  const inks = useInks();
   return (
     <NativeText
       maxFontSizeMultiplier={Math.min(2, LARGEST_SIZE / typography[variant].fontSize)}
@@ -36,12 +36,16 @@ export function Text({
         strong && styles.strong,
         grow && styles.grow,
         align && styles[align],
-        { color: colors[color] },
+        inks[color],
         style,
       ]}
     />
   );
 }
+
+const useInks = makeStyles((colors) =>
+  Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }])),
+);
 
 const styles = StyleSheet.create({
   ...typography,
