@@ -41,8 +41,6 @@ const append = preparedQuery<Moved>(
    ), closed as (
      update order_lines set closed = true
      where order_id = :orderId and array_position(:closeTestIds::bigint[], test_id) > 0
-   ), spent_draft as (
-     delete from result_drafts where :complete and order_id = :orderId
    )
    update orders set
      report_version = :version,

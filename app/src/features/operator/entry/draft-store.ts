@@ -33,11 +33,14 @@ export interface DraftStore {
   save: () => Promise<void>;
   /** Whether something typed exists nowhere but here. */
   isAtRisk: () => boolean;
+  /** Whether this operator has typed here, and the draft is not yet all published. */
+  isInUse: () => boolean;
 }
 
 export function createDraftStore(sheet: EntrySheet, server: DraftServer): DraftStore {
   const state = proxy({ draft: ref(openDraft(sheet)), saveFailed: false });
   let timer: ReturnType<typeof setTimeout> | undefined;
+  let typedIn = false;
   let saving: Promise<void> | undefined;
 
   function update(draft: WorkingDraft): void {
@@ -71,6 +74,7 @@ export function createDraftStore(sheet: EntrySheet, server: DraftServer): DraftS
   }
 
   function amend(key: string, fields: Partial<DraftEntry>): void {
+    typedIn = true;
     update(setEntry(state.draft, { ...state.draft.entries.get(key), ...fields, key }));
   }
 
@@ -83,5 +87,6 @@ export function createDraftStore(sheet: EntrySheet, server: DraftServer): DraftS
       amend(key, { value, textValue, notPerformed, confirmed }),
     settle: (key, keep) => update(settleConflict(state.draft, key, keep)),
     isAtRisk: () => !isSaved(state.draft) || state.draft.conflicts.size > 0,
+    isInUse: () => typedIn && state.draft.entries.size > 0,
   };
 }
