@@ -7,22 +7,25 @@ import { makeStyles } from '../../ui/theme';
 import { useAccountLanguage } from '../profile/use-account-language';
 import { useDeskWidth } from './desk-width';
 import { OpenDrafts } from './entry/open-drafts';
+import { useScanner } from './keyboard';
 import { QueuePane } from './queue/queue-pane';
+import { useOpenMatch } from './queue/use-open-match';
 import { Rail } from './rail';
+import { useOpenOrder } from './use-open-order';
 
 export function DeskLayout(): ReactNode {
   useRefreshedMe();
   useAccountLanguage();
+  useScanner(useOpenMatch());
   const styles = useStyles();
   const { wide } = useDeskWidth();
   const path = usePathname();
-  const orderId = /^\/desk\/order\/(.+)/.exec(path)?.[1];
-  const section = orderId ? '/desk' : path.split('/', 3).join('/');
+  const section = useOpenOrder().openId ? '/desk' : path.split('/', 3).join('/');
   return (
     <OpenDrafts>
       <View style={styles.desk}>
         {wide && <Rail section={section} covered={path !== section} />}
-        {wide && section === '/desk' && <QueuePane selectedId={orderId} />}
+        {wide && section === '/desk' && <QueuePane />}
         <Column grow>
           <Stack screenOptions={{ headerShown: false, animation: wide ? 'none' : 'default' }} />
         </Column>

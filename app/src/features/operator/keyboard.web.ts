@@ -1,3 +1,4 @@
+import { splitScan } from '@lab/core/rules/order-number';
 import { useIsFocused } from 'expo-router';
 import { useEffectEvent, useLayoutEffect } from 'react';
 import type { TextInput, View } from 'react-native';
@@ -39,6 +40,26 @@ export const useShortcuts: UseShortcuts = (shortcuts, where = 'screen') => {
     return () => document.removeEventListener('keydown', listener, true);
   }, []);
 };
+
+/** Hears a code scanned outside any field, whose Enter would otherwise act on the open order. */
+export function useScanner(onScan: (orderNumber: string) => void): void {
+  const scanned = useEffectEvent(onScan);
+  useLayoutEffect(() => {
+    let typed = '';
+    function listener(event: KeyboardEvent): void {
+      const scan = event.key === 'Enter' && splitScan(typed);
+      const isOutside = !document.activeElement?.matches('input, textarea');
+      typed = isOutside && /^[\d-]$/.test(event.key) ? typed + event.key : '';
+      if (!scan) return;
+      event.preventDefault();
+      event.stopPropagation();
+      if (!document.querySelector('[aria-modal]')) scanned(scan.number);
+    }
+    // The window hears a key before any shortcut does.
+    window.addEventListener('keydown', listener, true);
+    return () => window.removeEventListener('keydown', listener, true);
+  }, []);
+}
 
 /** Selects at once: `selectTextOnFocus` waits for a timer, and so can swallow a typed digit. */
 export function enterField(field: TextInput | null | undefined): void {

@@ -1,6 +1,5 @@
 import type { SheetRow } from '@lab/core/api/results-entry';
 import { completedAnswer, outcomeOf } from '@lab/core/rules/draft-entry';
-import { useRouter } from 'expo-router';
 import { useLayoutEffect, useRef, useState } from 'react';
 import type { TextInput } from 'react-native';
 import { dropFocus, enterField, useShortcuts } from '../keyboard';
@@ -25,8 +24,7 @@ export function useEntryKeys(
   store: DraftStore,
   { onLastField, onFinish }: Exits,
 ): Fields {
-  const router = useRouter();
-  const scan = useOpenMatch((id) => router.replace(`/desk/order/${id}`));
+  const scan = useOpenMatch();
   const [inputs] = useState<Fields['inputs']>(() => new Map());
   const entryOf = ({ key }: SheetRow) => store.state.draft.entries.get(key);
   const enter = (row: SheetRow | undefined): void => enterField(row && inputs.get(row.key));

@@ -16,12 +16,12 @@ import { useOpenMatch } from './use-open-match';
 
 const isTyping = (focus: Focus): boolean => focus === 'field' || focus === 'search';
 
-export function QueueControls({ onOpen }: { onOpen: (orderId: string) => void }): ReactNode {
+export function QueueControls(): ReactNode {
   const { t } = useTranslation(['operator', 'orders']);
   const { wide } = useDeskWidth();
   const { q, status } = useSnapshot(deskFilters, { sync: true });
   const search = useRef<TextInput>(null);
-  const openMatch = useOpenMatch(onOpen);
+  const openMatch = useOpenMatch();
 
   useShortcuts({
     Slash: (focus) => !isTyping(focus) && enterField(search.current),

@@ -1,6 +1,5 @@
 import type { Order } from '@lab/core/api/orders';
 import type { FlashListRef } from '@shopify/flash-list';
-import { useRouter } from 'expo-router';
 import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SafeAreaView } from 'react-native-safe-area-context';
@@ -11,31 +10,26 @@ import { Text } from '../../../ui/text';
 import { makeStyles, size, space } from '../../../ui/theme';
 import { QUEUE_WIDTH } from '../desk-width';
 import { KeyHint } from '../key-hint';
-import { dropFocus, useShortcuts } from '../keyboard';
+import { useShortcuts } from '../keyboard';
 import { useDeskToday } from '../use-desk-today';
+import { useOpenOrder } from '../use-open-order';
 import { QueueControls } from './queue-controls';
 import { QueueList } from './queue-list';
 import { useQueue } from './use-queue';
 
 /** The queue of a wide window, beside the order that is open. */
-export function QueuePane({ selectedId }: { selectedId: string | undefined }): ReactNode {
+export function QueuePane(): ReactNode {
   const { t } = useTranslation('operator');
   const styles = useStyles();
   const format = useFormat();
-  const router = useRouter();
+  const { openId, open } = useOpenOrder();
   const today = useDeskToday();
   const queue = useQueue();
   const list = useRef<FlashListRef<Order>>(null);
   const orders = queue.data ?? [];
 
-  function open(id: string): void {
-    dropFocus();
-    if (!selectedId) router.push(`/desk/order/${id}`);
-    else if (id !== selectedId) router.replace(`/desk/order/${id}`);
-  }
-
   function step(by: number): void {
-    const index = Math.max(0, orders.findIndex(({ id }) => id === selectedId) + by);
+    const index = Math.max(0, orders.findIndex(({ id }) => id === openId) + by);
     const order = orders[index];
     if (!order) return;
     open(order.id);
@@ -58,11 +52,11 @@ export function QueuePane({ selectedId }: { selectedId: string | undefined }): R
             {format.date(today, 'weekday')}, {format.date(today, 'dayMonth')}
           </Text>
         </Row>
-        <QueueControls onOpen={open} />
+        <QueueControls />
         <OfflineBanner query={queue} />
       </Column>
       <Column grow>
-        <QueueList ref={list} queue={queue} selectedId={selectedId} onOpen={open} />
+        <QueueList ref={list} queue={queue} selectedId={openId} onOpen={open} />
       </Column>
       <Row wrap justify="space-between" style={styles.foot}>
         <Text variant="label" color="muted">

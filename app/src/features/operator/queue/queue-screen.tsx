@@ -1,4 +1,3 @@
-import { useRouter } from 'expo-router';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,15 +7,15 @@ import { OfflineBanner } from '../../../ui/offline-banner';
 import { Screen } from '../../../ui/screen';
 import { AccountButton } from '../account-button';
 import { useDeskWidth } from '../desk-width';
+import { useOpenOrder } from '../use-open-order';
 import { QueueControls } from './queue-controls';
 import { QueueList } from './queue-list';
 import { useQueue } from './use-queue';
 
 function PhoneQueue(): ReactNode {
   const { t } = useTranslation('operator');
-  const router = useRouter();
   const queue = useQueue();
-  const open = (id: string): void => router.navigate(`/desk/order/${id}`);
+  const { open } = useOpenOrder();
   return (
     <Screen
       title={t('sections.orders')}
@@ -24,7 +23,7 @@ function PhoneQueue(): ReactNode {
       scroll={false}
       pinned={
         <>
-          <QueueControls onOpen={open} />
+          <QueueControls />
           <OfflineBanner query={queue} />
         </>
       }
