@@ -104,6 +104,37 @@ describe('the entry sheet', () => {
     await ok(publishValues(operator, order, [[glucose, 5]]));
     expect((await sheetOf(order)).draft.entries).toEqual([typed[0]]);
   });
+
+  test('a draft keeps its version and its other rows when the order is complete', async () => {
+    const order = await published(125);
+    const entries = [{ key: haemoglobin.id, value: '152' }];
+    const { version } = await ok(
+      operator.put(`/orders/${order.id}/draft`, { version: 0, entries }),
+    );
+    await ok(publishValues(operator, order, [[glucose, 5]]));
+    expect((await sheetOf(order)).draft).toMatchObject({ version, entries });
+  });
+});
+
+describe('publishing a review', () => {
+  test.each([
+    ['a corrected sex', ({ id }) => operator.patch(`/orders/${id}/patient`, { sex: 'm', reason })],
+    [
+      'a move to a namesake',
+      ({ id, patient }) => operator.post(`/orders/${id}/person`, { to: 'new', ...patient, reason }),
+    ],
+  ])('is refused after %s, until that patient is reviewed', async (_, change) => {
+    const reviewed = await newOrder();
+    const publishFor = ({ patient, dependantId }) =>
+      publishValues(operator, reviewed, [[haemoglobin, 125]], {
+        expectedVersion: 0,
+        expectedPatient: { ...patient, dependantId },
+      });
+    const changed = await ok(change(reviewed));
+    expect(await refusal(publishFor(reviewed))).toBe('409 report_changed');
+    expect(await currentResults(patient, reviewed)).toEqual([]);
+    expect(await ok(publishFor(changed))).toMatchObject({ changed: 1 });
+  });
 });
 
 describe('correcting the patient', () => {

@@ -72,7 +72,7 @@ test("a partial report, a correction and a withdrawal reach the patient's screen
   await field(desk, 'Glucose').fill('5.83');
   await tap(desk, 'Review, then publish');
   await tap(desk, 'Publish');
-  await see(desk, 'Choose one of the two');
+  await see(desk, 'Choose an answer');
   await tap(desk, 'Back to entry');
   await publishOnScreen(desk, { kind: 'Correction', reason: 'Measured again' });
   await phone.reload();
@@ -88,6 +88,69 @@ test("a partial report, a correction and a withdrawal reach the patient's screen
   expect(await currentResults(patient, order)).toMatchObject([
     { display: '3.91', corrections: [] },
   ]);
+});
+
+test('one review corrects a value and withdraws another, each for its own reason', async () => {
+  const patient = await lab.patient();
+  const order = await newOrder([panel], patient);
+  const [glucose, urea] = panel.analytes;
+  await ok(
+    publishValues(operator, order, [
+      [glucose, '4.71'],
+      [urea, '<5.93'],
+    ]),
+  );
+  const desk = await openSheet(order);
+  await field(desk, 'Glucose').fill('4.17');
+  await field(desk, 'Urea').fill('3.5');
+  await tap(desk, 'Review, then publish');
+  await tap(desk, 'Some of each', 'radio');
+  await tap(desk, 'Publish');
+  await see(desk, 'Choose an answer');
+  const answersFor = (name) => desk.getByRole('radiogroup', { name });
+  await tap(answersFor('Glucose'), 'Wrong', 'radio');
+  await tap(answersFor('Urea'), "Another patient's", 'radio');
+  await field(desk, 'Reason for the correction').fill('Digits swapped');
+  await field(desk, 'Reason for the withdrawal').fill("Petrov's tube");
+  await tap(desk, 'Publish');
+  await shows(desk, 'Urea', '3.5');
+  expect(await currentResults(patient, order)).toMatchObject([
+    { display: '4.17', corrections: [{ reason: 'Digits swapped', was: { display: '4.71' } }] },
+  ]);
+  expect(JSON.stringify(await reportOf(patient, order))).not.toMatch(/<5\.93|Petrov/);
+});
+
+test("a typed correction outlasts a fix of the patient's sex", async () => {
+  const ranges = [
+    { sex: 'f', low: '120' },
+    { sex: 'm', low: '130' },
+  ];
+  const blood = await lab.add.test(lab.city, { analytes: [{ name: 'Haemoglobin', ranges }] });
+  const order = await newOrder([blood]);
+  await ok(publishValues(operator, order, [[blood.analytes[0], '125']]));
+  const desk = await openSheet(order);
+  await field(desk, 'Haemoglobin').fill('152');
+  await see(desk, 'Draft saved');
+  await tap(desk, 'Order details');
+  await tap(desk, 'Fix a typo');
+  await tap(desk, 'Male', 'radio');
+  await field(desk, 'Reason').fill('Checked with the passport');
+  await tap(desk, 'Save');
+  await tap(desk, 'View results');
+  await see(desk, /Theirs: 125[^]*Yours: 152/);
+});
+
+test('a scan never leaves the last order open, even in a narrow window or with no match', async () => {
+  const [first, second] = [await newOrder(), await newOrder()];
+  const desk = await openSheet(first, { width: 900 });
+  await shows(desk, 'Glucose', '');
+  await desk.keyboard.type(`${second.number}\n`);
+  await see(desk, `No. ${second.number}`);
+  await field(desk, 'Glucose').focus();
+  await desk.keyboard.type('5.10000-0000\n');
+  await see(desk, 'No orders found');
+  expect(await field(desk, 'Glucose').count()).toBe(0);
+  await draftHolds(second, ['5.1']);
 });
 
 test('an implausible value blocks the review until it is retyped or confirmed', async () => {

@@ -12,7 +12,7 @@ export const shows = (page, name, value) =>
 export async function publishOnScreen(page, { kind, reason } = {}) {
   await tap(page, 'Review, then publish');
   if (kind) await tap(page, new RegExp(`^${kind}`), 'radio');
-  if (reason) await field(page, 'Reason').fill(reason);
+  if (reason) await field(page, /^Reason for/).fill(reason);
   await tap(page, 'Publish');
   await see(page, /\d+ of \d+ filled in/);
 }

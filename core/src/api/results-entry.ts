@@ -29,6 +29,7 @@ const resultEntry = z.object({
     .nullish()
     .describe("Judges by the catalogue's range with this condition."),
   comment: text(MAX_TEXT_LENGTH).nullish().describe('The patient sees it.'),
+  reason: text(MAX_REASON_LENGTH).nullish().describe("For this value, in place of the request's."),
 });
 export type ResultEntry = z.infer<typeof resultEntry>;
 
@@ -45,6 +46,10 @@ export const publishResults = endpoint({
       .nullish()
       .describe("Why a published value changes. The patient sees a correction's reason only."),
     expectedVersion: z.int32().optional().describe('The report version that the operator saw.'),
+    expectedPatient: order.shape.patient
+      .extend({ dependantId: order.shape.dependantId })
+      .optional()
+      .describe("The order's `patient` and `dependantId`, as the operator saw them."),
   }),
   response: z.object({
     version: z.int(),
@@ -84,6 +89,7 @@ const sheetRow = reportItem.extend({
   range: range.nullable().describe("The catalogue's, for this patient."),
   conditionalRanges: z.array(range),
   current: result.nullable(),
+  ownRange: z.boolean().describe('The current range came with its value, not from the catalogue.'),
   notPerformed: z.object({ reason: z.string().nullable() }).nullable(),
   previous: result.nullable(),
 });

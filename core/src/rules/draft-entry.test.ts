@@ -4,6 +4,7 @@ import {
   changesIn,
   completedAnswer,
   outcomeOf,
+  revisionOf,
   toResultEntry,
   typedValue,
 } from './draft-entry';
@@ -18,6 +19,7 @@ const row = (more) => ({
   ...more,
 });
 const published = row({
+  ownRange: true,
   current: { display: '5.20', value: 5.2, range: range('3', '5'), comment: 'Haemolysis' },
 });
 const rhesus = row({ unit: '', range: null, answers: ['Positive', 'Negative', 'Not clear', '1+'] });
@@ -72,11 +74,31 @@ test('a correction keeps the published range and drops the comment on the old va
   });
 });
 
-test('a withdrawal sends no value, and spares what was never published', () => {
-  const sent = (changes) => changes.map(asWithdrawal).map(toResultEntry);
-  expect(changesOf(published, { value: '' }).map(toResultEntry)).toEqual([
-    { key: '1', withdraw: true },
+test("clearing a range that was never typed keeps the published one, not today's", () => {
+  const cleared = { rangeLow: '', rangeHigh: '', acceptCondition: '' };
+  expect(changesOf({ ...published, ownRange: false }, cleared)).toEqual([]);
+});
+
+test('a condition that the patient no longer has is not sent', () => {
+  const [change] = changesOf(row(), { value: '4', acceptCondition: 'Pregnancy' });
+  expect([change.outcome.flag, toResultEntry(change)]).toEqual([
+    'normal',
+    { key: '1', value: '4' },
   ]);
-  expect(sent(changesOf(published, { value: '4' }))).toEqual([{ key: '1', withdraw: true }]);
-  expect(sent(changesOf(row(), { value: '4' }))).toEqual([{ key: '1', value: '4' }]);
+});
+
+test('a withdrawal sends no value', () => {
+  const [cleared] = changesOf(published, { value: '' });
+  const [replaced] = changesOf(published, { value: '4' });
+  for (const change of [cleared, asWithdrawal(replaced)])
+    expect(toResultEntry(change)).toEqual({ key: '1', withdraw: true });
+});
+
+test.each([
+  [{ value: '4' }, 'either'],
+  [{ notPerformed: 'Clotted' }, 'either'],
+  [{ value: '' }, 'withdrawal'],
+  [{ comment: 'Fasting' }, 'correction'],
+])('%j over a published value is: %s', (entry, revision) => {
+  expect(changesOf(published, entry).map(revisionOf)).toEqual([revision]);
 });

@@ -5,9 +5,10 @@ import {
   type ResultEntry,
   type SheetRow,
 } from '../api/results-entry';
-import { flagOf, isInverted, type Flag } from './flag';
+import { flagOf, type Flag } from './flag';
 import { doubtAbout, type Doubt } from './plausibility';
-import { displayOf, parseBound, parseValue, type Value } from './value';
+import { rangeInForce, readRange } from './range-in-force';
+import { displayOf, parseValue, type Value } from './value';
 
 interface Measured {
   value: Value;
@@ -31,25 +32,25 @@ type RangeFields = Pick<DraftEntry, 'rangeLow' | 'rangeHigh' | 'acceptCondition'
 
 /** Why a typed range can't be used, if it can't. */
 export function rangeProblem({ rangeLow, rangeHigh }: RangeFields): string | undefined {
-  const [low, high] = [rangeLow, rangeHigh].map((end) =>
-    end?.trim() ? parseBound(end) : undefined,
-  );
-  if (low === null || high === null) return 'Enter the range as plain numbers';
-  return isInverted({ low: low ?? null, high: high ?? null })
-    ? 'The range starts above its end'
-    : undefined;
+  const typed = readRange(rangeLow, rangeHigh);
+  const chosen = 'problem' in typed ? typed : rangeInForce(typed, {});
+  return 'problem' in chosen ? chosen.problem : undefined;
 }
 
-/** As the server chooses: a published range stays until the entry speaks of one. */
-export function rangeOf(
-  row: SheetRow,
-  { rangeLow, rangeHigh, acceptCondition }: RangeFields = {},
-): Range | null {
-  const [low, high] = [parseBound(rangeLow ?? ''), parseBound(rangeHigh ?? '')];
-  if (low ?? high) return { low, high, text: null, condition: null, conditionEn: null };
-  const accepted = row.conditionalRanges.find(({ condition }) => condition === acceptCondition);
-  const staysAsPublished = row.current && rangeLow === undefined && rangeHigh === undefined;
-  return accepted ?? (staysAsPublished ? (row.current?.range ?? null) : row.range);
+/** After a change of patient, the condition that the draft accepts may be gone. */
+const conditionOf = (row: SheetRow, { acceptCondition }: RangeFields): string | undefined =>
+  row.conditionalRanges.find(({ condition }) => condition === acceptCondition) && acceptCondition;
+
+export function rangeOf(row: SheetRow, entry: RangeFields = {}): Range | null {
+  const { current, ownRange } = row;
+  const chosen = rangeInForce(
+    { ...readRange(entry.rangeLow, entry.rangeHigh), acceptCondition: conditionOf(row, entry) },
+    {
+      published: current && { ...current, ownRange },
+      listed: { applied: row.range, conditional: row.conditionalRanges },
+    },
+  );
+  return 'problem' in chosen ? null : chosen.range;
 }
 
 /** Whether words are a usual answer. Elsewhere they are a slip, and are refused. */
@@ -136,17 +137,29 @@ export function changesIn(
   });
 }
 
-/** Another patient's value is taken back, not replaced. The right one follows by itself. */
-export const asWithdrawal = (change: Change): Change =>
-  change.row.current ? { ...change, outcome: { kind: 'withdrawn', changed: true } } : change;
+export const REVISIONS = ['correction', 'withdrawal'] as const;
+export type Revision = (typeof REVISIONS)[number];
 
-export function toResultEntry({ entry, outcome }: Change): ResultEntry {
+/** What a change does to a published value. Where it is replaced, only the operator can tell. */
+export function revisionOf({ row: { current }, outcome }: Change): Revision | 'either' | null {
+  if (!current) return null;
+  if (outcome.kind === 'withdrawn') return 'withdrawal';
+  const stays = outcome.kind === 'value' && displayOf(outcome.value) === current.display;
+  return stays ? 'correction' : 'either';
+}
+
+/** Another patient's value is taken back, not replaced. The right one follows by itself. */
+export const asWithdrawal = (change: Change): Change => ({
+  ...change,
+  outcome: { kind: 'withdrawn', changed: true },
+});
+
+export function toResultEntry({ row, entry, outcome }: Change): ResultEntry {
   const { key, notPerformed, rangeLow, rangeHigh, comment } = entry;
   if (outcome.kind === 'withdrawn') return { key, withdraw: true };
   if (outcome.kind !== 'value') return { key, notPerformed };
-  const { value, range } = outcome;
-  // After a change of patient, the accepted condition may be gone.
-  const acceptCondition = entry.acceptCondition && range?.condition;
+  const { value } = outcome;
+  const acceptCondition = conditionOf(row, entry);
   const reading = value.kind === 'text' ? { textValue: value.text } : { value: displayOf(value) };
   return { key, ...reading, rangeLow, rangeHigh, acceptCondition, comment };
 }

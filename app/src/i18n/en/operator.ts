@@ -185,18 +185,26 @@ export const operator = {
     confirmed: 'An unlikely value, checked and confirmed',
     which: 'Why does a published value change?',
     withdrawing: 'You are withdrawing a published value',
+    replaced: '{{name}}, published as {{value}}',
     correction: {
       label: 'Correction: the value was wrong',
-      effect: 'The patient is told, and sees both the old value and the new one.',
+      short: 'Wrong',
+      reason: 'Reason for the correction',
+      effect: 'The patient is told, and sees the old value, the new one and this reason.',
     },
     withdrawal: {
       label: "Withdrawal: another patient's value",
+      short: "Another patient's",
+      reason: 'Reason for the withdrawal',
       effect:
-        "The old value leaves the patient's report, trends and PDF. The right one is published as a separate step.",
+        "Only the lab sees this reason. The old value leaves the patient's report, trends and PDF. The right one is published as a separate step.",
     },
+    mixed: { label: 'Some of each' },
     back: 'Back to entry',
     publish: 'Publish',
     done: 'Published. The patient can see it now',
+    withdrawn: 'Withdrawn. The patient no longer sees it',
+    publishNext: 'Withdrawn. Now review and publish what you typed in its place',
   },
   errors: {
     report_changed:

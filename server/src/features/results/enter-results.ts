@@ -1,8 +1,9 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { InputOf } from '@lab/core/api/endpoint';
 import type { publishResults, ResultEntry } from '@lab/core/api/results-entry';
+import { readRange } from '@lab/core/rules/range-in-force';
 import { latestByKey, slotsOf } from '@lab/core/rules/result-row';
-import { parseBound, parseValue } from '@lab/core/rules/value';
+import { parseValue } from '@lab/core/rules/value';
 import { ApiError } from '../../http/api-error';
 import type { Transaction } from '../../infra/database';
 import type { Deps } from '../../infra/deps';
@@ -20,9 +21,10 @@ type Unreadable = Omit<Fault, 'name'>;
 const isFilled = <Field>(field: Field | '' | null | undefined): field is Field =>
   field != null && field !== '';
 
-function readEntry(entry: ResultEntry, reason?: string | null): Observation | Unreadable {
+function readEntry(entry: ResultEntry, commonReason?: string | null): Observation | Unreadable {
   const { value, textValue, notPerformed, withdraw, rangeLow, rangeHigh, comment } = entry;
   const key = entry.key ?? entry.analyteId;
+  const reason = entry.reason || commonReason;
   if (!key) return { key: 'analyteId', problem: 'Fill in this field' };
   if ([value, textValue, notPerformed, withdraw || null].filter(isFilled).length > 1) {
     return { key, problem: 'Give only one of value, textValue, notPerformed and withdraw' };
@@ -34,14 +36,10 @@ function readEntry(entry: ResultEntry, reason?: string | null): Observation | Un
   if (read.kind === 'refused') {
     return { key, problem: isFilled(value) ? `${read.message} (got ${value})` : read.message };
   }
-  const [low, high] = [rangeLow, rangeHigh].map((end) =>
-    isFilled(end) ? parseBound(end) : undefined,
-  );
-  if (low === null || high === null) return { key, problem: 'Enter the range as plain numbers' };
-  const mentionsRange = rangeLow !== undefined || rangeHigh !== undefined;
-  const range = mentionsRange ? { low: low ?? null, high: high ?? null } : undefined;
+  const typed = readRange(rangeLow, rangeHigh);
+  if ('problem' in typed) return { key, ...typed };
   const acceptCondition = entry.acceptCondition || undefined;
-  return { key, reason, state: 'final', value: read, range, acceptCondition, comment };
+  return { key, reason, state: 'final', value: read, ...typed, acceptCondition, comment };
 }
 
 async function refuseByName(
@@ -65,7 +63,7 @@ export function enterResults(
   { db, now }: Pick<Deps, 'db' | 'now'>,
   actor: Actor,
   orderId: string,
-  { results, reason, expectedVersion }: InputOf<typeof publishResults>['body'],
+  { results, reason, expectedVersion, expectedPatient }: InputOf<typeof publishResults>['body'],
 ): Promise<Publication> {
   const observations = new Map<string, Observation>();
   const unreadable: Unreadable[] = [];
@@ -81,15 +79,22 @@ export function enterResults(
     const order = await lockOrder({ db: trx, now }, actor, orderId, 'publish results');
     if (!order.takenAt) throw notPublishable(order);
     if (unreadable.length > 0) throw await refuseByName(trx, orderId, unreadable);
+    const { patientName: name, patientSex: sex, patientBirthDate: birthDate, dependantId } = order;
+    const sawPatient =
+      !expectedPatient || isDeepStrictEqual(expectedPatient, { name, sex, birthDate, dependantId });
     const sawReport = expectedVersion === order.reportVersion;
     const publishing = publish({ db: trx, now }, order, [...observations.values()], { sawReport });
-    if (sawReport || expectedVersion === undefined) return publishing;
+    if (sawPatient && (sawReport || expectedVersion === undefined)) return publishing;
 
     // A repeat of a request whose answer was lost changes nothing, so it succeeds.
     const repeat = await publishing.catch((error: unknown) => {
       if (!(error instanceof ApiError)) throw error;
     });
     if (repeat?.changed === 0) return repeat;
-    throw new ApiError(409, 'report_changed', 'Someone else has changed this report');
+    throw new ApiError(
+      409,
+      'report_changed',
+      'Someone else has changed this report or its patient',
+    );
   });
 }

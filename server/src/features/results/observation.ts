@@ -1,6 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { Range } from '@lab/core/api/results';
-import { flagOf, isInverted, type Bounds, type Mark } from '@lab/core/rules/flag';
+import { flagOf, type Mark } from '@lab/core/rules/flag';
+import { rangeInForce, type RangeStatement } from '@lab/core/rules/range-in-force';
 import type { ResultContent, Slot } from '@lab/core/rules/result-row';
 import { isSameUnit, isUnitOf } from '@lab/core/rules/unit';
 import type { Value } from '@lab/core/rules/value';
@@ -8,7 +9,7 @@ import Decimal from 'decimal.js';
 import type { PatientAnalyte } from './read-analytes';
 
 /** What an operator or the lab's system says of one value. */
-export type Observation = {
+export type Observation = RangeStatement & {
   /**
    * Names the value within its order. An ordered analyte's key is its id. Any other key also
    * names the value's trend, unless `analyteId` is given, so it should come from the lab's code.
@@ -20,10 +21,6 @@ export type Observation = {
   name?: string;
   /** Left out, the published unit or else the catalogue's. */
   unit?: string;
-  /** Replaces the catalogue's. Null gives the catalogue's; left out, a published range stays. */
-  range?: (Bounds & { text?: string | null }) | null;
-  /** Judges by the catalogue's range with this condition. */
-  acceptCondition?: string;
   loinc?: string | null;
   method?: string | null;
   /** Left out, these two stay for as long as the value does. */
@@ -43,7 +40,6 @@ interface Surroundings {
   rejudge: boolean;
 }
 
-type Ranges = Pick<ResultContent, 'range' | 'ownRange' | 'conditionalRanges'>;
 type Problem = { problem: string };
 
 function unitFor(
@@ -58,37 +54,6 @@ function unitFor(
   return { unit: known?.unit ?? unit ?? before?.unit ?? '', unitEn: known?.unitEn ?? null };
 }
 
-function rangesFor(
-  { range: given, acceptCondition }: Observation,
-  { before, analyte, rejudge }: Surroundings,
-  unit: string,
-): Ranges | Problem {
-  if (given && (given.low ?? given.high ?? given.text)) {
-    if (isInverted(given)) return { problem: 'The range starts above its end' };
-    const { low, high, text = null } = given;
-    const range = { low, high, text, condition: null, conditionEn: null };
-    return { range, ownRange: true, conditionalRanges: [] };
-  }
-
-  const published = before?.value && before.unit === unit ? before : undefined;
-  const publishedCondition = published?.range?.condition ?? undefined;
-  const condition = acceptCondition ?? (given === undefined ? publishedCondition : undefined);
-  const stays = published?.ownRange
-    ? given === undefined && !acceptCondition
-    : !rejudge && condition === publishedCondition;
-  if (published && stays) {
-    const { range, ownRange, conditionalRanges } = published;
-    return { range, ownRange, conditionalRanges };
-  }
-
-  const { applied = null, conditional = [] } =
-    analyte && isUnitOf(analyte, unit) ? analyte.ranges : {};
-  const accepted = conditional.find((each) => each.condition === condition);
-  if (acceptCondition && !accepted) return { problem: 'No range has this condition' };
-  const range = accepted ?? applied;
-  return { range, ownRange: false, conditionalRanges: range ? [] : conditional };
-}
-
 export function nameFor(
   { name }: Pick<Observation, 'name'>,
   { before, slot, analyte }: Omit<Surroundings, 'rejudge'>,
@@ -98,13 +63,15 @@ export function nameFor(
 
 /** The row that an observation stands for, with all that it left to the catalogue filled in. */
 export function contentOf(observation: Observation, around: Surroundings): ResultContent | Problem {
-  const { before, slot, analyte } = around;
+  const { before, slot, analyte, rejudge } = around;
   const named = nameFor(observation, around);
   if (!named) return { problem: 'This analyte is not in the order' };
   const value = observation.state === 'final' ? observation.value : null;
   const unit = unitFor(observation, around);
+  const published = before?.value && before.unit === unit.unit ? before : undefined;
+  const listed = analyte && isUnitOf(analyte, unit.unit) ? analyte.ranges : undefined;
   const ranges = value
-    ? rangesFor(observation, around, unit.unit)
+    ? rangeInForce(observation, { published, listed, rejudge })
     : { range: null, ownRange: false, conditionalRanges: [] };
   if ('problem' in ranges) return ranges;
 

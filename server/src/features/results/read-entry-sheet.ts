@@ -1,7 +1,7 @@
 import type { Report, ReportItem } from '@lab/core/api/results';
 import type { EntrySheet, SheetRow } from '@lab/core/api/results-entry';
 import { previousFinder } from '@lab/core/rules/result-history';
-import { inCatalogueOrder } from '@lab/core/rules/result-row';
+import { inCatalogueOrder, latestByKey } from '@lab/core/rules/result-row';
 import { isUnitOf } from '@lab/core/rules/unit';
 import type { Deps } from '../../infra/deps';
 import type { Actor } from '../access/actor';
@@ -44,6 +44,7 @@ export async function readEntrySheet(
     readAnalytes(db, analyteIds, ledger.heading),
   ]);
 
+  const latest = latestByKey(ledger.rows);
   const rows = items.map(({ key, analyteId, testId, name, nameEn, current, notPerformed }) => {
     const analyte = analytes.get(analyteId);
     const { unit = '', unitEn = null } = current ?? analyte ?? {};
@@ -63,6 +64,7 @@ export async function readEntrySheet(
       range: ranges?.applied ?? null,
       conditionalRanges: ranges?.conditional ?? [],
       current,
+      ownRange: latest.get(key)?.ownRange ?? false,
       notPerformed,
     };
   });

@@ -4,7 +4,7 @@ import { z } from 'zod';
 export const CHANGE_KINDS = ['correction', 'withdrawal'] as const;
 
 /** Why published values change. */
-export const explained = z.object({ kind: z.string().min(1, 'Choose one of the two'), reason });
+export const explained = z.object({ kind: z.string().min(1, 'Choose an answer'), reason });
 export type Explanation = z.infer<typeof explained>;
 
 /** Neither kind is preselected: a wrong one would leave another patient's value in view. */

@@ -9,7 +9,7 @@ import { IconButton } from '../../../ui/icon-button';
 import { dropFocus } from '../keyboard';
 import type { DraftStore } from './draft-store';
 import { EntryStep } from './entry-step';
-import { NO_EXPLANATION } from './explanation';
+import { NO_REASONS } from './revisions';
 import { useDraftStore } from './open-drafts';
 import { ReviewStep } from './review-step';
 
@@ -21,7 +21,7 @@ interface Props {
 
 // Not the order's revision, which also grows when the patient opens the report.
 const contentOf = ({ version, rows, order }: EntrySheet): string =>
-  JSON.stringify([version, rows, order.patient]);
+  JSON.stringify([version, rows, order.patient, order.dependantId]);
 
 export function ResultEntry({ sheet, onRefresh, onShowDetails }: Props): ReactNode {
   const { t } = useTranslation('operator');
@@ -29,7 +29,7 @@ export function ResultEntry({ sheet, onRefresh, onShowDetails }: Props): ReactNo
   const { draft, saveFailed } = useSnapshot(store.state, { sync: true }) as DraftStore['state'];
   // The review holds still, so that what is published is exactly what was read.
   const [reviewed, setReviewed] = useState<{ sheet: EntrySheet; draft: WorkingDraft }>();
-  const [explanation, setExplanation] = useState(NO_EXPLANATION);
+  const [reasons, setReasons] = useState(NO_REASONS);
   const action = (
     <IconButton icon={ReceiptText} label={t('order.details')} onPress={onShowDetails} />
   );
@@ -51,9 +51,9 @@ export function ResultEntry({ sheet, onRefresh, onShowDetails }: Props): ReactNo
         draft.entries !== reviewed.draft.entries ||
         draft.conflicts.size > 0
       }
-      explanation={explanation}
+      reasons={reasons}
       onLeave={(typed) => {
-        setExplanation(typed);
+        setReasons(typed);
         setReviewed(undefined);
       }}
     />

@@ -8,10 +8,8 @@ import { useTranslation } from 'react-i18next';
 import { useApi } from '../../../infra/services';
 import { Banner, ErrorBanner } from '../../../ui/banner';
 import { Button } from '../../../ui/button';
-import { Card } from '../../../ui/card';
 import { useAppForm } from '../../../ui/form';
 import { Row } from '../../../ui/layout';
-import { Text } from '../../../ui/text';
 import { toast } from '../../../ui/toast';
 import { useDeskChange } from '../desk-queries';
 import { useDeskWidth } from '../desk-width';
@@ -20,7 +18,8 @@ import { useShortcuts } from '../keyboard';
 import { ActionBar } from '../order/action-bar';
 import { OrderFrame } from '../order/order-frame';
 import { useJustShown } from '../use-just-shown';
-import { CHANGE_KINDS, explained, NO_EXPLANATION, type Explanation } from './explanation';
+import { explaining, NO_REASONS, revisionsIn, unanswered, type Reasons } from './revisions';
+import { EXPLANATION_FIELDS, ExplanationCard } from './explanation-card';
 import { ReviewLines } from './review-lines';
 import { StepHeading } from './step-heading';
 
@@ -29,47 +28,52 @@ interface Props {
   changes: Change[];
   /** Someone has changed the order or its draft since the review began. */
   outdated: boolean;
-  explanation: Explanation;
+  reasons: Reasons;
   /** Given what to start the next review with. */
-  onLeave: (explanation: Explanation) => void;
+  onLeave: (reasons: Reasons) => void;
 }
 
-export function ReviewStep({ sheet, changes, outdated, explanation, onLeave }: Props): ReactNode {
+export function ReviewStep({ sheet, changes, outdated, reasons, onLeave }: Props): ReactNode {
   const { t } = useTranslation('operator');
   const api = useApi();
   const { table } = useDeskWidth();
   const justShown = useJustShown();
   const { order, rows, version: expectedVersion } = sheet;
-  const revised = changes.filter(({ row }) => row.current);
-  const asksKind = revised.some(({ outcome }) => outcome.kind !== 'withdrawn');
   const form = useAppForm({
-    defaultValues: asksKind ? explanation : { ...explanation, kind: 'withdrawal' },
+    defaultValues: unanswered(changes, reasons),
     validationLogic: revalidateLogic(),
-    validators: { onDynamic: revised.length > 0 ? explained : undefined },
-    onSubmit({ value }): void {
+    validators: { onDynamic: explaining(changes) },
+    onSubmit(): void {
       if (justShown || outdated || publish.isPending) return;
-      publish.mutate(value, { onSuccess: finish });
+      publish.mutate(undefined, { onSuccess: finish });
     },
   });
-  const kind = useStore(form.store, ({ values }) =>
-    CHANGE_KINDS.find((each) => each === values.kind),
+  const explanation = useStore(form.store, ({ values }) => values);
+  const isExplained = useStore(form.store, ({ isValid }) => isValid);
+  const revisions = revisionsIn(changes, explanation);
+  const planned = changes.map((change, place) =>
+    revisions[place] === 'withdrawal' ? asWithdrawal(change) : change,
   );
-  const planned: Change[] = kind === 'withdrawal' ? changes.map(asWithdrawal) : changes;
-  const publish = useDeskChange(({ reason }: Explanation): Promise<unknown> => {
-    const body = {
-      results: planned.map(toResultEntry),
-      expectedVersion,
-      ...(revised.length > 0 && { reason }),
-    };
+  const publish = useDeskChange((): Promise<unknown> => {
+    const results = planned.map((change, place) => {
+      const revision = revisions[place];
+      return { ...toResultEntry(change), reason: revision && explanation.reasons[revision] };
+    });
+    const expectedPatient = { ...order.patient, dependantId: order.dependantId };
+    const body = { results, expectedVersion, expectedPatient };
     return api.call(publishResults, { params: { id: order.id }, body });
   });
 
   function finish(): void {
-    toast(t('review.done'));
-    onLeave(NO_EXPLANATION);
+    const leavesValues = changes.some(
+      ({ outcome }, place) => outcome.kind !== planned[place]?.outcome.kind,
+    );
+    const done = revisions.every((each) => each === 'withdrawal') ? 'withdrawn' : 'done';
+    toast(t(`review.${leavesValues ? 'publishNext' : done}`));
+    onLeave(NO_REASONS);
   }
   function goBack(): void {
-    if (!publish.isPending) onLeave({ ...form.state.values, ...(!asksKind && { kind: '' }) });
+    if (!publish.isPending) onLeave(explanation.reasons);
   }
   useShortcuts({ Escape: goBack, 'Ctrl+Enter': () => form.handleSubmit() });
 
@@ -86,6 +90,8 @@ export function ReviewStep({ sheet, changes, outdated, explanation, onLeave }: P
   );
   const failure = isStale ? (
     <Banner message={t('errors.report_changed')} />
+  ) : !isExplained ? (
+    <Banner message={t('errors.reason_required')} />
   ) : (
     publish.error && <ErrorBanner error={publish.error} />
   );
@@ -119,38 +125,8 @@ export function ReviewStep({ sheet, changes, outdated, explanation, onLeave }: P
             message={t('review.awaited', { count: awaited })}
           />
         )}
-        {revised.length > 0 && (
-          <Card gap="md">
-            <Text strong>{t(asksKind ? 'review.which' : 'review.withdrawing')}</Text>
-            {asksKind && (
-              <form.AppField name="kind">
-                {(field) => (
-                  <field.Choice
-                    hideLabel
-                    label={t('review.which')}
-                    options={CHANGE_KINDS.map((value) => ({
-                      value,
-                      label: t(`review.${value}.label`),
-                    }))}
-                  />
-                )}
-              </form.AppField>
-            )}
-            {kind && (
-              <Text variant="secondary" color="muted">
-                {t(`review.${kind}.effect`)}
-              </Text>
-            )}
-            <form.AppField name="reason">
-              {(field) => (
-                <field.Text
-                  autoComplete="off"
-                  label={t('reason.label')}
-                  hint={kind && t(kind === 'correction' ? 'reason.shown' : 'reason.hidden')}
-                />
-              )}
-            </form.AppField>
-          </Card>
+        {changes.some(({ row }) => row.current) && (
+          <ExplanationCard form={form} fields={EXPLANATION_FIELDS} changes={changes} />
         )}
         <ReviewLines order={order} changes={planned} />
       </OrderFrame>
