@@ -15,7 +15,7 @@ export interface QueryCache {
 
 /** One account's queries. Each kept one is stored by itself, and read when a screen first asks. */
 export function openQueryCache({ mayStore }: { mayStore: boolean }): QueryCache {
-  const storedData = new WeakMap<Query, unknown>();
+  const lastWrites = new WeakMap<Query, { data: unknown; kept?: Promise<boolean> | boolean }>();
   const storeOf = ({ meta }: Query) => (mayStore && meta?.keep ? stores[meta.keep] : undefined);
 
   async function restore(query: Query): Promise<void> {
@@ -24,16 +24,15 @@ export function openQueryCache({ mayStore }: { mayStore: boolean }): QueryCache 
     if (!updatedAt) return;
     const data = await store?.read(`data${query.queryHash}`);
     if (data === undefined || query.state.data !== undefined) return;
-    storedData.set(query, data);
+    lastWrites.set(query, { data, kept: true });
     client.setQueryData(query.queryKey, data, { updatedAt });
   }
 
   async function save(query: Query): Promise<void> {
     const { data, dataUpdatedAt: updatedAt } = query.state;
-    if (storedData.get(query) !== data) {
-      if (!(await storeOf(query)?.write(`data${query.queryHash}`, data))) return;
-      storedData.set(query, data);
-    }
+    if (lastWrites.get(query)?.data !== data)
+      lastWrites.set(query, { data, kept: storeOf(query)?.write(`data${query.queryHash}`, data) });
+    if (!(await lastWrites.get(query)?.kept)) return;
     // Apart from the data, so that an unchanged answer of megabytes is not written again.
     await storeOf(query)?.write(`time${query.queryHash}`, updatedAt);
   }
