@@ -2,12 +2,12 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { client } from '../support/client';
 import { eventually } from '../support/eventually';
-import { freePort } from '../support/free-port';
 import { frame, obx, overMllp } from '../support/hl7';
 import { useLab } from '../support/lab';
 import { useLabFeed } from '../support/lab-feed';
 import { startMailServer } from '../support/mail-server';
 import { reportOf } from '../support/results';
+import { freePort } from './free-port';
 import { requiredSettings, root, shellEnvironment } from './production-lab';
 
 const lab = useLab();

@@ -2,10 +2,10 @@ import { see, useBrowser } from '../support/browser';
 import { client, ok } from '../support/client';
 import { createDatabase } from '../support/database';
 import { eventually } from '../support/eventually';
-import { freePort } from '../support/free-port';
 import { advance, atOffice } from '../support/orders';
 import { pdfText } from '../support/pdf-text';
 import { currentResults, publishValues, reportOf } from '../support/results';
+import { freePort } from './free-port';
 import { run, useProductionLab } from './production-lab';
 
 const lab = useProductionLab();
