@@ -145,7 +145,7 @@ test("an office's page gives its hours, closed dates, services, doctors and dist
     'Closed, opens at 14:00',
     /Friday, today\s*10:00–13:00\s+14:00–18:00/,
     /Sunday\s*Closed/,
-    /^Closed on 12 April$/,
+    /^Closed on 12\sApril$/,
     'Ultrasound',
     /Cardiologist\s*Wed 10:00–11:30/,
   ])

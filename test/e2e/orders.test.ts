@@ -108,15 +108,23 @@ test('acceptance check 6: a confirmed order can be cancelled, and Cancel is hidd
 test('an order is repeated in three taps, at the price of today', async () => {
   const test = await lab.add.test(lab.city, { price: '500' });
   patient = await lab.patient();
-  const { number } = await place([test]);
+  const { id } = await place([test]);
+  await ok(patient.post(`/orders/${id}/cancel`));
   await lab.add.promotion([test], { discountPercent: 20 });
-  const page = await browser.open('/orders', { as: patient });
-  await tap(page, new RegExp(number));
+  const page = await browser.open('/catalogue', { as: patient });
+  await tap(page, 'Orders', 'tab');
   await tap(page, 'Repeat order');
   await see(page, /The price has changed. It was \D*500/);
   await tap(page, 'Place order');
   await orderOpens(page);
   expect((await placed()).map(({ total }) => total)).toEqual(['400.00', '500.00']);
+});
+
+test('the whole cart is emptied after one question', async () => {
+  const page = await cartWith([ferritin, blood]);
+  await tap(page, 'Empty the cart');
+  await tap(page, 'Remove all');
+  await see(page, 'Your cart is empty');
 });
 
 test('a total that changes behind the cart is placed only once accepted', async () => {

@@ -92,7 +92,7 @@ test('acceptance check 8: two results give a chart with 2 points and a range ban
   await see(page, '1 out of range');
   expect(await accessProblems(page)).toEqual([]);
   await tap(page, new RegExp(order.number));
-  expect(await rowText(page, /^Glucose/)).toMatch('5.20 mmol/l High Range 3.0–5.0 Earlier 4.2');
+  expect(await rowText(page, /^Glucose/)).toMatch('5.20 mmol/l High Range 3.0–5.0 Previous 4.2');
   expect(await accessProblems(page)).toEqual([]);
 
   await tap(page, /^Glucose/);
@@ -144,7 +144,7 @@ test('a sensitive test shows in no list, count, earlier value or trend until ask
   await see(page, 'Confidential test');
   await expectVeiled();
   await tap(page, new RegExp(latest.number));
-  await see(page, 'Earlier 4.1');
+  await see(page, 'Previous 4.1');
   await tap(page, /^Glucose/);
   await expectLineThrough(page, 2);
   await expectVeiled();

@@ -29,6 +29,7 @@ import { PersonChips } from '../people/person-chips';
 import { useChosenPerson } from '../people/use-people';
 import { CartLines } from './cart-lines';
 import { rememberAddress, rememberPlace } from './cart-state';
+import { EmptyCartButton } from './empty-cart-button';
 import { OfficeField } from './office-field';
 import { orderFormSchema, startingValues, type OrderFormValues } from './order-form-values';
 import { usePlaceOrder } from './use-place-order';
@@ -113,6 +114,7 @@ export function OrderForm({ offices, homeCity }: { offices: Office[]; homeCity: 
       title={t('title')}
       subtitle={person.name}
       back="/catalogue"
+      action={<EmptyCartButton />}
       scrollRef={scroll}
       footer={footer}
     >

@@ -3,6 +3,8 @@ export const cart = {
   open: 'View cart',
   full: 'An order holds at most {{max}} tests',
   empty: 'Your cart is empty',
+  clear: 'Empty the cart',
+  clearQuestion: { title: 'Remove all tests from the cart?', action: 'Remove all' },
   remove: 'Remove {{name}}',
   unknownTest: 'A test that the lab no longer offers',
   unavailable: 'Not available in this city',

@@ -44,9 +44,9 @@ export const results = {
     expected: 'Expected: {{answer}}',
   },
   report: {
-    title: 'Tests of {{date}}',
+    title: 'Tests on {{date}}',
     otherValues: 'Other values',
-    previous: 'Earlier {{value}} ({{date}})',
+    previous: 'Previous {{value}} ({{date}})',
     corrected: 'Corrected {{date}}',
     was: 'was {{value}}',
     reason: 'Reason: {{reason}}',

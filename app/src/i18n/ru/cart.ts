@@ -6,6 +6,8 @@ export const cart: Translation<typeof english> = {
   open: 'В корзину',
   full: 'В заказе может быть не больше {{max}} анализов',
   empty: 'В корзине пусто',
+  clear: 'Очистить корзину',
+  clearQuestion: { title: 'Убрать все анализы из корзины?', action: 'Убрать все' },
   remove: 'Убрать: {{name}}',
   unknownTest: 'Анализ, который лаборатория больше не выполняет',
   unavailable: 'Недоступен в этом городе',
