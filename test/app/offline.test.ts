@@ -10,12 +10,12 @@ import { orderInProgress, publishValues, startPdfWorker } from '../support/resul
 const { lab, phone } = usePhone();
 
 const IMAGES = path.join(__dirname, 'stored-formats');
-let operator, iron, ferritin;
+let operator, iron;
 
 beforeAll(async () => {
   operator = await lab.operator();
   iron = await lab.add.test(lab.city, { name: 'Iron', analytes: [{ ranges: [{ high: 30 }] }] });
-  ferritin = await lab.add.test(lab.city, { name: 'Ferritin', preparation: 'Skip iron tablets.' });
+  await lab.add.test(lab.city, { name: 'Ferritin', preparation: 'Skip iron tablets.' });
 });
 
 async function publishIron(patient, value) {
