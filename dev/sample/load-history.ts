@@ -1,9 +1,9 @@
 import { addDays, dateIn } from '@lab/core/rules/calendar';
+import { DAYS_A_YEAR, HOUR_MS, shifted } from '@lab/core/rules/durations';
 import { ORDER_STATUSES, type OrderStatus } from '@lab/core/rules/order-status';
 import type { Actor } from '@lab/server/features/access/actor';
 import { addDependant } from '@lab/server/features/account/dependants';
 import { grantOperator } from '@lab/server/features/account/operator-role';
-import { HOUR, shifted } from '@lab/server/features/auth/lifetimes';
 import { moveOrder } from '@lab/server/features/orders/move-order';
 import { placeOrder } from '@lab/server/features/orders/place-order';
 import { enterResults } from '@lab/server/features/results/enter-results';
@@ -41,7 +41,7 @@ export async function loadHistory(db: Database, today: Date): Promise<void> {
   const testId = await idsByCode(db, 'tests');
   const analyteId = await idsByCode(db, 'analytes');
   const date = dateIn(HOME.timezone, today);
-  const bornYearsAgo = (years: number): string => addDays(date, Math.round(-years * 365.25));
+  const bornYearsAgo = (years: number): string => addDays(date, Math.round(-years * DAYS_A_YEAR));
 
   let now = today;
   const deps = { db, now: () => now };
@@ -77,21 +77,22 @@ export async function loadHistory(db: Database, today: Date): Promise<void> {
 
   for (const { daysAgo, tests, forChild, atHome, status, values, corrected } of VISITS) {
     const day = addDays(date, -daysAgo);
-    now = dateIn(HOME.timezone, now) === day ? shifted(now, HOUR) : new Date(`${day}T07:10+03:00`);
+    now =
+      dateIn(HOME.timezone, now) === day ? shifted(now, HOUR_MS) : new Date(`${day}T07:10+03:00`);
     const order = await placeOrder(deps, patient, {
       testIds: tests.map(testId),
       dependantId: forChild ? childId : null,
       ...(atHome ? homeVisit : { mode: 'office', officeId }),
     });
     for (const next of stepsTo(status ?? 'in_progress')) {
-      now = shifted(now, 0.7 * HOUR);
+      now = shifted(now, 0.7 * HOUR_MS);
       await moveOrder(deps, next === 'cancelled' ? patient : operator, order.id, { status: next });
     }
     if (!values) continue;
-    now = shifted(now, 6 * HOUR);
+    now = shifted(now, 6 * HOUR_MS);
     await enterResults(deps, operator, order.id, { results: entries(values) });
     if (corrected) {
-      now = shifted(now, 18 * HOUR);
+      now = shifted(now, 18 * HOUR_MS);
       const correction = { results: entries(corrected), reason: 'Ошибка при вводе' };
       await enterResults(deps, operator, order.id, correction);
     }

@@ -1,4 +1,5 @@
 import type { AddressInfo } from 'node:net';
+import { HOUR_MS } from '@lab/core/rules/durations';
 import type { FastifyPluginCallback } from 'fastify';
 import { removeExpired } from './features/auth/remove-expired';
 import { startLabFeed } from './features/lab-feed/start-lab-feed';
@@ -40,7 +41,7 @@ export async function start(services: Services, { webApp, plugin }: Pages = {}):
     await serveMetrics(deps),
     startJobs(deps, [deliverPush]),
     repeat(1000, deps.cache.refresh, deps.reportError),
-    repeat(3_600_000, () => removeExpired(deps), deps.reportError),
+    repeat(HOUR_MS, () => removeExpired(deps), deps.reportError),
   ];
   return {
     port: (app.server.address() as AddressInfo).port,

@@ -1,3 +1,4 @@
+import { DAY_MS } from '@lab/core/rules/durations';
 import { parseValue } from '@lab/core/rules/value';
 import { publish } from '@lab/server/features/results/publish';
 import { accessProblems, see, tap, useBrowser, webApp } from '../support/browser';
@@ -8,7 +9,6 @@ import { orderInProgress, publishValues, reportOf } from '../support/results';
 
 const lab = useLab({ webApp });
 const browser = useBrowser(lab);
-const DAY_MS = 86_400_000;
 let operator, patient, glucose, ferritin, hepatitis;
 
 const testOf = (name, analyte, columns) =>

@@ -1,3 +1,4 @@
+import { DAY_MS } from '@lab/core/rules/durations';
 import { accessProblems, see, tap, useBrowser, webApp } from '../support/browser';
 import { ok } from '../support/client';
 import { useLab } from '../support/lab';
@@ -6,7 +7,6 @@ import { atOffice } from '../support/orders';
 const lab = useLab({ webApp });
 const browser = useBrowser(lab);
 
-const DAY = 86_400_000;
 const codeField = (page) => page.getByLabel('Code', { exact: true });
 
 async function askForCode(page, phone) {
@@ -73,7 +73,7 @@ describe('an idle account with orders', () => {
   async function reachBirthDateStep() {
     const patient = await lab.patient();
     await ok(patient.post('/orders', atOffice(lab.office, [await lab.add.test(lab.city)])));
-    lab.clock.advance(91 * DAY);
+    lab.clock.advance(91 * DAY_MS);
     const page = await browser.open('/sign-in');
     await codeField(page).fill(await askForCode(page, patient.user.phone));
     return page;

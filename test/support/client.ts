@@ -25,3 +25,9 @@ export async function ok(pending) {
   if (status >= 300) throw new Error(`${pending.method} ${pending.url}: ${status} ${text}`);
   return body;
 }
+
+/** A refused call's status and code, such as "409 slot_full". */
+export async function refusal(pending) {
+  const { status, body } = await pending;
+  return `${status} ${body.error}`;
+}

@@ -27,9 +27,3 @@ export async function advance(operator, order, status) {
     if (step === status) return moved;
   }
 }
-
-/** A refused call's status and code, such as "409 slot_full". */
-export async function refusal(pending) {
-  const { status, body } = await pending;
-  return `${status} ${body.error}`;
-}

@@ -1,6 +1,15 @@
 import { z } from 'zod';
 import { endpoint } from './endpoint';
-import { calendarDate, catalogueId, email, locale, recordId, requiredLine, sex } from './fields';
+import {
+  calendarDate,
+  catalogueId,
+  email,
+  locale,
+  optionalText,
+  recordId,
+  requiredLine,
+  sex,
+} from './fields';
 
 /** What a range needs to know of a person, and the name on their report. */
 export const identity = z.object({ name: requiredLine(200), sex, birthDate: calendarDate });
@@ -19,15 +28,15 @@ export const user = z.object({
   id: z.string(),
   phone: z.string(),
   role: z.enum(['patient', 'operator']),
-  name: z.string().nullable(),
+  name: optionalText,
   sex: sex.nullable(),
-  birthDate: z.string().nullable(),
-  cityId: z.string().nullable(),
-  email: z.string().nullable(),
-  doctorEmail: z.string().nullable(),
+  birthDate: optionalText,
+  cityId: optionalText,
+  email: optionalText,
+  doctorEmail: optionalText,
   locale,
-  officeId: z.string().nullable().describe('The only office that an operator handles.'),
-  chosenOfficeId: z.string().nullable().describe("The patient's usual office."),
+  officeId: optionalText.describe('The only office that an operator handles.'),
+  chosenOfficeId: optionalText.describe("The patient's usual office."),
   dependants: z.array(dependant),
   createdAt: z.string(),
 });

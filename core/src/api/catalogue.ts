@@ -1,10 +1,8 @@
 import { z } from 'zod';
 import { endpoint } from './endpoint';
-import { catalogueId, currency, pageOf, pageQuery, sex, text } from './fields';
+import { catalogueId, currency, optionalText, pageOf, pageQuery, sex, text } from './fields';
 
 export const MAX_QUERY_LENGTH = 2000;
-
-const optionalText = z.string().nullable();
 
 export const referenceRange = z.object({
   sex: z.enum([...sex.options, 'any']),

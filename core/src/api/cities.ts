@@ -1,21 +1,21 @@
 import { z } from 'zod';
 import { endpoint } from './endpoint';
-import { country, currency, pageOf, pageQuery, text } from './fields';
+import { country, currency, optionalText, pageOf, pageQuery, text } from './fields';
 
 const city = z.object({
   id: z.string(),
   code: z.string(),
   name: z.string(),
-  nameEn: z.string().nullable(),
-  region: z.string().nullable(),
-  regionEn: z.string().nullable(),
+  nameEn: optionalText,
+  region: optionalText,
+  regionEn: optionalText,
   country,
   currency,
   lat: z.number(),
   lng: z.number(),
   timezone: z.string(),
-  collectionFee: z.string().nullable(),
-  homeVisitFee: z.string().nullable(),
+  collectionFee: optionalText,
+  homeVisitFee: optionalText,
 });
 export type City = z.infer<typeof city>;
 

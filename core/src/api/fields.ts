@@ -15,6 +15,11 @@ export const calendarDate = z.iso
 export const sex = z.enum(['m', 'f'], 'Choose a sex');
 export type Sex = z.infer<typeof sex>;
 
+/** A person as an answer gives them. */
+export const person = z.object({ name: z.string(), sex, birthDate: z.string() });
+
+export const optionalText = z.string().nullable();
+
 export const locale = z.enum(['ru', 'en']);
 export type Locale = z.infer<typeof locale>;
 

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { endpoint } from './endpoint';
-import { catalogueId, pageOf, pageQuery, recordId, sex } from './fields';
+import { catalogueId, optionalText, pageOf, pageQuery, person, recordId, sex } from './fields';
 import { reason } from './results-entry';
 
 export const sendLabMessage = endpoint({
@@ -36,24 +36,24 @@ const waitingItem = z.object({
   messageId: z.string(),
   receivedAt: z.string(),
   reason: z.enum(WAITING_REASONS),
-  cause: z.string().nullable().describe('What the sender of an unreadable message was told.'),
+  cause: optionalText.describe('What the sender of an unreadable message was told.'),
   numbers: z.array(z.string()).describe('The placer and filler numbers, as sent.'),
   tests: z.array(z.string()),
   patient: z
-    .object({ name: z.string(), sex: sex.nullable(), birthDate: z.string().nullable() })
+    .object({ name: z.string(), sex: sex.nullable(), birthDate: optionalText })
     .nullable()
     .describe('As the message has them.'),
   order: z
     .object({
       id: z.string(),
       number: z.string(),
-      patient: z.object({ name: z.string(), sex, birthDate: z.string() }),
+      patient: person,
     })
     .nullable(),
   rows: z.array(
     z.object({
       name: z.string(),
-      display: z.string().nullable(),
+      display: optionalText,
       unit: z.string(),
       intent,
       attachment: z.boolean(),

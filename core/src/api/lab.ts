@@ -1,15 +1,16 @@
 import { z } from 'zod';
 import { endpoint } from './endpoint';
+import { optionalText } from './fields';
 
 const lab = z.object({
   name: z.string(),
-  nameEn: z.string().nullable(),
+  nameEn: optionalText,
   supportPhone: z.string(),
   feedbackEmail: z.string(),
-  licence: z.string().nullable(),
-  notice: z.string().nullable().describe('A line that the lab shows to every patient.'),
-  noticeEn: z.string().nullable(),
-  mapTileUrl: z.string().nullable().describe("Tiles of the browser's map; null draws none."),
+  licence: optionalText,
+  notice: optionalText.describe('A line that the lab shows to every patient.'),
+  noticeEn: optionalText,
+  mapTileUrl: optionalText.describe("Tiles of the browser's map; null draws none."),
   mapCredit: z.string(),
 });
 export type Lab = z.infer<typeof lab>;

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { endpoint } from './endpoint';
-import { catalogueId, pageOf, pageQuery } from './fields';
+import { catalogueId, optionalText, pageOf, pageQuery } from './fields';
 
 const doctors = z.array(z.object({ specialty: z.string(), schedule: z.string() }));
 
@@ -9,9 +9,9 @@ const office = z.object({
   code: z.string(),
   cityId: z.string(),
   name: z.string(),
-  nameEn: z.string().nullable(),
+  nameEn: optionalText,
   address: z.string(),
-  addressEn: z.string().nullable(),
+  addressEn: optionalText,
   lat: z.number(),
   lng: z.number(),
   phone: z.string(),

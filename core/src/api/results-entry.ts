@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { identity, user } from './account';
 import { endpoint } from './endpoint';
-import { catalogueId, recordId, requiredLine, sex, text } from './fields';
+import { catalogueId, optionalText, person, recordId, requiredLine, text } from './fields';
 import { order } from './orders';
 import { range, reportItem, result } from './results';
 
@@ -73,24 +73,24 @@ export type DraftEntry = z.infer<typeof draftEntry>;
 
 const draft = z.object({
   version: z.int().describe('0 until the first save.'),
-  savedAt: z.string().nullable(),
+  savedAt: optionalText,
   entries: z.array(draftEntry).describe('Without those published since the save.'),
 });
 export type Draft = z.infer<typeof draft>;
 
 const sheetRow = reportItem.extend({
-  testId: z.string().nullable(),
-  code: z.string().nullable(),
+  testId: optionalText,
+  code: optionalText,
   unit: z.string(),
-  unitEn: z.string().nullable(),
+  unitEn: optionalText,
   answers: z.array(z.string()).describe('The usual text answers.'),
-  expectedText: z.string().nullable(),
-  expectedTextEn: z.string().nullable(),
+  expectedText: optionalText,
+  expectedTextEn: optionalText,
   range: range.nullable().describe("The catalogue's, for this patient."),
   conditionalRanges: z.array(range),
   current: result.nullable(),
   ownRange: z.boolean().describe('The current range came with its value, not from the catalogue.'),
-  notPerformed: z.object({ reason: z.string().nullable() }).nullable(),
+  notPerformed: z.object({ reason: optionalText }).nullable(),
   previous: result.nullable(),
 });
 export type SheetRow = z.infer<typeof sheetRow>;
@@ -132,7 +132,7 @@ export const listOrderPeople = endpoint({
   access: 'operator',
   params,
   response: z.object({
-    holder: z.object({ name: z.string(), sex, birthDate: z.string() }).nullable(),
+    holder: person.nullable(),
     dependants: user.shape.dependants,
   }),
 });

@@ -2,9 +2,7 @@ import { z } from 'zod';
 import { FLAGS, MARKS } from '../rules/flag';
 import { COMPARATORS } from '../rules/value';
 import { endpoint } from './endpoint';
-import { email, pageOf, recordId, sex } from './fields';
-
-const optionalText = z.string().nullable();
+import { email, optionalText, pageOf, person, recordId } from './fields';
 
 export const range = z.object({
   low: optionalText.describe("The lab's digits, such as 3.0. Null is an open end."),
@@ -89,7 +87,7 @@ export const report = z.object({
   orderId: z.string(),
   orderNumber: z.string(),
   dependantId: optionalText.describe("Null if the patient is the account's holder."),
-  patient: z.object({ name: z.string(), sex, birthDate: z.string() }),
+  patient: person,
   timezone: z.string(),
   orderedAt: z.string(),
   takenAt: z.string(),

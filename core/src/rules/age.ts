@@ -1,7 +1,6 @@
 // Both arguments are calendar dates, YYYY-MM-DD, so no time zone can shift a birthday.
 import { DateTime } from 'luxon';
-
-const MILLISECONDS_A_DAY = 86_400_000;
+import { DAY_MS } from './durations';
 
 function ageInMonths(birthDate: string, onDate: string): number {
   const month = (date: string): number => Number(date.slice(0, 4)) * 12 + Number(date.slice(5, 7));
@@ -15,7 +14,7 @@ export const ageInYears = (birthDate: string, onDate: string): number =>
 
 export function ageInDays(birthDate: string, onDate: string): number {
   const midnight = (date: string): number => DateTime.fromISO(date, { zone: 'utc' }).toMillis();
-  return (midnight(onDate) - midnight(birthDate)) / MILLISECONDS_A_DAY;
+  return (midnight(onDate) - midnight(birthDate)) / DAY_MS;
 }
 
 /** An age as people say it: a baby's in days or months. */

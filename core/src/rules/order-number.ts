@@ -9,7 +9,7 @@ export function orderNumberFrom(digits: string): string {
   return printed(`${digits}${(10 - (sum % 10)) % 10}`);
 }
 
-/** An order's number as printed (4807-2216), from however it was typed or scanned. */
+/** An order's number as printed (4807-2219), from however it was typed or scanned. */
 export function readOrderNumber(typed: string): string | null {
   const digits = typed.replace(/^\s*[№#]|[\s\p{Pd}]/gu, '');
   return /^\d{8,12}$/.test(digits) ? printed(digits) : null;

@@ -1,3 +1,5 @@
+import { foldCase } from '../search/alphabets';
+
 // A lab writes a test's preparation as free text: sentences, lines or a list.
 
 const BULLET = /^(?:[•·*]\s*|[-–—]\s+|\d{1,2}[.)]\s+)/;
@@ -44,9 +46,7 @@ export function instructionsOf(text: string | null | undefined): string[] {
 }
 
 const wordingOf = (instruction: string): string =>
-  instruction
-    .toLowerCase()
-    .replace(/ё/g, 'е')
+  foldCase(instruction)
     .replace(/\s*[-–—]\s*/g, '-')
     .replace(/[.;!\s]+$/, '');
 

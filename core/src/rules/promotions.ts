@@ -1,4 +1,5 @@
 import type { Promotion } from '../api/catalogue';
+import { discounted } from './money';
 
 export type Offer = Pick<Promotion, 'startsAt' | 'endsAt' | 'discountPercent'>;
 
@@ -12,3 +13,16 @@ export const discountOn = (promotions: readonly Offer[], date: string): number =
     0,
     ...promotions.map((offer) => (isActiveOn(offer, date) && offer.discountPercent) || 0),
   );
+
+export interface TestPrice {
+  price: string;
+  /** 0 without a promotion. */
+  discountPercent: number;
+  /** What the patient pays. */
+  amount: string;
+}
+
+export function priceOn(price: string, promotions: readonly Offer[], date: string): TestPrice {
+  const discountPercent = discountOn(promotions, date);
+  return { price, discountPercent, amount: discounted(price, discountPercent) };
+}

@@ -1,5 +1,6 @@
 import type { Sex } from '../api/fields';
 import { ageInDays, ageInYears } from './age';
+import { DAYS_A_YEAR } from './durations';
 
 /** Whom a catalogue range is for. Both ages are inside the band. */
 export interface Band {
@@ -23,8 +24,6 @@ export interface RangeChoice<Range> {
   /** One range for each condition. It judges nothing until an operator accepts it. */
   conditional: Range[];
 }
-
-const DAYS_A_YEAR = 365.25;
 
 export const subjectOn = (person: { sex: Sex; birthDate: string }, date: string): Subject => ({
   sex: person.sex,

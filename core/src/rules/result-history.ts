@@ -1,5 +1,6 @@
 // Each function takes all of an account's reports, and keeps to one person itself.
 import type { Report, ReportItem, Result } from '../api/results';
+import { groupBy } from '../group-by';
 import { resultsOf } from './derive-report';
 import { isSameUnit } from './unit';
 
@@ -21,16 +22,12 @@ export function previousFinder(
   reports: readonly Report[],
   report: Report,
 ): (of: Measured & { unit: string }) => Result | null {
-  const bySeries = new Map<string, Result[]>();
-  for (const earlier of oldestFirst(reports, report.dependantId).reverse()) {
-    if (earlier.takenAt >= report.takenAt) continue;
-    for (const result of resultsOf(earlier)) {
-      if (result.sensitive) continue;
-      const series = bySeries.get(seriesOf(result));
-      if (series) series.push(result);
-      else bySeries.set(seriesOf(result), [result]);
-    }
-  }
+  const earlier = oldestFirst(reports, report.dependantId)
+    .filter(({ takenAt }) => takenAt < report.takenAt)
+    .reverse()
+    .flatMap(resultsOf)
+    .filter(({ sensitive }) => !sensitive);
+  const bySeries = groupBy(earlier, seriesOf);
   const ownSeries = resultsOf(report).map(seriesOf);
   return (measured) => {
     const series = seriesOf(measured);
@@ -86,11 +83,9 @@ export function latestResults(
   reports: readonly Report[],
   dependantId: string | null,
 ): LatestResult[] {
-  const bySeries = new Map<string, LatestResult>();
-  for (const result of oldestFirst(reports, dependantId).reverse().flatMap(resultsOf)) {
-    const latest = bySeries.get(seriesOf(result));
-    if (latest) latest.count += 1;
-    else bySeries.set(seriesOf(result), { result, count: 1 });
-  }
-  return [...bySeries.values()];
+  const newestFirst = oldestFirst(reports, dependantId).reverse().flatMap(resultsOf);
+  return [...groupBy(newestFirst, seriesOf).values()].map((series) => ({
+    result: series[0],
+    count: series.length,
+  }));
 }

@@ -3,7 +3,7 @@ import Decimal from 'decimal.js';
 export const COMPARATORS = ['<', '<=', '>', '>='] as const;
 export type Comparator = (typeof COMPARATORS)[number];
 
-export interface NumericValue {
+interface NumericValue {
   kind: 'number';
   comparator: Comparator | null;
   /** As the lab gave them, with a decimal point: `5.20`, `05.100`, `1.5e3`. */

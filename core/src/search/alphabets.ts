@@ -9,6 +9,9 @@ const LATIN_TWINS = 'abekmhopctyx';
 export const twinsToLatin = letterMap(CYRILLIC_TWINS, LATIN_TWINS);
 const twinsToCyrillic = letterMap(LATIN_TWINS, CYRILLIC_TWINS);
 
+/** In lower case, and with «е» for «ё», which few people type. */
+export const foldCase = (text: string): string => text.toLowerCase().replaceAll('ё', 'е');
+
 export const hasLatin = (text: string): boolean => /[a-z]/i.test(text);
 export const hasCyrillic = (text: string): boolean => /[а-яё]/i.test(text);
 

@@ -1,9 +1,8 @@
 import type { City } from '../api/cities';
+import { foldCase } from './alphabets';
 
 const fold = (text: string | null): string =>
-  (text ?? '')
-    .toLowerCase()
-    .replaceAll('ё', 'е')
+  foldCase(text ?? '')
     .replace(/[\s-]+/g, ' ')
     .trim();
 

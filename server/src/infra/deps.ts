@@ -1,6 +1,6 @@
 import { pino, type DestinationStream, type Logger } from 'pino';
 import { Registry } from 'prom-client';
-import { connectDatabase, type Database } from './database';
+import { connectDatabase, type Database, type Transaction } from './database';
 import { createImportCache, type ImportCache } from './import-cache';
 import { requireMigrated } from './migrate';
 import { safeError } from './safe-error';
@@ -33,6 +33,13 @@ export interface Deps extends Pick<
   log: Logger;
   /** Logs an unexpected error and tells the monitor, without its message. */
   reportError: (error: unknown, userId?: string) => void;
+}
+
+/** Enough for most operations, so a command or the sample's loader can call them too. */
+export type DbAndClock = Pick<Deps, 'db' | 'now'>;
+
+export interface InTransaction extends DbAndClock {
+  db: Transaction;
 }
 
 export async function openDeps(services: Services): Promise<Deps> {

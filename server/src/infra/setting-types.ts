@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+export const required = z.string('is required');
 export const port = z.coerce.number('must be a number').int().min(0).max(65535);
 
 export const count = z.coerce.number('must be a number').int().min(1);

@@ -2,9 +2,7 @@ import { email } from '@lab/core/api/fields';
 import { z } from 'zod';
 import { labFeedSettings } from '../features/lab-feed/settings';
 import { ExplainedError } from './explained-error';
-import { addresses, count, port } from './setting-types';
-
-export const required = z.string('is required');
+import { addresses, count, port, required } from './setting-types';
 
 export const databaseSettings = z.object({
   DATABASE_URL: required.pipe(

@@ -1,7 +1,8 @@
 import { createPrivateKey } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { z } from 'zod';
-import { required, serverSettings } from '../infra/settings';
+import { required } from '../infra/setting-types';
+import { serverSettings } from '../infra/settings';
 
 const MIN_SECRET_LENGTH = 32;
 const MIN_SECRET_VARIETY = 10;

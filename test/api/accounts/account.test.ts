@@ -1,10 +1,10 @@
+import { DAY_MS } from '@lab/core/rules/durations';
 import { grantOperator } from '@lab/server/features/account/operator-role';
-import { ok } from '../../support/client';
+import { ok, refusal } from '../../support/client';
 import { useLab } from '../../support/lab';
-import { advance, atOffice, refusal } from '../../support/orders';
+import { advance, atOffice } from '../../support/orders';
 import { currentResults, orderInProgress, publishValues } from '../../support/results';
 
-const DAY = 86_400_000;
 const misha = { name: 'Миша', sex: 'm', birthDate: '2020-09-01' };
 
 const lab = useLab();
@@ -112,7 +112,7 @@ describe('an account with orders that was unused for 90 days', () => {
     const patient = await lab.patient();
     const order = await place(patient);
     const { phone } = patient.user;
-    lab.clock.advance(days * DAY);
+    lab.clock.advance(days * DAY_MS);
     await ok(lab.guest.post('/auth/code', { phone }));
     const verify = (more) =>
       lab.guest.post('/auth/verify', { phone, code: lab.lastCode(phone), ...more });

@@ -1,14 +1,11 @@
 import { createHash } from 'node:crypto';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@lab/core/rules/durations';
 import { grantOperator } from '@lab/server/features/account/operator-role';
 import { registerDevice } from '@lab/server/features/account/register-device';
 import { authenticate } from '@lab/server/features/auth/authenticate';
 import { removeExpired } from '@lab/server/features/auth/remove-expired';
 import { ok } from '../../support/client';
 import { useLab } from '../../support/lab';
-
-const MINUTE = 60_000;
-const HOUR = 60 * MINUTE;
-const DAY = 24 * HOUR;
 
 const lab = useLab();
 
@@ -74,7 +71,7 @@ describe('a code', () => {
     const first = await codeFor(phone);
     const second = await codeFor(phone);
     expect((await verify(phone, first).expect(401)).body.message).toBe('Code incorrect');
-    lab.clock.advance(5 * MINUTE + 1000);
+    lab.clock.advance(5 * MINUTE_MS + 1000);
     await verify(phone, second).expect(401);
   });
 
@@ -126,7 +123,7 @@ describe('guessing', () => {
     await verify(phone, lab.lastCode(phone)).expect(200);
     for (let sent = 0; sent < 10; sent++) await codeFor(phone);
     await askCode(phone).expect(429);
-    lab.clock.advance(DAY + 1000);
+    lab.clock.advance(DAY_MS + 1000);
     await askCode(phone).expect(200);
   });
 
@@ -143,11 +140,11 @@ describe('guessing', () => {
   test('a client address has an hourly cap across instances', async () => {
     const other = await lab.startInstance();
     const cap = jest.replaceProperty(lab.deps.settings, 'CODES_PER_ADDRESS_HOUR', 2);
-    lab.clock.advance(3 * DAY);
+    lab.clock.advance(3 * DAY_MS);
     await askCode(lab.newPhone()).expect(200);
     await lab.guest.at(other).post('/auth/code', { phone: lab.newPhone() }).expect(200);
     await askCode(lab.newPhone()).set('x-forwarded-for', '203.0.113.9').expect(429);
-    lab.clock.advance(HOUR);
+    lab.clock.advance(HOUR_MS);
     await askCode(lab.newPhone()).expect(200);
     cap.restore();
   });
@@ -155,7 +152,7 @@ describe('guessing', () => {
 
 test("an operator's number that was unused for 90 days waits for the lab's word", async () => {
   const { phone } = (await lab.operator()).user;
-  lab.clock.advance(91 * DAY);
+  lab.clock.advance(91 * DAY_MS);
   const code = await codeFor(phone);
   expect((await verify(phone, code).expect(403)).body.error).toBe('operator_idle');
   await grantOperator(lab.deps, phone);
@@ -171,15 +168,15 @@ describe('a session', () => {
 
   test("of a patient ends after an idle year, an operator's after 12 hours", async () => {
     const [patient, operator] = [await lab.signIn(), await lab.operator()];
-    lab.clock.advance(11 * HOUR);
+    lab.clock.advance(11 * HOUR_MS);
     await operator.get('/me').expect(200);
-    lab.clock.advance(HOUR + 1000);
+    lab.clock.advance(HOUR_MS + 1000);
     await operator.get('/me').expect(401);
     for (const days of [360, 360]) {
-      lab.clock.advance(days * DAY);
+      lab.clock.advance(days * DAY_MS);
       await patient.get('/me').expect(200);
     }
-    lab.clock.advance(366 * DAY);
+    lab.clock.advance(366 * DAY_MS);
     await patient.get('/me').expect(401);
   });
 
@@ -206,7 +203,7 @@ describe('a session', () => {
     await lab.operator();
     await codeFor(lab.newPhone());
     const patient = await lab.signIn();
-    lab.clock.advance(200 * DAY);
+    lab.clock.advance(200 * DAY_MS);
     await removeExpired(lab.deps);
     expect(await lab.db('signInAttempts')).toEqual([]);
     expect(await lab.db('clientCodeCounts')).toEqual([]);

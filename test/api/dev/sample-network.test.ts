@@ -1,3 +1,4 @@
+import { DAY_MS } from '@lab/core/rules/durations';
 import { SAMPLE_OPERATOR, SAMPLE_PATIENT } from '../../../dev/sample/accounts';
 import { loadSample } from '../../../dev/sample/load-sample';
 import { ok } from '../../support/client';
@@ -35,7 +36,7 @@ test('the patient has years of orders in several states, and the operator sees t
   const orders = async (phone) => (await ok((await lab.signIn(phone)).get('/orders'))).items;
   const own = await orders(SAMPLE_PATIENT);
   expect(new Set(own.map(({ status }) => status)).size).toBe(6);
-  expect(Date.now() - Date.parse(own.at(-1).createdAt)).toBeGreaterThan(3 * 365 * 86_400_000);
+  expect(Date.now() - Date.parse(own.at(-1).createdAt)).toBeGreaterThan(3 * 365 * DAY_MS);
   expect(await orders(SAMPLE_OPERATOR)).toEqual(own);
 });
 

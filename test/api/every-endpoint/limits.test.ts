@@ -1,5 +1,5 @@
+import { refusal } from '../../support/client';
 import { useLab } from '../../support/lab';
-import { refusal } from '../../support/orders';
 
 const lab = useLab({ settings: { REQUESTS_PER_MINUTE: '20', TRUSTED_PROXIES: '127.0.0.1' } });
 

@@ -1,9 +1,8 @@
 import fc from 'fast-check';
-import { ok } from '../../support/client';
+import { ok, refusal } from '../../support/client';
 import { obx, resent } from '../../support/hl7';
 import { useLab } from '../../support/lab';
 import { useLabFeed } from '../../support/lab-feed';
-import { refusal } from '../../support/orders';
 import { publishValues } from '../../support/results';
 import { addFedTests } from './fed-tests';
 

@@ -1,8 +1,7 @@
-import { ok } from '../../support/client';
+import { ok, refusal } from '../../support/client';
 import { obr, obx, oru, resent, segment } from '../../support/hl7';
 import { useLab } from '../../support/lab';
 import { useLabFeed } from '../../support/lab-feed';
-import { refusal } from '../../support/orders';
 import { addFedTests } from './fed-tests';
 
 const lab = useLab();

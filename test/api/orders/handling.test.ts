@@ -1,7 +1,7 @@
 import { ORDER_STATUSES } from '@lab/core/rules/order-status';
-import { ok } from '../../support/client';
+import { ok, refusal } from '../../support/client';
 import { useLab } from '../../support/lab';
-import { advance, atOffice, refusal } from '../../support/orders';
+import { advance, atOffice } from '../../support/orders';
 
 const lab = useLab();
 let patient, operator, blood, ferritin, order;

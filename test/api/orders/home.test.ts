@@ -1,7 +1,7 @@
 import { DEFAULT_HOME_SLOTS } from '@lab/core/rules/home-visits';
-import { ok } from '../../support/client';
+import { ok, refusal } from '../../support/client';
 import { useLab } from '../../support/lab';
-import { advance, atHome, atOffice, refusal } from '../../support/orders';
+import { advance, atHome, atOffice } from '../../support/orders';
 
 const FRIDAY = '2027-03-12';
 const [EARLY, LATE] = ['07:00-08:00', '18:00-19:30'];

@@ -1,7 +1,8 @@
 import crypto from 'node:crypto';
-import { ok } from '../../support/client';
+import { DAY_MS } from '@lab/core/rules/durations';
+import { ok, refusal } from '../../support/client';
 import { useLab } from '../../support/lab';
-import { atOffice, refusal } from '../../support/orders';
+import { atOffice } from '../../support/orders';
 
 const lab = useLab();
 let patient;
@@ -152,7 +153,7 @@ describe('refusals', () => {
     const tests = [await priced('1')];
     for (let count = 0; count < 100; count++) await ok(place(tests));
     expect(await refusal(place(tests))).toBe('429 too_many_orders');
-    lab.clock.advance(24 * 3_600_000);
+    lab.clock.advance(DAY_MS);
     await ok(place(tests));
   });
 });

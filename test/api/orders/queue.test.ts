@@ -1,6 +1,6 @@
-import { ok } from '../../support/client';
+import { ok, refusal } from '../../support/client';
 import { useLab } from '../../support/lab';
-import { advance, atOffice, refusal } from '../../support/orders';
+import { advance, atOffice } from '../../support/orders';
 
 const NAMES = [
   'Соколова Анна Игоревна',

@@ -1,6 +1,6 @@
-import { ok } from '../../support/client';
+import { ok, refusal } from '../../support/client';
 import { useLab } from '../../support/lab';
-import { atOffice, refusal } from '../../support/orders';
+import { atOffice } from '../../support/orders';
 import { currentResults, orderInProgress, publishValues, reportOf } from '../../support/results';
 
 const lab = useLab();

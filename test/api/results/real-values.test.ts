@@ -1,14 +1,11 @@
+import { groupBy } from '@lab/core/group-by';
 import { addDays } from '@lab/core/rules/calendar';
 import { ok } from '../../support/client';
 import { useLab } from '../../support/lab';
 import { describeWithOutsideData, outsideRows } from '../../support/outside-data';
 import { currentResults, orderInProgress, publishValues } from '../../support/results';
 
-function groupBy(rows, field) {
-  const groups = new Map();
-  for (const row of rows) groups.set(row[field], [...(groups.get(row[field]) ?? []), row]);
-  return groups.values();
-}
+const alikeIn = (rows, field) => groupBy(rows, (row) => row[field]).values();
 
 describeWithOutsideData('8,824 measured values, published with the sample ranges', () => {
   const lab = useLab({ content: 'sample' });
@@ -42,11 +39,11 @@ describeWithOutsideData('8,824 measured values, published with the sample ranges
       for (const { flag } of await currentResults(patient, order)) flags[flag]++;
     }
 
-    const subjects = groupBy(outsideRows('catalogue/real-values.csv'), 'subject');
+    const subjects = alikeIn(outsideRows('catalogue/real-values.csv'), 'subject');
     async function takeSubjects() {
       for (const rows of subjects) {
         const patient = await lab.patient();
-        for (const visit of groupBy(rows, 'day')) await publishVisit(patient, visit);
+        for (const visit of alikeIn(rows, 'day')) await publishVisit(patient, visit);
       }
     }
     await Promise.all([takeSubjects(), takeSubjects(), takeSubjects()]);

@@ -1,7 +1,6 @@
 import { publish } from '@lab/server/features/results/publish';
-import { ok } from '../../support/client';
+import { ok, refusal } from '../../support/client';
 import { useLab } from '../../support/lab';
-import { refusal } from '../../support/orders';
 import { currentResults, orderInProgress, publishValues, reportOf } from '../../support/results';
 import { pushesAbout, setScene } from './scene';
 

@@ -2,11 +2,9 @@
 import type { Knex } from 'knex';
 import { notFound } from '../../http/api-error';
 import { preparedQuery, type Database } from '../../infra/database';
-import type { Deps } from '../../infra/deps';
+import type { DbAndClock } from '../../infra/deps';
 import type { OrderRow } from '../orders/order-row';
 import type { Actor } from './actor';
-
-type Context = Pick<Deps, 'db' | 'now'>;
 
 /** The columns that an order must match to be the actor's. */
 function reach({ id, role, officeId }: Actor): Partial<Pick<OrderRow, 'userId' | 'officeId'>> {
@@ -30,7 +28,7 @@ const addAuditEntry = preparedQuery(
 
 /** Records what an operator read or changed. */
 export async function audit(
-  { db, now }: Context,
+  { db, now }: DbAndClock,
   actor: Actor,
   action: string,
   orderIds: string[],
@@ -45,7 +43,7 @@ export const handlesUnmatched = ({ role, officeId }: Actor): boolean =>
 
 /** As `audit`, but a lab message is personal even if it matches no order. */
 export async function auditLabMessages(
-  { db, now }: Context,
+  { db, now }: DbAndClock,
   actor: Actor,
   deed: string,
   items: { messageId: string; orderId: string | null }[],
@@ -62,7 +60,12 @@ const ORDER_WITHIN_REACH = `
     and (:userId::uuid is null or user_id = :userId)
     and (:officeId::bigint is null or office_id = :officeId)`;
 
-type Opener<Row> = (deps: Context, actor: Actor, orderId: string, action: string) => Promise<Row>;
+type Opener<Row> = (
+  deps: DbAndClock,
+  actor: Actor,
+  orderId: string,
+  action: string,
+) => Promise<Row>;
 
 /** Makes an `openOrder` that reads these columns in the same statement. */
 export function orderOpener<Row>(columns: string, lock = ''): Opener<Row> {

@@ -1,16 +1,14 @@
 import type { Dependant, Identity } from '@lab/core/api/account';
 import { ApiError, notFound } from '../../http/api-error';
-import type { Deps } from '../../infra/deps';
+import type { DbAndClock } from '../../infra/deps';
 import { checkBirthDate } from './check-birth-date';
 import { lockUser, type DependantRow } from './read-user';
 import { cancelUnsampledOrders, renameOnUnsampledOrders } from './unsampled-orders';
 
-type Context = Pick<Deps, 'db' | 'now'>;
-
 const MAX_DEPENDANTS = 30;
 
 export function addDependant(
-  { db, now }: Context,
+  { db, now }: DbAndClock,
   userId: string,
   person: Identity,
 ): Promise<Dependant> {
@@ -37,7 +35,7 @@ export function addDependant(
 }
 
 export function updateDependant(
-  { db, now }: Context,
+  { db, now }: DbAndClock,
   userId: string,
   id: string,
   changes: Partial<Identity>,
@@ -56,7 +54,11 @@ export function updateDependant(
 }
 
 /** One with orders is only marked, so that their results are neither lost nor taken for another's. */
-export function removeDependant({ db, now }: Context, userId: string, id: string): Promise<void> {
+export function removeDependant(
+  { db, now }: DbAndClock,
+  userId: string,
+  id: string,
+): Promise<void> {
   return db.transaction(async (trx) => {
     await lockUser(trx, userId);
     const dependant = trx('dependants').where({ id, userId, removed: false });

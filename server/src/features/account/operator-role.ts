@@ -1,11 +1,11 @@
 import type { Database } from '../../infra/database';
-import type { Deps } from '../../infra/deps';
+import type { DbAndClock } from '../../infra/deps';
 import { ExplainedError } from '../../infra/explained-error';
 import { normalisePhone } from '../auth/phone-number';
 
 /** Also for a number with no account yet. Returns the account's id. */
 export async function grantOperator(
-  { db, now }: Pick<Deps, 'db' | 'now'>,
+  { db, now }: DbAndClock,
   typedPhone: string,
   officeCode?: string,
 ): Promise<string> {

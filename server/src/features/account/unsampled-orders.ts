@@ -1,7 +1,7 @@
 import type { Identity } from '@lab/core/api/account';
 import { BEFORE_SAMPLE } from '@lab/core/rules/order-status';
 import type { Transaction } from '../../infra/database';
-import type { OrderRow } from '../orders/order-row';
+import { patientColumns, type OrderRow } from '../orders/order-row';
 
 /** With no `dependantId`, everyone on the account. */
 type Whose = { userId: string; dependantId?: string | null };
@@ -18,8 +18,7 @@ export async function renameOnUnsampledOrders(
   now: Date,
 ): Promise<void> {
   if (!name && !sex && !birthDate) return;
-  const patient = { patientName: name, patientSex: sex, patientBirthDate: birthDate };
-  await change(trx, whose, { ...patient, updatedAt: now });
+  await change(trx, whose, { ...patientColumns({ name, sex, birthDate }), updatedAt: now });
 }
 
 export const cancelUnsampledOrders = (trx: Transaction, whose: Whose, now: Date): Promise<void> =>

@@ -1,8 +1,9 @@
+import { HOUR_MS, shifted } from '@lab/core/rules/durations';
 import { ApiError } from '../../http/api-error';
 import { preparedQuery } from '../../infra/database';
 import type { Deps } from '../../infra/deps';
 import type { Actor } from '../access/actor';
-import { HOUR, LIFETIME, shifted } from './lifetimes';
+import { LIFETIME } from './lifetimes';
 import { bearerToken, tokenHash } from './secrets';
 
 export const SESSION_IS_LIVE = `case users.role
@@ -29,7 +30,7 @@ export async function authenticate(deps: Deps, authorization: string | undefined
   const [actor] = await findSession(deps.db, { hash: tokenHash(token), ...sessionLimits(now) });
   if (!actor) throw notSignedIn();
   // Idleness is judged in months, so one write an hour is enough.
-  if (actor.lastUsedAt < shifted(now, -HOUR)) {
+  if (actor.lastUsedAt < shifted(now, -HOUR_MS)) {
     await deps.db('users').where({ id: actor.id }).update({ lastUsedAt: now });
     await deps.db('sessions').where({ id: actor.sessionId }).update({ lastUsedAt: now });
   }

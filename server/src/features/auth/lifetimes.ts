@@ -1,19 +1,11 @@
-const MINUTE = 60_000;
-export const HOUR = 60 * MINUTE;
-export const DAY = 24 * HOUR;
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@lab/core/rules/durations';
 
 /** In milliseconds. */
 export const LIFETIME = {
-  code: 5 * MINUTE,
-  lock: MINUTE,
-  operatorSession: 12 * HOUR,
-  idlePatientSession: 365 * DAY,
+  code: 5 * MINUTE_MS,
+  lock: MINUTE_MS,
+  operatorSession: 12 * HOUR_MS,
+  idlePatientSession: 365 * DAY_MS,
   /** After this long unused, a carrier may have given the number to someone else. */
-  trustInNumber: 90 * DAY,
+  trustInNumber: 90 * DAY_MS,
 };
-
-export const shifted = (instant: Date, milliseconds: number): Date =>
-  new Date(instant.getTime() + milliseconds);
-
-export const secondsUntil = (instant: Date, now: Date): number =>
-  Math.ceil((instant.getTime() - now.getTime()) / 1000);

@@ -1,6 +1,6 @@
+import { DAY_MS, HOUR_MS, shifted } from '@lab/core/rules/durations';
 import type { Deps } from '../../infra/deps';
 import { SESSION_IS_LIVE, sessionLimits } from './authenticate';
-import { DAY, HOUR, shifted } from './lifetimes';
 
 /** Deletes sessions, codes and counters that no longer let anyone in or keep anyone out. */
 export async function removeExpired({ db, now }: Deps): Promise<void> {
@@ -9,7 +9,7 @@ export async function removeExpired({ db, now }: Deps): Promise<void> {
     sessionLimits(now()),
   );
   await db('signInAttempts')
-    .whereRaw('? > all (codes_sent_at)', [shifted(now(), -DAY)])
+    .whereRaw('? > all (codes_sent_at)', [shifted(now(), -DAY_MS)])
     .delete();
-  await db('clientCodeCounts').where('hourStartedAt', '<', shifted(now(), -HOUR)).delete();
+  await db('clientCodeCounts').where('hourStartedAt', '<', shifted(now(), -HOUR_MS)).delete();
 }

@@ -1,9 +1,10 @@
 import { randomInt } from 'node:crypto';
 import type { Locale } from '@lab/core/api/fields';
+import { DAY_MS, HOUR_MS, secondsUntil, shifted } from '@lab/core/rules/durations';
 import { ApiError } from '../../http/api-error';
 import { preparedQuery } from '../../infra/database';
 import type { Deps } from '../../infra/deps';
-import { DAY, HOUR, LIFETIME, secondsUntil, shifted } from './lifetimes';
+import { LIFETIME } from './lifetimes';
 import { normalisePhone } from './phone-number';
 import { keyedHash } from './secrets';
 import { openAttempt } from './sign-in-attempt';
@@ -24,9 +25,9 @@ const countClientCode = preparedQuery<{ codes: number; hourStartedAt: Date }>(
 
 async function limitClient({ db, settings }: Deps, client: string, now: Date): Promise<void> {
   const clientHash = keyedHash(settings, client);
-  const [count] = await countClientCode(db, { clientHash, now, hourAgo: shifted(now, -HOUR) });
+  const [count] = await countClientCode(db, { clientHash, now, hourAgo: shifted(now, -HOUR_MS) });
   if (count && count.codes > settings.CODES_PER_ADDRESS_HOUR) {
-    const until = shifted(count.hourStartedAt, HOUR);
+    const until = shifted(count.hourStartedAt, HOUR_MS);
     throw tooManyCodes('Too many codes were requested from this network', until, now);
   }
 }
@@ -44,10 +45,10 @@ export async function requestCode(
   const codeHash = keyedHash(deps.settings, phone, code);
   await deps.db.transaction(async (trx) => {
     const attempt = await openAttempt(trx, phone, deps.now);
-    const recent = attempt.codesSentAt.filter((sentAt) => sentAt > shifted(now, -DAY));
+    const recent = attempt.codesSentAt.filter((sentAt) => sentAt > shifted(now, -DAY_MS));
     if (recent[0] && recent.length >= MAX_CODES_A_DAY) {
       const message = `A number gets at most ${MAX_CODES_A_DAY} codes a day`;
-      throw tooManyCodes(message, shifted(recent[0], DAY), now);
+      throw tooManyCodes(message, shifted(recent[0], DAY_MS), now);
     }
     await trx('signInAttempts')
       .where({ phone })

@@ -1,6 +1,6 @@
+import { secondsUntil } from '@lab/core/rules/durations';
 import { ApiError } from '../../http/api-error';
 import type { Transaction } from '../../infra/database';
-import { secondsUntil } from './lifetimes';
 
 export interface SignInAttempt {
   phone: string;

@@ -1,11 +1,12 @@
 import { timingSafeEqual } from 'node:crypto';
 import type * as api from '@lab/core/api/auth';
 import type { InputOf, ResponseOf } from '@lab/core/api/endpoint';
+import { shifted } from '@lab/core/rules/durations';
 import { ApiError } from '../../http/api-error';
 import type { Transaction } from '../../infra/database';
 import type { Deps } from '../../infra/deps';
 import { readUser, type UserRow } from '../account/read-user';
-import { LIFETIME, shifted } from './lifetimes';
+import { LIFETIME } from './lifetimes';
 import { normalisePhone } from './phone-number';
 import { keyedHash, newToken, tokenHash } from './secrets';
 import { openAttempt, type SignInAttempt } from './sign-in-attempt';

@@ -1,8 +1,9 @@
 import type { PricedTest, TestSummary } from '@lab/core/api/catalogue';
 import { dateIn } from '@lab/core/rules/calendar';
+import type { TestPrice } from '@lab/core/rules/promotions';
 import type { Deps } from '../../infra/deps';
 import { cityById, type CityRow } from '../cities/cities';
-import { pricesOn, type TestPrice } from '../orders/prices';
+import { pricesOn } from '../orders/prices';
 
 /** Each takes up to a megabyte. */
 const CACHED_CITIES = 40;

@@ -15,7 +15,7 @@ export interface Findings {
 
 const MAX_LISTED = 100_000;
 
-export const count = (number: number, noun: string): string =>
+export const counted = (number: number, noun: string): string =>
   `${number} ${noun}${number === 1 ? '' : 's'}`;
 
 export const describePlace = ({ line, sheetRow = line }: Place): string =>
@@ -39,7 +39,11 @@ export function createFindings(): Findings {
       if (total === 0) return;
       const errors = listed.sort((a, b) => a.line - b.line).map(({ text }) => text);
       const shown = total > MAX_LISTED ? `; the first ${MAX_LISTED} are listed` : '';
-      throw refusal(...notes, errors.join('\n'), `The file has ${count(total, 'error')}${shown}.`);
+      throw refusal(
+        ...notes,
+        errors.join('\n'),
+        `The file has ${counted(total, 'error')}${shown}.`,
+      );
     },
   };
 }

@@ -1,7 +1,7 @@
 import type { Database } from '../../infra/database';
 import { announceImport } from '../../infra/import-cache';
 import type { Sheet, SheetLine } from './files/sheet';
-import { count, createFindings, refusal } from './findings';
+import { counted, createFindings, refusal } from './findings';
 import type { Counts } from './kinds/kind';
 import { kindNamed, type KindName } from './kinds/kinds';
 import { loadKnownCodes } from './known-codes';
@@ -45,7 +45,7 @@ export function importSheet(
     const removed = removals.length;
     if (removed > 0) {
       notes.push(
-        [`The file leaves out ${count(removed, 'stored row')}:`, ...removals].join('\n  '),
+        [`The file leaves out ${counted(removed, 'stored row')}:`, ...removals].join('\n  '),
       );
       if (!replace) throw refusal(...notes, 'Add them to the file, or remove them with --replace.');
     }

@@ -1,9 +1,7 @@
-const CYRILLIC = 'авекмнорстух';
-const LATIN = 'abekmhopctyx';
+import { twinsToLatin } from '@lab/core/search/alphabets';
 
 /** In lower case, with each Cyrillic letter that passes for a Latin one replaced by it. */
-export const withLatinLetters = (text: string): string =>
-  text.toLowerCase().replace(/[а-я]/g, (letter) => LATIN[CYRILLIC.indexOf(letter)] ?? letter);
+export const withLatinLetters = (text: string): string => twinsToLatin(text.toLowerCase());
 
 /** Whether at most `slips` letters added, dropped, changed or swapped turn one into the other. */
 export function withinSlips(a: string, b: string, slips: number): boolean {

@@ -1,16 +1,18 @@
 import type { Replacement, WaitingReason } from '@lab/core/api/lab-feed';
 import { comparePatients } from '@lab/core/rules/waiting-result';
+import type { InTransaction } from '../../infra/deps';
 import type { Arrival } from './arrival';
 import type { Part } from './hl7/message';
 import { intentOf } from './hl7/row-status';
 import { looseNotes } from './loose-notes';
-import { readFedOrder, remember, type FedOrder } from './matching/fed-order';
+import { readFedOrder, type FedOrder } from './matching/fed-order';
 import { judgeRow, type Judged } from './matching/judge-row';
 import { matchCatalogue } from './matching/match-catalogue';
 import type { Statement } from './matching/memory';
 import { placeRows } from './matching/place-rows';
+import { saveMemory } from './matching/save-memory';
 import { progressAfter } from './progress';
-import { publishRows, type Locked } from './publish-rows';
+import { publishRows } from './publish-rows';
 import { awaitsWork, samplingTime, startWork } from './start-work';
 import { addWaiting, type HeldRow } from './waiting/add-waiting';
 
@@ -44,7 +46,11 @@ const statementOf = (each: Judged): Statement[] =>
   each.verdict === 'publish' || each.verdict === 'remember' ? [each.statement] : [];
 
 /** Applies what a message says of one locked order. What it can't apply goes to the operators. */
-export async function applyPart(deps: Locked, orderId: string, delivery: Delivery): Promise<void> {
+export async function applyPart(
+  deps: InTransaction,
+  orderId: string,
+  delivery: Delivery,
+): Promise<void> {
   const { arrival, part, overrule } = delivery;
   const [trx, now] = [deps.db, deps.now()];
   const order = await readFedOrder(trx, orderId, part);
@@ -85,7 +91,7 @@ export async function applyPart(deps: Locked, orderId: string, delivery: Deliver
     if (reason === 'unshowable') held.push(...notes.rows);
     if (held.length > 0) await addWaiting(trx, arrival, { reason, orderId, part, rows: held });
   }
-  await remember(trx, orderId, part, {
+  await saveMemory(trx, orderId, part, {
     places,
     statements: [...statements, ...judged.flatMap(statementOf)],
     notes: notes.seen,

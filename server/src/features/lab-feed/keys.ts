@@ -1,13 +1,10 @@
 import { ApiError } from '../../http/api-error';
 import { preparedQuery, type Database } from '../../infra/database';
-import type { Deps } from '../../infra/deps';
+import type { DbAndClock } from '../../infra/deps';
 import { ExplainedError } from '../../infra/explained-error';
 import { bearerToken, newToken, tokenHash } from '../auth/secrets';
 
-export async function issueKey(
-  { db, now }: Pick<Deps, 'db' | 'now'>,
-  name: string,
-): Promise<string> {
+export async function issueKey({ db, now }: DbAndClock, name: string): Promise<string> {
   if (!/^[\p{L}\d._-]{1,60}$/u.test(name)) {
     throw new ExplainedError("A key's name is up to 60 letters, digits, dots and dashes.");
   }

@@ -3,7 +3,7 @@ import { blankRow, type Row } from './hl7/message';
 import { intentOf } from './hl7/row-status';
 import type { Judged } from './matching/judge-row';
 import type { MatchedRequest } from './matching/match-catalogue';
-import { carrierOf, joined } from './to-observations';
+import { carrierOf, joinNotes } from './to-observations';
 
 /** A note beside such a row is as preliminary, is the withdrawal's reason, or waits with it. */
 const accountsForNote = ({ row, verdict }: Judged): boolean =>
@@ -18,7 +18,7 @@ export function looseNotes(
   const rows: Row[] = [];
   const seen = [...seenBefore];
   for (const { request } of requests) {
-    const text = joined(request.notes);
+    const text = joinNotes(request.notes);
     if (!text) continue;
     const digest = digestOf([request.code, text]);
     const own = judged.filter((each) => each.request === request);

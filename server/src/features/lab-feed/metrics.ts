@@ -1,14 +1,12 @@
 import { WAITING_REASONS } from '@lab/core/api/lab-feed';
-import { Counter, Gauge } from 'prom-client';
+import { Gauge } from 'prom-client';
 import type { Deps } from '../../infra/deps';
+import { outcomeCounter } from '../../infra/outcome-counter';
 
-export function countMessage({ metrics }: Deps, outcome: 'accepted' | 'repeat' | 'refused'): void {
-  const name = 'lab_feed_messages_total';
-  const counter =
-    (metrics.getSingleMetric(name) as Counter | undefined) ??
-    new Counter({ name, help: 'Messages received', labelNames: ['outcome'], registers: [metrics] });
-  counter.inc({ outcome });
-}
+export const countMessage = outcomeCounter<'accepted' | 'repeat' | 'refused'>(
+  'lab_feed_messages_total',
+  'Messages received',
+);
 
 export function measureWaiting({ db, metrics, reportError }: Deps): void {
   new Gauge({

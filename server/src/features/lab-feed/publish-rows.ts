@@ -1,17 +1,12 @@
 import type { Replacement } from '@lab/core/api/lab-feed';
 import { ApiError } from '../../http/api-error';
-import type { Transaction } from '../../infra/database';
+import type { InTransaction } from '../../infra/deps';
 import { publish } from '../results/publish';
 import type { FedOrder } from './matching/fed-order';
 import type { Judged } from './matching/judge-row';
 import type { MatchedRequest } from './matching/match-catalogue';
 import { testsToClose } from './progress';
 import { toObservations } from './to-observations';
-
-export interface Locked {
-  db: Transaction;
-  now: () => Date;
-}
 
 interface Options {
   /** Those that may close their tests. */
@@ -22,7 +17,7 @@ interface Options {
 
 /** Publishes what may be, and gives the rows back with those that `publish` refused as conflicts. */
 export async function publishRows(
-  deps: Locked,
+  deps: InTransaction,
   order: FedOrder,
   judged: Judged[],
   options: Options,

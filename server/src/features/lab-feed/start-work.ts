@@ -1,11 +1,12 @@
 import { dateIn } from '@lab/core/rules/calendar';
+import { DAY_MS } from '@lab/core/rules/durations';
 import { preparedQuery, type Transaction } from '../../infra/database';
 import type { Part } from './hl7/message';
 import { readTime } from './hl7/read-time';
 import type { FedOrder } from './matching/fed-order';
 
 /** The lab's clock, or its idea of the time zone, may be this far ahead. */
-const CLOCK_SLACK_MS = 24 * 3_600_000;
+const CLOCK_SLACK_MS = DAY_MS;
 
 export const awaitsWork = ({ status }: FedOrder): boolean =>
   status === 'preliminary' || status === 'confirmed' || status === 'sample_taken';

@@ -11,7 +11,7 @@ const NO_REASON_GIVEN: Record<Locale, string> = {
   en: 'Changed by the laboratory',
 };
 
-export const joined = (notes: string[]): string =>
+export const joinNotes = (notes: string[]): string =>
   notes
     .join('\n')
     .replace(/\n{3,}/g, '\n\n')
@@ -35,7 +35,7 @@ export function toObservations(
 ): Observation[] {
   return releases.flatMap((release): Observation[] => {
     const { row, request, analyte, testId, statement, revises, takesNotes } = release;
-    const [ofRow, ofTest] = [joined(row.notes), takesNotes ? joined(request.notes) : ''];
+    const [ofRow, ofTest] = [joinNotes(row.notes), takesNotes ? joinNotes(request.notes) : ''];
     const reason = replacement?.reason ?? (ofRow || ofTest || NO_REASON_GIVEN[locale]);
     const subject = {
       key: statement.key,

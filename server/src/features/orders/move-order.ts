@@ -2,7 +2,7 @@ import type { InputOf } from '@lab/core/api/endpoint';
 import type { Order, setOrderStatus } from '@lab/core/api/orders';
 import { MOVES_FROM } from '@lab/core/rules/order-status';
 import { ApiError } from '../../http/api-error';
-import type { Deps } from '../../infra/deps';
+import type { DbAndClock } from '../../infra/deps';
 import type { Actor } from '../access/actor';
 import { lockOrder } from '../access/order-access';
 import { queuePush } from '../push/deliver-push';
@@ -10,7 +10,7 @@ import { REACHED_AT } from './order-row';
 import { readOrder } from './read-orders';
 
 export function moveOrder(
-  { db, now }: Pick<Deps, 'db' | 'now'>,
+  { db, now }: DbAndClock,
   actor: Actor,
   id: string,
   { status, reason, revision }: InputOf<typeof setOrderStatus>['body'],

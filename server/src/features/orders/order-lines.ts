@@ -1,6 +1,7 @@
+import type { TestPrice } from '@lab/core/rules/promotions';
 import { ApiError } from '../../http/api-error';
 import { preparedQuery, type Database, type Transaction } from '../../infra/database';
-import { pricesOn, type TestPrice } from './prices';
+import { pricesOn } from './prices';
 
 export interface PricedLine extends TestPrice {
   testId: string;

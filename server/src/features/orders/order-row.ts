@@ -1,3 +1,4 @@
+import type { Identity } from '@lab/core/api/account';
 import type { Currency, Sex } from '@lab/core/api/fields';
 import type { OrderStatus } from '@lab/core/rules/order-status';
 
@@ -43,3 +44,15 @@ export const REACHED_AT = {
   completed: 'completedAt',
   cancelled: 'cancelledAt',
 } as const satisfies Record<OrderStatus, keyof OrderRow>;
+
+export const patientOf = (order: OrderRow): Identity => ({
+  name: order.patientName,
+  sex: order.patientSex,
+  birthDate: order.patientBirthDate,
+});
+
+export const patientColumns = (patient: Partial<Identity>): Partial<OrderRow> => ({
+  patientName: patient.name,
+  patientSex: patient.sex,
+  patientBirthDate: patient.birthDate,
+});

@@ -5,14 +5,14 @@ import { dateIn } from '@lab/core/rules/calendar';
 import { sameAmount, sumOf } from '@lab/core/rules/money';
 import { ApiError } from '../../http/api-error';
 import { preparedQuery, type Transaction } from '../../infra/database';
-import type { Deps } from '../../infra/deps';
+import type { DbAndClock } from '../../infra/deps';
 import type { Actor } from '../access/actor';
 import { lockUser, type DependantRow, type UserRow } from '../account/read-user';
 import { holdHomeSlot } from './home-slots';
 import { insertOrder } from './insert-order';
 import { orderKey, orderPlacedWith } from './order-keys';
 import { appendLines, priceLines } from './order-lines';
-import type { OrderRow } from './order-row';
+import { patientColumns, type OrderRow } from './order-row';
 import { readOrder } from './read-orders';
 
 const MAX_ORDERS_A_DAY = 100;
@@ -29,7 +29,7 @@ async function checkDailyCap(trx: Transaction, userId: string, now: Date): Promi
   throw new ApiError(429, 'too_many_orders', message);
 }
 
-async function patientOf(
+async function whomFor(
   trx: Transaction,
   user: UserRow,
   { dependantId }: NewOrder,
@@ -70,7 +70,7 @@ async function placeOf(
 }
 
 export function placeOrder(
-  deps: Pick<Deps, 'db' | 'now'>,
+  deps: DbAndClock,
   actor: Pick<Actor, 'id'>,
   request: NewOrder,
   idempotencyKey?: string,
@@ -83,7 +83,7 @@ export function placeOrder(
 
     const now = deps.now();
     await checkDailyCap(trx, user.id, now);
-    const patient = await patientOf(trx, user, request);
+    const patient = await whomFor(trx, user, request);
     const { city, ...place } = await placeOf(trx, user, request, now);
     const { testIds, expectedTotal } = request;
     const date = dateIn(city.timezone, now);
@@ -98,9 +98,7 @@ export function placeOrder(
       ...bill,
       userId: user.id,
       dependantId: request.dependantId,
-      patientName: patient.name,
-      patientSex: patient.sex,
-      patientBirthDate: patient.birthDate,
+      ...patientColumns(patient),
       mode: request.mode,
       cityId: city.id,
       collectionFee: city.collectionFee,

@@ -1,15 +1,6 @@
 // The one place where a test's price and discount are chosen.
-import { discounted } from '@lab/core/rules/money';
-import { discountOn, type Offer } from '@lab/core/rules/promotions';
+import { priceOn, type Offer, type TestPrice } from '@lab/core/rules/promotions';
 import { preparedQuery, type Database } from '../../infra/database';
-
-export interface TestPrice {
-  price: string;
-  /** 0 without a promotion. */
-  discountPercent: number;
-  /** What the patient pays. */
-  amount: string;
-}
 
 const pricesWhere = (testFilter: string) =>
   preparedQuery<{ testId: string; price: string; offers: Offer[] | null }>(
@@ -49,9 +40,6 @@ export async function pricesOn(
 ): Promise<Map<string, TestPrice>> {
   const rows = await (wanted.testIds ? somePrices : allPrices)(db, wanted);
   return new Map(
-    rows.map(({ testId, price, offers }) => {
-      const discountPercent = discountOn(offers ?? [], wanted.date);
-      return [testId, { price, discountPercent, amount: discounted(price, discountPercent) }];
-    }),
+    rows.map(({ testId, price, offers }) => [testId, priceOn(price, offers ?? [], wanted.date)]),
   );
 }

@@ -2,7 +2,7 @@ import type { Order } from '@lab/core/api/orders';
 import { ORDER_STATUSES } from '@lab/core/rules/order-status';
 import { notFound } from '../../http/api-error';
 import { preparedQuery, type Database } from '../../infra/database';
-import { REACHED_AT, type OrderRow } from './order-row';
+import { patientOf, REACHED_AT, type OrderRow } from './order-row';
 
 type FullRow = OrderRow & Pick<Order, 'phone' | 'timezone' | 'office' | 'lines' | 'changes'>;
 
@@ -36,7 +36,7 @@ const toOrder = (row: FullRow): Order => ({
   number: row.number,
   userId: row.userId,
   dependantId: row.dependantId,
-  patient: { name: row.patientName, sex: row.patientSex, birthDate: row.patientBirthDate },
+  patient: patientOf(row),
   phone: row.phone,
   testIds: row.lines.map(({ testId }) => testId),
   lines: row.lines,

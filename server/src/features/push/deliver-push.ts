@@ -1,7 +1,6 @@
-import { Counter } from 'prom-client';
-import type { Deps } from '../../infra/deps';
 import { preparedQuery, type Transaction } from '../../infra/database';
 import { enqueue, type Job } from '../../infra/jobs';
+import { outcomeCounter } from '../../infra/outcome-counter';
 import type { Platform, PushOutcome } from '../../infra/senders';
 import { pushText, type PushKind } from './push-text';
 import type { Locale } from '@lab/core/api/fields';
@@ -27,13 +26,7 @@ const findDevices = preparedQuery<{
    where orders.id = :orderId and token = coalesce(:token, token)`,
 );
 
-function countOutcome({ metrics }: Deps, outcome: PushOutcome['kind']): void {
-  const name = 'pushes_total';
-  const counter =
-    (metrics.getSingleMetric(name) as Counter | undefined) ??
-    new Counter({ name, help: 'Push attempts', labelNames: ['outcome'], registers: [metrics] });
-  counter.inc({ outcome });
-}
+const countOutcome = outcomeCounter<PushOutcome['kind']>('pushes_total', 'Push attempts');
 
 export const deliverPush: Job<Notice> = {
   name: 'push',

@@ -1,3 +1,4 @@
+import { groupBy } from '@lab/core/group-by';
 import { isUnitOf } from '@lab/core/rules/unit';
 import type { Database, Transaction } from '../../../infra/database';
 import { listOf, quoted } from '../cells/cell';
@@ -7,16 +8,9 @@ import { listColumns, optional, required, type RowOf } from '../columns';
 import { describePlace, type Findings } from '../findings';
 import type { FileRow } from '../read-rows';
 import type { Kind } from './kind';
-import {
-  byCode,
-  countOutcomes,
-  distinctRows,
-  groupBy,
-  merge,
-  refuseMangledCodes,
-  rowsToSave,
-  saveByCode,
-} from './merge';
+import { refuseMangledCodes } from './mangled-codes';
+import { byCode, countOutcomes, distinctRows, merge, rowsToSave } from './merge';
+import { saveByCode } from './save-by-code';
 import { soundsSensitive } from './sensitive-names';
 
 const ownColumns = {

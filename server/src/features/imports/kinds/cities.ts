@@ -6,17 +6,17 @@ import { country, text, timeZone } from '../cells/texts';
 import { optional, required, type RowOf } from '../columns';
 import type { Findings } from '../findings';
 import type { Importing, Kind } from './kind';
+import { refuseMangledCodes } from './mangled-codes';
 import {
   byCode,
-  codeKey,
+  describeCode,
   countOutcomes,
   distinctRows,
   merge,
-  refuseMangledCodes,
   rowsToSave,
-  saveByCode,
   type Merged,
 } from './merge';
+import { saveByCode } from './save-by-code';
 
 const columns = {
   code: required('code', code),
@@ -119,7 +119,7 @@ export const cities: Kind<City> = {
   stored,
   async plan(importing) {
     const before = byCode(await stored(importing.trx));
-    const rows = (await distinctRows(importing, codeKey)).map((given) => {
+    const rows = (await distinctRows(importing, describeCode)).map((given) => {
       if (given.row.pricesFrom === given.row.code) given.row.pricesFrom = null;
       return merge(importing, given, before.get(given.row.code));
     });

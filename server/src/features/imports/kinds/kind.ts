@@ -18,7 +18,7 @@ export interface Counts {
   unchanged: number;
 }
 
-export interface Plan extends Counts {
+interface Plan extends Counts {
   /** A description of each stored row that would go. */
   removals?: string[];
   save(): Promise<void>;

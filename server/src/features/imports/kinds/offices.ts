@@ -9,7 +9,8 @@ import { phone, text, yesOrNo } from '../cells/texts';
 import { optional, required, type RowOf } from '../columns';
 import { describePlace } from '../findings';
 import type { Importing, Kind } from './kind';
-import { byCode, countOutcomes, mergeByCode, rowsToSave, saveByCode, type Merged } from './merge';
+import { byCode, countOutcomes, mergeByCode, rowsToSave, type Merged } from './merge';
+import { saveByCode } from './save-by-code';
 
 const columns = {
   code: required('code', code),

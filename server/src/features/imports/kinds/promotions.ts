@@ -6,7 +6,8 @@ import { percent } from '../cells/numbers';
 import { text } from '../cells/texts';
 import { optional, required, type RowOf } from '../columns';
 import type { Kind } from './kind';
-import { byCode, countOutcomes, mergeByCode, rowsToSave, saveByCode } from './merge';
+import { byCode, countOutcomes, mergeByCode, rowsToSave } from './merge';
+import { saveByCode } from './save-by-code';
 
 const testList = listOf(codeOf('tests'));
 const testSet: Cell<string[]> = {

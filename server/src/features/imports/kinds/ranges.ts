@@ -1,5 +1,6 @@
+import { groupBy } from '@lab/core/group-by';
+import { isInverted } from '@lab/core/rules/flag';
 import { bandsTie } from '@lab/core/rules/range-choice';
-import { Decimal } from 'decimal.js';
 import type { Database } from '../../../infra/database';
 import { codeOf } from '../cells/codes';
 import { bound, years } from '../cells/numbers';
@@ -8,7 +9,7 @@ import { optional, required, type RowOf } from '../columns';
 import { describePlace, type Findings } from '../findings';
 import type { FileRow } from '../read-rows';
 import type { Importing, Kind } from './kind';
-import { countOutcomes, distinctRows, groupBy, merge, type Merged } from './merge';
+import { countOutcomes, distinctRows, merge, type Merged } from './merge';
 
 const columns = {
   analyteId: required('analyte', codeOf('analytes')),
@@ -59,7 +60,7 @@ function checkBands(bands: Merged<Band>[], findings: Findings): void {
   for (const given of bands) {
     const band = withNumericAges(given);
     const { low, high, ageMinYears: from, ageMaxYears: to } = band;
-    if (low !== null && high !== null && new Decimal(low).gt(high)) {
+    if (isInverted(band)) {
       findings.wrong(given, 'low', `low ${low} is above high ${high}`);
     }
     // A whole upper age covers that whole year.

@@ -4,18 +4,11 @@ import { code } from '../cells/codes';
 import { wholeNumber } from '../cells/numbers';
 import { text, yesOrNo } from '../cells/texts';
 import { optional, required, type RowOf } from '../columns';
-import { count } from '../findings';
+import { counted } from '../findings';
 import type { Kind } from './kind';
-import {
-  byCode,
-  codeKey,
-  countOutcomes,
-  distinctRows,
-  merge,
-  refuseMangledCodes,
-  rowsToSave,
-  saveByCode,
-} from './merge';
+import { refuseMangledCodes } from './mangled-codes';
+import { byCode, describeCode, countOutcomes, distinctRows, merge, rowsToSave } from './merge';
+import { saveByCode } from './save-by-code';
 import { soundsSensitive } from './sensitive-names';
 
 const columns = {
@@ -52,7 +45,7 @@ export const tests: Kind<Test> = {
     const { trx, findings } = importing;
     const storedTests = byCode(await stored(trx));
     const marked: string[] = [];
-    const rows = (await distinctRows(importing, codeKey)).map((given) => {
+    const rows = (await distinctRows(importing, describeCode)).map((given) => {
       const { row } = given;
       const before = storedTests.get(row.code);
       // Unlike other empty cells, this one must not undo the mark.
@@ -66,7 +59,7 @@ export const tests: Kind<Test> = {
     refuseMangledCodes(importing, 'tests', rows);
     findings.stopIfWrong();
     if (marked.length > 0) {
-      const title = `Marked ${count(marked.length, 'new test')} as sensitive by name`;
+      const title = `Marked ${counted(marked.length, 'new test')} as sensitive by name`;
       findings.notes.push(`${title}; a "sensitive" column overrides this:\n${marked.join('\n')}`);
     }
     return { ...countOutcomes(rows), save: () => saveByCode(trx, 'tests', rowsToSave(rows)) };

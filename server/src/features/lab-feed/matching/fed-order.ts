@@ -2,7 +2,6 @@ import type { Locale, Sex } from '@lab/core/api/fields';
 import { preparedQuery, type Transaction } from '../../../infra/database';
 import type { OrderRow } from '../../orders/order-row';
 import type { Part } from '../hl7/message';
-import { fillersOf } from './find-orders';
 import type { Memory } from './memory';
 
 export interface FedTest {
@@ -73,21 +72,4 @@ export async function readFedOrder(
   const codes = coded.flatMap((each) => each.codes.map(({ code }) => code));
   const [order] = (await find(trx, { orderId, codes })) as [FedOrder];
   return order;
-}
-
-const save = preparedQuery(
-  `with fillers as (
-     insert into lab_fillers (filler, order_id) select unnest(:fillers::text[]), :orderId
-     on conflict do nothing)
-   insert into lab_order_memory (order_id, memory) values (:orderId, :memory)
-   on conflict (order_id) do update set memory = excluded.memory`,
-);
-
-export async function remember(
-  trx: Transaction,
-  orderId: string,
-  part: Part,
-  memory: Memory,
-): Promise<void> {
-  await save(trx, { orderId, fillers: fillersOf(part), memory: JSON.stringify(memory) });
 }

@@ -21,7 +21,7 @@ const isSameSpot = (a: Spot, b: Spot): boolean =>
 
 const subIdsAgree = (a: Spot, b: Spot): boolean => !a.subId || !b.subId || a.subId === b.subId;
 
-const digestOf = ({ row, request }: Entry): string => statementDigest(row, request);
+const entryDigest = ({ row, request }: Entry): string => statementDigest(row, request);
 
 function entriesOf({ request, named, test, rows }: MatchedRequest): Entry[] {
   const { code: service, filler, parent } = request;
@@ -62,7 +62,7 @@ export function placeRows(
     const theirs = new Set(known);
     const said = statements.filter(({ key, intent }) => theirs.has(key) && intent !== 'pending');
     if (said.length === 0 && entry.row.status !== 'U') continue;
-    const own = digestOf(entry);
+    const own = entryDigest(entry);
     keys.set(entry, said.find(({ digest }) => digest === own)?.key);
   }
   const claimed = new Set(keys.values());
@@ -100,7 +100,7 @@ export function placeRows(
         other.spot.service !== spot.service &&
         (intentOf(other.row) === 'pending' ||
           intentOf(row) === 'pending' ||
-          digestOf(other) === digestOf(entry)),
+          entryDigest(other) === entryDigest(entry)),
     );
     return shared ? keys.get(shared) : newKey(spot);
   }

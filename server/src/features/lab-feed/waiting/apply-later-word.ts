@@ -1,4 +1,5 @@
 import { preparedQuery } from '../../../infra/database';
+import type { InTransaction } from '../../../infra/deps';
 import type { Actor } from '../../access/actor';
 import { applyPart } from '../apply-part';
 import { ARRIVAL, type Arrival } from '../arrival';
@@ -8,7 +9,6 @@ import type { Part, Request } from '../hl7/message';
 import { readMessage } from '../hl7/read-message';
 import { withdrawalsOf } from '../hl7/row-status';
 import { numbersOf, referencesOf } from '../matching/find-orders';
-import type { Locked } from '../publish-rows';
 import { closeWaiting, type WaitingRow } from './visible-waiting';
 
 const findLater = preparedQuery<Arrival & { bytes: Buffer; charset: Charset }>(
@@ -29,7 +29,7 @@ function isSameRequest(own: Request, later: Request): boolean {
  * the same requests and patient is applied in the same transaction, so the old values never show.
  */
 export async function applyLaterWord(
-  deps: Locked,
+  deps: InTransaction,
   actor: Actor,
   { part: released, messageId }: Item,
   orderId: string,

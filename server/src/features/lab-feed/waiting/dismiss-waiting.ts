@@ -1,11 +1,11 @@
-import type { Deps } from '../../../infra/deps';
+import type { DbAndClock } from '../../../infra/deps';
 import type { Actor } from '../../access/actor';
 import { auditLabMessages } from '../../access/order-access';
 import { closeWaiting, openWaiting } from './visible-waiting';
 
 /** Takes an item off the list. Its message stays in the lab's record. */
 export function dismissWaiting(
-  { db, now }: Pick<Deps, 'db' | 'now'>,
+  { db, now }: DbAndClock,
   actor: Actor,
   id: string,
   note: string,

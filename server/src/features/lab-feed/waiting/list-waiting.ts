@@ -3,10 +3,10 @@ import { waitingId, type WaitingItem } from '@lab/core/api/lab-feed';
 import { latestByKey, type ResultRow } from '@lab/core/rules/result-row';
 import { displayOf } from '@lab/core/rules/value';
 import { readCursor, writeCursor } from '../../../http/paging';
-import type { Deps } from '../../../infra/deps';
+import type { DbAndClock, Deps } from '../../../infra/deps';
 import type { Actor } from '../../access/actor';
 import { auditLabMessages, visibleOrders } from '../../access/order-access';
-import type { OrderRow } from '../../orders/order-row';
+import { patientOf, type OrderRow } from '../../orders/order-row';
 import { readLedgers } from '../../results/read-ledger';
 import { marksOf } from '../hl7/marks';
 import { intentOf, isAttachment } from '../hl7/row-status';
@@ -29,17 +29,7 @@ function toItem(item: Listed, order?: OrderRow, results: readonly ResultRow[] = 
     numbers: [...new Set(numbers)].filter(Boolean),
     tests: [...new Set(requests.map(({ name, code }) => name || code))].filter(Boolean),
     patient: item.part?.patient ?? null,
-    order: order
-      ? {
-          id: order.id,
-          number: order.number,
-          patient: {
-            name: order.patientName,
-            sex: order.patientSex,
-            birthDate: order.patientBirthDate,
-          },
-        }
-      : null,
+    order: order ? { id: order.id, number: order.number, patient: patientOf(order) } : null,
     rows: rows.map((row) => {
       const standing = published.get(row.key ?? '');
       return {
@@ -58,7 +48,7 @@ function toItem(item: Listed, order?: OrderRow, results: readonly ResultRow[] = 
 }
 
 export async function listWaiting(
-  deps: Pick<Deps, 'db' | 'now'>,
+  deps: DbAndClock,
   actor: Actor,
   { cursor, limit }: PageQuery,
 ): Promise<Page<WaitingItem>> {

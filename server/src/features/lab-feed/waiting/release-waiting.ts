@@ -3,9 +3,10 @@ import type * as api from '@lab/core/api/lab-feed';
 import { comparePatients, waysOut } from '@lab/core/rules/waiting-result';
 import { ApiError } from '../../../http/api-error';
 import { preparedQuery } from '../../../infra/database';
-import type { Deps } from '../../../infra/deps';
+import type { DbAndClock } from '../../../infra/deps';
 import type { Actor } from '../../access/actor';
 import { lockOrder } from '../../access/order-access';
+import { patientOf } from '../../orders/order-row';
 import { notPublishable } from '../../results/publish';
 import { applyPart } from '../apply-part';
 import { ARRIVAL, type Arrival } from '../arrival';
@@ -19,7 +20,7 @@ const findArrival = preparedQuery<Arrival>(
 
 /** Publishes a waiting item on its own order, or on the one that the operator names. */
 export function releaseWaiting(
-  { db, now }: Pick<Deps, 'db' | 'now'>,
+  { db, now }: DbAndClock,
   actor: Actor,
   id: string,
   { orderId: chosenId, replacement }: InputOf<typeof api.releaseWaiting>['body'],
@@ -41,8 +42,7 @@ export function releaseWaiting(
 
     const order = await lockOrder(deps, actor, orderId, `${way} lab message ${messageId}`);
     if (order.status === 'cancelled') throw notPublishable(order);
-    const ordered = { sex: order.patientSex, birthDate: order.patientBirthDate };
-    if (comparePatients(part.patient, ordered) === 'different') {
+    if (comparePatients(part.patient, patientOf(order)) === 'different') {
       const message = "The sex or birth date differs from the order's patient";
       throw new ApiError(409, 'patient_differs', message);
     }

@@ -2,10 +2,10 @@ import type { WaitingReason } from '@lab/core/api/lab-feed';
 import type { Knex } from 'knex';
 import { ApiError, notFound } from '../../../http/api-error';
 import type { Database } from '../../../infra/database';
+import type { InTransaction } from '../../../infra/deps';
 import type { Actor } from '../../access/actor';
 import { handlesUnmatched, visibleOrders } from '../../access/order-access';
 import type { Part } from '../hl7/message';
-import type { Locked } from '../publish-rows';
 import type { HeldRow } from './add-waiting';
 
 export interface WaitingRow {
@@ -32,7 +32,7 @@ export async function openWaiting(db: Database, actor: Actor, id: string): Promi
 
 /** Of two operators who act on one item, the second gets a 409. */
 export async function closeWaiting(
-  { db, now }: Locked,
+  { db, now }: InTransaction,
   actor: Actor,
   id: string,
   ending: { outcome: 'released' | 'dismissed'; note?: string },
