@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import Info from 'lucide-react-native/icons/info';
 import TestTubes from 'lucide-react-native/icons/test-tubes';
-import { useMemo, type ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../i18n/use-format';
 import { useLab } from '../../infra/use-lab';
@@ -16,6 +16,27 @@ import { categoryIcon } from './icons';
 import { PromotionCarousel } from './promotion-carousel';
 import type { Catalogue } from './use-catalogue';
 
+const Categories = memo(function Categories({ tests }: Pick<Catalogue, 'tests'>): ReactNode {
+  const { t } = useTranslation('catalogue');
+  const format = useFormat();
+  const { tight } = useRoom();
+  return (
+    <RowsCard>
+      {categoriesOf(tests).map(({ name, nameEn, count }) => (
+        <ListRow
+          key={name}
+          icon={categoryIcon(name)}
+          title={name === UNCATEGORISED ? t('uncategorised') : format.pick(name, nameEn)}
+          value={tight ? undefined : String(count)}
+          onPress={() =>
+            router.navigate({ pathname: '/catalogue/category/[name]', params: { name } })
+          }
+        />
+      ))}
+    </RowsCard>
+  );
+});
+
 interface Props {
   catalogue: Catalogue;
   banner: ReactNode;
@@ -24,10 +45,8 @@ interface Props {
 export function CatalogueHome({ catalogue, banner }: Props): ReactNode {
   const { t } = useTranslation('catalogue');
   const format = useFormat();
-  const { tight } = useRoom();
   const lab = useLab();
-  const categories = useMemo(() => categoriesOf(catalogue.tests), [catalogue.tests]);
-  if (categories.length === 0) {
+  if (catalogue.tests.length === 0) {
     return <EmptyState icon={TestTubes} title={t('empty.title')} message={t('empty.message')} />;
   }
   const notice = lab && format.pick(lab.notice, lab.noticeEn);
@@ -37,19 +56,7 @@ export function CatalogueHome({ catalogue, banner }: Props): ReactNode {
       {!!notice && <Banner tone="neutral" icon={Info} message={notice} />}
       <PromotionCarousel catalogue={catalogue} />
       <SectionHeader title={t('categories')} />
-      <RowsCard>
-        {categories.map(({ name, nameEn, count }) => (
-          <ListRow
-            key={name}
-            icon={categoryIcon(name)}
-            title={name === UNCATEGORISED ? t('uncategorised') : format.pick(name, nameEn)}
-            value={tight ? undefined : String(count)}
-            onPress={() =>
-              router.navigate({ pathname: '/catalogue/category/[name]', params: { name } })
-            }
-          />
-        ))}
-      </RowsCard>
+      <Categories tests={catalogue.tests} />
     </>
   );
 }

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { Row } from '../../ui/layout';
@@ -15,7 +15,11 @@ const MAX_CARD_WIDTH = 400;
 const open = (id?: string): void =>
   router.push({ pathname: '/catalogue/promotions', params: { id } });
 
-export function PromotionCarousel({ catalogue }: { catalogue: Catalogue }): ReactNode {
+export const PromotionCarousel = memo(function PromotionCarousel({
+  catalogue,
+}: {
+  catalogue: Catalogue;
+}): ReactNode {
   const { t } = useTranslation('catalogue');
   const styles = useStyles();
   const window = useWindowDimensions();
@@ -78,7 +82,7 @@ export function PromotionCarousel({ catalogue }: { catalogue: Catalogue }): Reac
       )}
     </>
   );
-}
+});
 
 const useStyles = makeStyles((colors) => ({
   half: { flex: 1 },
