@@ -2,7 +2,8 @@ import { execFile } from 'node:child_process';
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { promisify } from 'node:util';
-import { launchChromium } from './chromium';
+import { chromium } from 'playwright-core';
+import { chromiumOptions } from './chromium';
 import { oncePerRun } from './database';
 
 /** The production web build, made once per run: `useLab({ webApp })`. */
@@ -41,7 +42,7 @@ export function useBrowser(lab) {
   const problems = [];
 
   beforeAll(async () => {
-    browser = await launchChromium();
+    browser = await chromium.launch(chromiumOptions());
   });
   afterEach(async () => {
     await Promise.all(browser.contexts().map((context) => context.close()));

@@ -1,6 +1,6 @@
 import { existsSync } from 'node:fs';
 import path from 'node:path';
-import { chromium, type Browser } from 'playwright-core';
+import type { LaunchOptions } from 'playwright-core';
 
 const BROWSER_NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'google-chrome-stable'];
 const MAC_BROWSERS = [
@@ -16,8 +16,8 @@ function findChromium(): string {
   return found;
 }
 
-export function launchChromium(): Promise<Browser> {
+export function chromiumOptions(): LaunchOptions {
   // Other hosts don't resolve, so a stray request is seen and goes nowhere.
   const args = ['--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost'];
-  return chromium.launch({ executablePath: findChromium(), args });
+  return { executablePath: findChromium(), args };
 }
