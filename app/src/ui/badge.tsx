@@ -18,7 +18,7 @@ export function Badge({ label, tone = 'accent', icon }: Props): ReactNode {
     <View style={styles.hug}>
       <View style={[styles.badge, { backgroundColor: colors[ground] }]}>
         {icon && <Icon icon={icon} color={ink} size={14} />}
-        <Text variant="label" strong color={ink}>
+        <Text variant="label" strong color={ink} style={styles.words}>
           {label}
         </Text>
       </View>
@@ -29,6 +29,7 @@ export function Badge({ label, tone = 'accent', icon }: Props): ReactNode {
 const styles = StyleSheet.create({
   // As wide as its words, in a row and in a column alike.
   hug: { flexDirection: 'row', maxWidth: '100%' },
+  words: { minWidth: 0 },
   badge: {
     flexShrink: 1,
     flexDirection: 'row',
