@@ -46,7 +46,8 @@ create index on orders (status, created_at, id) where status <> 'completed';
 create index on orders (office_id, status, created_at, id) where status <> 'completed';
 -- A day's home visits, and the places that they take.
 create index on orders (slot_date, slot_window, id) where slot_date is not null;
-create index on orders (office_id, slot_date, slot_window, id) where slot_date is not null;
+create index on orders (office_id, slot_date, slot_window, id) include (status)
+  where slot_date is not null;
 
 create function next_order_revision() returns trigger language plpgsql as $$
 begin
