@@ -68,7 +68,7 @@ const chartPlaces = (page) =>
       }
     }
     markers.sort(([a], [b]) => a - b);
-    const line = chart.querySelector('path[fill=none]');
+    const line = [...chart.querySelectorAll('path[fill=none]')].at(-1);
     const corners = [...(line?.getAttribute('d').matchAll(/([\d.]+)[ ,]([\d.]+)/g) ?? [])].map(
       ([, x, y]) => {
         const point = new DOMPoint(x, y).matrixTransform(line.getScreenCTM());
