@@ -1,4 +1,4 @@
-import { createContext, use, useLayoutEffect, type ReactNode } from 'react';
+import { createContext, use, useLayoutEffect, useState, type ReactNode } from 'react';
 import { Keyboard, Modal, Platform, StyleSheet, View } from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
 
@@ -12,9 +12,16 @@ interface Props {
   children: ReactNode;
 }
 
-const InsideModal = createContext(false);
+/** Inside a modal, tells it that another lies above it. */
+const InsideModal = createContext<((covered: boolean) => void) | null>(null);
 
 function NativeModal({ label, onBack, fades, children }: Props & { fades?: boolean }): ReactNode {
+  const coverOuter = use(InsideModal);
+  const [covered, setCovered] = useState(false);
+  useLayoutEffect(() => {
+    coverOuter?.(true);
+    return () => coverOuter?.(false);
+  }, [coverOuter]);
   return (
     <Modal
       transparent
@@ -23,9 +30,11 @@ function NativeModal({ label, onBack, fades, children }: Props & { fades?: boole
       supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
       animationType={fades ? 'fade' : 'none'}
       aria-label={label}
+      // react-native-web leaves a covered modal in a screen reader's way, with no role.
+      aria-hidden={Platform.OS === 'web' && covered}
       onRequestClose={onBack}
     >
-      <InsideModal value>{children}</InsideModal>
+      <InsideModal value={setCovered}>{children}</InsideModal>
     </Modal>
   );
 }

@@ -24,9 +24,10 @@ export function TextField(props: TextFieldProps): ReactNode {
   const styles = useStyles();
   const colors = useColors();
   const [focused, setFocused] = useState(false);
+  const invalid = !!error || input['aria-invalid'];
   return (
     <Field {...{ label, hideLabel, hint, error }}>
-      <View style={[control.box, focused && control.focused, !!error && control.invalid]}>
+      <View style={[control.box, focused && control.focused, invalid && control.invalid]}>
         {icon && <Icon icon={icon} />}
         <TextInput
           aria-label={label}

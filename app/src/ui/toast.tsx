@@ -40,7 +40,8 @@ const useStyles = makeStyles((colors) => ({
     position: 'absolute',
     left: space.lg,
     right: space.lg,
-    alignItems: 'center',
+    // In a wide window the middle holds the name of the desk's patient.
+    alignItems: 'flex-end',
     pointerEvents: 'none',
   },
   toast: {
