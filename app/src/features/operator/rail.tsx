@@ -1,6 +1,6 @@
 import { useRouter } from 'expo-router';
 import type { LucideIcon } from 'lucide-react-native';
-import Languages from 'lucide-react-native/icons/languages';
+import CircleUserRound from 'lucide-react-native/icons/circle-user-round';
 import LogOut from 'lucide-react-native/icons/log-out';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -14,7 +14,7 @@ import { Text } from '../../ui/text';
 import { makeStyles, radius, size, space } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 import { useWaitingBadge } from '../lab-feed/use-waiting';
-import { LanguageSheet } from '../profile/language-sheet';
+import { AccountSheet } from './account-sheet';
 import { DESK_SECTIONS } from './desk-sections';
 import { RAIL_WIDTH } from './desk-width';
 import { useLeaveDesk } from './use-leave-desk';
@@ -67,7 +67,7 @@ export function Rail({ section, covered }: Props): ReactNode {
   const router = useRouter();
   const leave = useLeaveDesk();
   const waiting = useWaitingBadge();
-  const [choosingLanguage, setChoosingLanguage] = useState(false);
+  const [showsAccount, setShowsAccount] = useState(false);
   return (
     <SafeAreaView edges={['top', 'bottom']} role="navigation" style={styles.rail}>
       <Column align="center">
@@ -85,13 +85,9 @@ export function Rail({ section, covered }: Props): ReactNode {
           />
         ))}
       </Column>
-      <RailItem
-        icon={Languages}
-        label={t('common:language')}
-        onPress={() => setChoosingLanguage(true)}
-      />
+      <RailItem icon={CircleUserRound} label={t('account')} onPress={() => setShowsAccount(true)} />
       <RailItem icon={LogOut} label={t('common:signOut')} onPress={leave} />
-      {choosingLanguage && <LanguageSheet onClose={() => setChoosingLanguage(false)} />}
+      {showsAccount && <AccountSheet onClose={() => setShowsAccount(false)} />}
     </SafeAreaView>
   );
 }

@@ -126,6 +126,7 @@ export const operator = {
     fixFirst: 'First fix or confirm the value: {{name}}',
     settleFirst: 'First choose whose value stays: {{name}}',
     review: 'Review, then publish',
+    reviewShort: 'Review, then publish',
   },
   draft: {
     saving: 'Saving the draft…',
@@ -136,7 +137,7 @@ export const operator = {
     howToCorrect: 'To correct a value, type over it. To withdraw it, clear it.',
   },
   doubt: {
-    title: 'Unlikely value: {{value}} {{unit}}',
+    title: 'Unlikely value: {{value}}\u00a0{{unit}}',
     previous: {
       above_one: 'About {{count}} time the last one.',
       above_other: 'About {{count}} times the last one.',

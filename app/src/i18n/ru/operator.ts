@@ -133,6 +133,7 @@ export const operator: Translation<typeof english> = {
     fixFirst: 'Сначала исправьте или подтвердите значение: {{name}}',
     settleFirst: 'Сначала выберите, чьё значение оставить: {{name}}',
     review: 'Проверить, затем опубликовать',
+    reviewShort: 'К проверке',
   },
   draft: {
     saving: 'Сохраняем черновик…',
@@ -143,7 +144,7 @@ export const operator: Translation<typeof english> = {
     howToCorrect: 'Чтобы исправить значение, введите новое. Чтобы отозвать — сотрите.',
   },
   doubt: {
-    title: 'Маловероятное значение: {{value}} {{unit}}',
+    title: 'Маловероятное значение: {{value}}\u00a0{{unit}}',
     previous: {
       above_one: 'Примерно в {{count}} раз больше прошлого.',
       above_few: 'Примерно в {{count}} раза больше прошлого.',
@@ -220,7 +221,7 @@ export const operator: Translation<typeof english> = {
         'Эту причину видит только лаборатория. Прежнее значение исчезнет из результатов, графиков и PDF пациента. Верное публикуется отдельным шагом.',
     },
     mixed: { label: 'Указать для каждого' },
-    back: 'Назад к вводу',
+    back: 'Назад',
     publish: 'Опубликовать',
     done: 'Опубликовано и уже доступно пациенту',
     withdrawn: 'Отозвано. Пациент этого больше не видит',

@@ -10,6 +10,7 @@ import { Text } from '../../../ui/text';
 import { size } from '../../../ui/theme';
 import { Touchable } from '../../../ui/touchable';
 import { useDeskWidth } from '../desk-width';
+import { PINNED_TEXT_SCALE } from '../order/order-frame';
 import type { DraftStore } from './draft-store';
 
 type Props = DraftStore['state'] & {
@@ -46,6 +47,7 @@ export function DraftNote({
       variant="label"
       color={saveFailed ? 'high' : 'muted'}
       strong={saveFailed}
+      maxFontSizeMultiplier={PINNED_TEXT_SCALE}
       role={saveFailed ? 'alert' : undefined}
     >
       {words()}
@@ -57,7 +59,12 @@ export function DraftNote({
       <Row gap="md" style={styles.obstacle}>
         <Icon icon={TriangleAlert} color="notice" size={22} />
         <Column grow>
-          <Text variant="secondary" strong numberOfLines={2}>
+          <Text
+            variant="secondary"
+            strong
+            numberOfLines={2}
+            maxFontSizeMultiplier={PINNED_TEXT_SCALE}
+          >
             {obstacle}
           </Text>
           {note}

@@ -1,5 +1,5 @@
 import type { EntrySheet } from '@lab/core/api/results-entry';
-import { blocksReview, changesIn } from '@lab/core/rules/draft-entry';
+import { blocksReview, changesIn, outcomeOf } from '@lab/core/rules/draft-entry';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -50,7 +50,9 @@ export function EntryStep({ sheet, store, draft, saveFailed, action, onReview }:
   }
 
   const published = rows.filter((row) => row.current ?? row.notPerformed);
-  const filled = new Set([...published, ...changes.map(({ row }) => row)]).size;
+  const filled = rows.filter((row) =>
+    ['value', 'not_performed'].includes(outcomeOf(row, draft.entries.get(row.key)).kind),
+  ).length;
   const isDone = published.length === rows.length && changes.length === 0;
   const continuesTest = (place: number): boolean =>
     place > 0 && rows[place]?.testId === rows[place - 1]?.testId;
@@ -82,7 +84,7 @@ export function EntryStep({ sheet, store, draft, saveFailed, action, onReview }:
     >
       <Button
         ref={reviewButton}
-        label={t('entry.review')}
+        label={t(table ? 'entry.review' : 'entry.reviewShort')}
         trailingIcon={ArrowRight}
         disabled={changes.length === 0 || !!shownBlocker}
         onPress={finish}

@@ -8,6 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { useApi } from '../../../infra/services';
 import { Banner, ErrorBanner } from '../../../ui/banner';
 import { Button } from '../../../ui/button';
+import { FieldError } from '../../../ui/field';
 import { useAppForm } from '../../../ui/form';
 import { Row } from '../../../ui/layout';
 import { toast } from '../../../ui/toast';
@@ -91,7 +92,7 @@ export function ReviewStep({ sheet, changes, outdated, reasons, onLeave }: Props
   const failure = isStale ? (
     <Banner message={t('errors.report_changed')} />
   ) : !isExplained ? (
-    <Banner message={t('errors.reason_required')} />
+    <FieldError message={t('errors.reason_required')} />
   ) : (
     publish.error && <ErrorBanner error={publish.error} />
   );

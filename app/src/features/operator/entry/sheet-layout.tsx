@@ -44,11 +44,11 @@ export function SheetLine(props: LineProps): ReactNode {
         <>
           <Row align="flex-start">
             <Column grow>{name}</Column>
-            <View style={styles.half}>{flag}</View>
+            <View style={styles.corner}>{more}</View>
           </Row>
-          <Row>
-            <Column grow>{value}</Column>
-            {more}
+          <Row wrap>
+            <View style={styles.reading}>{value}</View>
+            {flag}
           </Row>
           <Row gap="xl" align="flex-start">
             <Column grow>{range}</Column>
@@ -125,5 +125,7 @@ const useStyles = makeStyles((colors) => ({
   range: { width: 144, flexShrink: 1 },
   previous: { width: 108, minWidth: 84, flexShrink: 1, marginLeft: -space.sm },
   more: { width: size.touch, marginLeft: -space.md, marginRight: -20 },
+  corner: { margin: -space.sm },
+  reading: { flexGrow: 1, flexShrink: 1 },
   half: { maxWidth: '50%' },
 }));

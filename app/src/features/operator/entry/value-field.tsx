@@ -2,7 +2,14 @@ import { MAX_TEXT_LENGTH, MAX_VALUE_LENGTH, type SheetRow } from '@lab/core/api/
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, StyleSheet, View, type TextInput, type TextInputProps } from 'react-native';
+import {
+  Platform,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type TextInput,
+  type TextInputProps,
+} from 'react-native';
 import { useFormat } from '../../../i18n/use-format';
 import { IconButton } from '../../../ui/icon-button';
 import { Row } from '../../../ui/layout';
@@ -21,6 +28,10 @@ export const NUMBER_INPUT = {
   autoComplete: 'off',
   autoCorrect: false,
 } satisfies TextInputProps;
+
+const DIGIT_WIDTH = 13;
+const USUAL_DIGITS = 6;
+const WORDS_WIDTH = 140;
 
 interface Props {
   row: SheetRow;
@@ -41,6 +52,9 @@ export function ValueField(props: Props): ReactNode {
   const [choosing, setChoosing] = useState(false);
   const name = format.name(row);
   const unit = format.pick(row.unit, row.unitEn);
+  const { fontScale } = useWindowDimensions();
+  // A field that hid a digit would show another number.
+  const width = Math.max(text.length, USUAL_DIGITS) * DIGIT_WIDTH * fontScale + space.xxl;
   const chooser = row.answers.length > 0 && (
     <View style={styles.chooser}>
       <IconButton
@@ -52,8 +66,10 @@ export function ValueField(props: Props): ReactNode {
     </View>
   );
   return (
-    <Row gap="md">
-      <View style={wordy ? styles.wide : styles.narrow}>
+    <Row wrap style={styles.reading}>
+      <View
+        style={[styles.box, wordy ? { flexGrow: 1, width: WORDS_WIDTH * fontScale } : { width }]}
+      >
         <TextField
           ref={ref}
           hideLabel
@@ -95,8 +111,8 @@ export function ValueField(props: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  narrow: { width: 112 },
-  wide: { flex: 1, minWidth: 112 },
+  reading: { columnGap: space.md, rowGap: space.xs },
+  box: { maxWidth: '100%' },
   number: { fontFamily: fonts.strong, fontSize: typography.heading.fontSize, textAlign: 'right' },
   words: { fontFamily: fonts.strong },
   chooser: { marginVertical: -1, marginHorizontal: -space.md },

@@ -11,6 +11,9 @@ import { StatusBadge } from '../../orders/status-badge';
 import { useDeskWidth } from '../desk-width';
 import { usePatientAge } from './use-patient-age';
 
+/** What never scrolls grows no further, so that large text leaves room for the values. */
+export const PINNED_TEXT_SCALE = 1.3;
+
 export function Fact({
   label,
   value,
@@ -60,11 +63,11 @@ export function OrderFrame({ order, action, footer, children }: Props): ReactNod
         aria-level={2}
         variant={wide ? 'value' : 'body'}
         strong
-        maxFontSizeMultiplier={1.3}
+        maxFontSizeMultiplier={PINNED_TEXT_SCALE}
       >
         {patient.name}
       </Text>
-      <Text variant={wide ? 'body' : 'secondary'} maxFontSizeMultiplier={1.3}>
+      <Text variant={wide ? 'body' : 'secondary'} maxFontSizeMultiplier={PINNED_TEXT_SCALE}>
         {about.join(' · ')}
       </Text>
     </View>

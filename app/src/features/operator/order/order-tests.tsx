@@ -13,7 +13,7 @@ import { IconButton } from '../../../ui/icon-button';
 import { Column, Row } from '../../../ui/layout';
 import { Text } from '../../../ui/text';
 import { useErrorToast } from '../../../ui/use-error-toast';
-import { Bill, LinePrice } from '../../orders/bill';
+import { Bill, PricedRow } from '../../orders/bill';
 import { useDeskChange } from '../desk-queries';
 import { AddTestSheet } from './add-test-sheet';
 
@@ -43,12 +43,13 @@ export function OrderTests({ order }: { order: Order }): ReactNode {
       {order.lines.map((line) => (
         <Row key={line.testId}>
           <Column grow>
-            <Text>{format.name(line)}</Text>
-            <Text variant="label" color="muted">
-              {t('code', { code: line.code })}
-            </Text>
+            <PricedRow line={line} currency={order.currency}>
+              <Text>{format.name(line)}</Text>
+              <Text variant="label" color="muted">
+                {t('code', { code: line.code })}
+              </Text>
+            </PricedRow>
           </Column>
-          <LinePrice price={line.price} amount={line.amount} currency={order.currency} />
           {changeable && order.lines.length > 1 && (
             <IconButton
               icon={X}

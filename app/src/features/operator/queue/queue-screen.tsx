@@ -1,11 +1,13 @@
+import CircleUserRound from 'lucide-react-native/icons/circle-user-round';
 import ScanLine from 'lucide-react-native/icons/scan-line';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../../ui/empty-state';
+import { IconButton } from '../../../ui/icon-button';
 import { Column } from '../../../ui/layout';
 import { OfflineBanner } from '../../../ui/offline-banner';
 import { Screen } from '../../../ui/screen';
-import { AccountButton } from '../account-button';
+import { AccountSheet } from '../account-sheet';
 import { useDeskWidth } from '../desk-width';
 import { useOpenOrder } from '../use-open-order';
 import { QueueControls } from './queue-controls';
@@ -16,10 +18,17 @@ function PhoneQueue(): ReactNode {
   const { t } = useTranslation('operator');
   const queue = useQueue();
   const { open } = useOpenOrder();
+  const [showsAccount, setShowsAccount] = useState(false);
   return (
     <Screen
       title={t('sections.orders')}
-      action={<AccountButton />}
+      action={
+        <IconButton
+          icon={CircleUserRound}
+          label={t('account')}
+          onPress={() => setShowsAccount(true)}
+        />
+      }
       scroll={false}
       pinned={
         <>
@@ -29,6 +38,7 @@ function PhoneQueue(): ReactNode {
       }
     >
       <QueueList queue={queue} onOpen={open} />
+      {showsAccount && <AccountSheet onClose={() => setShowsAccount(false)} />}
     </Screen>
   );
 }
