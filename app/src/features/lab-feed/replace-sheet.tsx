@@ -1,10 +1,11 @@
 import type { WaitingItem } from '@lab/core/api/lab-feed';
+import { REVISIONS } from '@lab/core/rules/draft-entry';
 import { revalidateLogic, useStore } from '@tanstack/react-form';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ErrorBanner } from '../../ui/banner';
 import { useAppForm } from '../../ui/form';
-import { CHANGE_KINDS, explained, NO_EXPLANATION } from '../operator/entry/explanation';
+import { explained, NO_EXPLANATION } from './explanation';
 import { useRelease } from './use-release';
 import { WaitingValues } from './waiting-values';
 
@@ -25,7 +26,7 @@ export function ReplaceSheet({
       release.mutate({ replacement: { reason, withdraw: kind === 'withdrawal' } }),
   });
   const withdraws = useStore(form.store, ({ values }) => values.kind === 'withdrawal');
-  const kinds = CHANGE_KINDS.map((value) => ({
+  const kinds = REVISIONS.map((value) => ({
     value,
     label: t(`operator:review.${value}.label`),
   }));

@@ -1,8 +1,6 @@
 import { reason } from '@lab/core/api/results-entry';
 import { z } from 'zod';
 
-export const CHANGE_KINDS = ['correction', 'withdrawal'] as const;
-
 /** Why published values change. */
 export const explained = z.object({ kind: z.string().min(1, 'Choose an answer'), reason });
 export type Explanation = z.infer<typeof explained>;
