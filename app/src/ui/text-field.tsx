@@ -8,6 +8,8 @@ import { makeStyles, size, space, typography, useColors } from './theme';
 export interface TextFieldProps extends FieldProps, TextInputProps {
   icon?: LucideIcon;
   trailing?: ReactNode;
+  /** For a field whose error is shown elsewhere. */
+  invalid?: boolean;
   ref?: Ref<TextInput>;
 }
 
@@ -19,19 +21,19 @@ export const EMAIL_INPUT = {
 } satisfies TextInputProps;
 
 export function TextField(props: TextFieldProps): ReactNode {
-  const { label, hideLabel, hint, error, icon, trailing, style, onFocus, onBlur, ...input } = props;
+  const { label, hideLabel, hint, error, icon, trailing, style, onFocus, onBlur, ...rest } = props;
+  const { invalid = !!error, ...input } = rest;
   const control = useControlStyles();
   const styles = useStyles();
   const colors = useColors();
   const [focused, setFocused] = useState(false);
-  const invalid = !!error || input['aria-invalid'];
   return (
     <Field {...{ label, hideLabel, hint, error }}>
       <View style={[control.box, focused && control.focused, invalid && control.invalid]}>
         {icon && <Icon icon={icon} />}
         <TextInput
           aria-label={label}
-          aria-invalid={!!error}
+          aria-invalid={invalid}
           maxFontSizeMultiplier={2}
           placeholderTextColor={colors.muted}
           cursorColor={colors.accent}

@@ -74,7 +74,7 @@ export function ValueField(props: Props): ReactNode {
           ref={ref}
           hideLabel
           label={name}
-          aria-invalid={invalid}
+          invalid={invalid}
           value={text}
           {...NUMBER_INPUT}
           {...(wordy && { keyboardType: 'default' })}
