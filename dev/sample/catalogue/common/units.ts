@@ -32,12 +32,12 @@ export const measuredIn = {
   },
   milliIuPerMl: { unit: ['мМЕ/мл', 'mIU/mL'], unitAliases: ['m[IU]/mL', 'мЕд/мл', 'МЕ/л', 'IU/L'] },
   billionsPerL: {
-    unit: ['×10⁹/л', '×10⁹/L'],
-    unitAliases: ['10*9/L', '10^9/л', '10^9/L', 'тыс/мкл', '10*3/uL'],
+    unit: ['10^9/л', '10^9/L'],
+    unitAliases: ['10*9/L', '×10⁹/л', 'тыс/мкл', '10*3/uL'],
   },
   trillionsPerL: {
-    unit: ['×10¹²/л', '×10¹²/L'],
-    unitAliases: ['10*12/L', '10^12/л', '10^12/L', 'млн/мкл', '10*6/uL'],
+    unit: ['10^12/л', '10^12/L'],
+    unitAliases: ['10*12/L', '×10¹²/л', 'млн/мкл', '10*6/uL'],
   },
   cellsPerMcl: { unit: ['кл/мкл', 'cells/µL'], unitAliases: ['cells/uL', '/uL'] },
   perMl: { unit: ['в 1 мл', 'per mL'], unitAliases: ['/mL'] },

@@ -41,11 +41,13 @@ function AnalyteRow({ result, count, report }: LatestResult & { report: Report }
   const format = useFormat();
   const text = useReadingText();
   const { tight } = useRoom();
+  const unit = text.unit(result);
   return (
     <Touchable style={styles.row} onPress={() => openTrend(report, result)}>
       <NamedRow name={format.name(result)}>
         <Text strong numberOfLines={2}>
-          {text.amount(result)}
+          {text.value(result)}
+          {!!unit && <Text variant="secondary" color="muted">{` ${unit}`}</Text>}
         </Text>
       </NamedRow>
       <Row wrap gap="xs" justify="flex-end">
