@@ -1,2 +1,2 @@
 // The entry of a worker thread: each export is a task for `deps.workers.run`.
-export * from './features/results/worker-tasks';
+export { renderReportPdf } from './features/results/pdf/render-report';

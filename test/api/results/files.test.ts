@@ -180,6 +180,14 @@ describe('the FHIR export', () => {
     }
   });
 
+  test("names the lab in the reader's language", async () => {
+    const [owner, { id }] = await smallReport({ locale: 'en' });
+    const { text } = await owner.get(`/results/${id}/fhir`).expect(200);
+    expect(JSON.parse(text).entry[1].resource.performer).toEqual([
+      { display: 'Sample Medical Laboratory' },
+    ]);
+  });
+
   test('keeps digits, comparators, ranges, flags and corrections', async () => {
     const json = await exported();
     const [person, report, ...observations] = JSON.parse(json).entry.map((each) => each.resource);

@@ -4,26 +4,24 @@ import type { Order } from '@lab/core/api/orders';
 import type * as api from '@lab/core/api/results-entry';
 import { dateIn } from '@lab/core/rules/calendar';
 import { ApiError } from '../../http/api-error';
-import type { Database, Transaction } from '../../infra/database';
-import type { Deps } from '../../infra/deps';
+import type { Database } from '../../infra/database';
+import type { DbAndClock, InTransaction } from '../../infra/deps';
 import type { Actor } from '../access/actor';
 import { lockOrder, openOrder, visibleOrders } from '../access/order-access';
 import { checkBirthDate } from '../account/check-birth-date';
 import { addDependant } from '../account/dependants';
 import { readUser } from '../account/read-user';
-import type { OrderRow } from '../orders/order-row';
+import { patientColumns, type OrderRow } from '../orders/order-row';
 import { readOrder } from '../orders/read-orders';
 import { queuePush } from '../push/deliver-push';
 import { publish } from './publish';
 
-type Context = Pick<Deps, 'db' | 'now'>;
-type Locked = { db: Transaction; now: () => Date };
 type People = ResponseOf<typeof api.listOrderPeople>;
 type Move = InputOf<typeof api.moveToPerson>['body'];
 type Patient = Identity & { dependantId: string | null };
 
 async function setPatient(
-  deps: Locked,
+  deps: InTransaction,
   order: OrderRow,
   { name, sex, birthDate, dependantId }: Patient,
   reason: string,
@@ -40,13 +38,13 @@ async function setPatient(
     throw new ApiError(400, 'born_after_sample', message);
   }
   await trx('patientCorrections').insert({ orderId: order.id, at: now(), reason, ...patient });
-  await trx<OrderRow>('orders').where({ id: order.id }).update({
-    patientName: name,
-    patientSex: sex,
-    patientBirthDate: birthDate,
-    dependantId,
-    updatedAt: now(),
-  });
+  await trx<OrderRow>('orders')
+    .where({ id: order.id })
+    .update({
+      ...patientColumns({ name, sex, birthDate }),
+      dependantId,
+      updatedAt: now(),
+    });
   if (order.reportVersion === 0) await queuePush(trx, order.id, 'order_changed');
   else await publish(deps, order, [], { patientChange: { reason, rejudge: !sameRanges } });
   return readOrder(trx, order.id);
@@ -54,7 +52,7 @@ async function setPatient(
 
 /** Fixes a mistake on this order alone: the account's profile is its holder's to change. */
 export function correctPatient(
-  { db, now }: Context,
+  { db, now }: DbAndClock,
   actor: Actor,
   orderId: string,
   changes: InputOf<typeof api.correctPatient>['body'],
@@ -78,11 +76,11 @@ async function peopleOf(db: Database, { userId }: OrderRow): Promise<People> {
   };
 }
 
-export async function listOrderPeople(deps: Context, actor: Actor, id: string): Promise<People> {
+export async function listOrderPeople(deps: DbAndClock, actor: Actor, id: string): Promise<People> {
   return peopleOf(deps.db, await openOrder(deps, actor, id, "read account's people"));
 }
 
-async function destination(deps: Locked, order: OrderRow, move: Move): Promise<Patient> {
+async function destination(deps: InTransaction, order: OrderRow, move: Move): Promise<Patient> {
   if (!order.userId) throw new ApiError(409, 'no_account', "This order's account was deleted");
   if (move.to === 'new') {
     const { name, sex, birthDate } = move;
@@ -101,7 +99,7 @@ async function destination(deps: Locked, order: OrderRow, move: Move): Promise<P
 
 /** For when someone else came in the patient's place: the values join that person's trends. */
 export function moveToPerson(
-  { db, now }: Context,
+  { db, now }: DbAndClock,
   actor: Actor,
   orderId: string,
   move: Move,

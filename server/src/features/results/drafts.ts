@@ -2,7 +2,7 @@ import { isDeepStrictEqual as isSame } from 'node:util';
 import type { Draft, DraftEntry } from '@lab/core/api/results-entry';
 import { ApiError } from '../../http/api-error';
 import type { Database } from '../../infra/database';
-import type { Deps } from '../../infra/deps';
+import type { DbAndClock } from '../../infra/deps';
 import type { Actor } from '../access/actor';
 import { lockOrder } from '../access/order-access';
 import { notPublishable } from './publish';
@@ -30,7 +30,7 @@ export async function readDraft(db: Database, { heading, rows }: Ledger): Promis
 }
 
 export function saveDraft(
-  { db, now }: Pick<Deps, 'db' | 'now'>,
+  { db, now }: DbAndClock,
   actor: Actor,
   orderId: string,
   draft: Omit<Draft, 'savedAt'>,

@@ -1,6 +1,6 @@
 import type { Report, Result } from '@lab/core/api/results';
 import { seriesOf } from '@lab/core/rules/result-history';
-import type { Deps } from '../../infra/deps';
+import type { DbAndClock } from '../../infra/deps';
 import type { Actor } from '../access/actor';
 import { audit, visibleOrders } from '../access/order-access';
 import { readLedgers } from './read-ledger';
@@ -20,7 +20,7 @@ const RECENT_ORDERS = 10;
  * and unit, the last one that shows it unveiled.
  */
 export async function earlierReports(
-  deps: Pick<Deps, 'db' | 'now'>,
+  deps: DbAndClock,
   actor: Actor,
   { orderId, dependantId, takenAt }: Report,
   wanted: Pick<Result, 'key' | 'analyteId' | 'unit'>[],

@@ -1,16 +1,16 @@
 import type { Report } from '@lab/core/api/results';
-import { inLanguage } from '@lab/core/rules/language';
+import { DAY_MS } from '@lab/core/rules/durations';
 import { ApiError } from '../../http/api-error';
 import type { Deps } from '../../infra/deps';
 import type { Mail } from '../../infra/senders';
 import type { Actor } from '../access/actor';
 import { lockUser } from '../account/read-user';
+import { labName } from '../lab/lab-name';
 import { printReport } from './print-report';
 import { readPublishedReport } from './read-report';
 import { REPORT_WORDS } from './report-words';
 
 const MAILS_A_DAY = 20;
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 interface Attempt {
   userId: string;
@@ -56,8 +56,8 @@ function logSuccess({ db }: Deps, id: string, attempt: Attempt): Promise<void> {
 
 async function mailOf(deps: Deps, actor: Actor, report: Report, to: string): Promise<Mail> {
   const words = REPORT_WORDS[actor.locale];
-  const { LAB_NAME, LAB_NAME_EN, SUPPORT_PHONE } = deps.settings;
-  const lab = inLanguage(actor.locale, LAB_NAME, LAB_NAME_EN);
+  const { SUPPORT_PHONE } = deps.settings;
+  const lab = labName(deps.settings, actor.locale);
   const number = words.number(report.orderNumber);
   const isCorrected = report.correctedAt ?? report.withdrawnAt;
   return {

@@ -6,7 +6,7 @@ import { latestByKey, slotsOf } from '@lab/core/rules/result-row';
 import { parseValue } from '@lab/core/rules/value';
 import { ApiError } from '../../http/api-error';
 import type { Transaction } from '../../infra/database';
-import type { Deps } from '../../infra/deps';
+import type { DbAndClock } from '../../infra/deps';
 import type { Actor } from '../access/actor';
 import { lockOrder } from '../access/order-access';
 import { nameFor, type Observation } from './observation';
@@ -60,7 +60,7 @@ async function refuseByName(
 
 /** The operator's door to `publish`. */
 export function enterResults(
-  { db, now }: Pick<Deps, 'db' | 'now'>,
+  { db, now }: DbAndClock,
   actor: Actor,
   orderId: string,
   { results, reason, expectedVersion, expectedPatient }: InputOf<typeof publishResults>['body'],

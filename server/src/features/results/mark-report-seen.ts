@@ -1,10 +1,10 @@
-import type { Deps } from '../../infra/deps';
+import type { DbAndClock } from '../../infra/deps';
 import type { Actor } from '../access/actor';
 import { openOrder } from '../access/order-access';
 
 /** A version published after the one on screen stays new. */
 export async function markReportSeen(
-  deps: Pick<Deps, 'db' | 'now'>,
+  deps: DbAndClock,
   actor: Actor,
   orderId: string,
   version = Infinity,

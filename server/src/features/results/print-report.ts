@@ -6,6 +6,7 @@ import { previousFinder } from '@lab/core/rules/result-history';
 import type { Deps } from '../../infra/deps';
 import type { Actor } from '../access/actor';
 import { allCities } from '../cities/cities';
+import { labName } from '../lab/lab-name';
 import { readOrder } from '../orders/read-orders';
 import { earlierReports } from './earlier-reports';
 import type { PrintedReport } from './pdf/printed-report';
@@ -29,7 +30,7 @@ export async function printReport(
   report: Report,
 ): Promise<{ filename: string; content: Buffer }> {
   const { locale } = actor;
-  const { LAB_NAME, LAB_LICENCE, LAB_NOTICE = null, LAB_NOTICE_EN, SUPPORT_PHONE } = deps.settings;
+  const { LAB_LICENCE, LAB_NOTICE = null, LAB_NOTICE_EN, SUPPORT_PHONE } = deps.settings;
   const [{ office, cityId }, cities, earlier] = await Promise.all([
     readOrder(deps.db, report.orderId),
     allCities(deps),
@@ -42,7 +43,7 @@ export async function printReport(
     report,
     previous: previousNumbers(earlier, report),
     lab: {
-      name: inLanguage(locale, LAB_NAME, deps.settings.LAB_NAME_EN),
+      name: labName(deps.settings, locale),
       licence: LAB_LICENCE,
       notice: inLanguage(locale, LAB_NOTICE, LAB_NOTICE_EN),
       address: city ? `${inLanguage(locale, city.name, city.nameEn)}, ${street}` : street,

@@ -3,6 +3,7 @@ import type { OrderStatus } from '@lab/core/rules/order-status';
 import { awaitedSlots, latestByKey, slotsOf, type ResultContent } from '@lab/core/rules/result-row';
 import { ApiError } from '../../http/api-error';
 import type { Transaction } from '../../infra/database';
+import type { InTransaction } from '../../infra/deps';
 import type { OrderRow } from '../orders/order-row';
 import { queuePush } from '../push/deliver-push';
 import { appendRows } from './append-rows';
@@ -100,7 +101,7 @@ async function findChanges(
  * `ApiError`, thrown before anything is written.
  */
 export async function publish(
-  { db: trx, now }: { db: Transaction; now: () => Date },
+  { db: trx, now }: InTransaction,
   order: Pick<OrderRow, 'id' | 'status'>,
   observations: readonly Observation[],
   options: PublishOptions = {},

@@ -3,7 +3,7 @@ import type { EntrySheet, SheetRow } from '@lab/core/api/results-entry';
 import { previousFinder } from '@lab/core/rules/result-history';
 import { inCatalogueOrder, latestByKey } from '@lab/core/rules/result-row';
 import { isUnitOf } from '@lab/core/rules/unit';
-import type { Deps } from '../../infra/deps';
+import type { DbAndClock } from '../../infra/deps';
 import type { Actor } from '../access/actor';
 import { openOrder } from '../access/order-access';
 import { readOrder } from '../orders/read-orders';
@@ -28,7 +28,7 @@ function itemsOf({ groups }: Report, { tests }: Ledger): Item[] {
 }
 
 export async function readEntrySheet(
-  deps: Pick<Deps, 'db' | 'now'>,
+  deps: DbAndClock,
   actor: Actor,
   orderId: string,
 ): Promise<EntrySheet> {

@@ -3,11 +3,9 @@ import type { Report, Result } from '@lab/core/api/results';
 import { deriveReport, resultsOf } from '@lab/core/rules/derive-report';
 import { awaitedSlots } from '@lab/core/rules/result-row';
 import { preparedQuery, type Database } from '../../infra/database';
-import type { Deps } from '../../infra/deps';
+import type { DbAndClock } from '../../infra/deps';
 import type { Actor } from '../access/actor';
 import { noReport, openLedger, type Ledger } from './read-ledger';
-
-type Context = Pick<Deps, 'db' | 'now'>;
 
 const findNames = preparedQuery<{ id: string; name: string; nameEn: string | null }>(
   'select id, name, name_en from analytes where id = any (:ids::bigint[])',
@@ -22,7 +20,7 @@ export async function toReports(db: Database, ledgers: Ledger[]): Promise<Report
 }
 
 export async function readReport(
-  deps: Context,
+  deps: DbAndClock,
   actor: Actor,
   orderId: string,
   action = 'read report',
@@ -36,7 +34,7 @@ export async function readReport(
 
 /** For a file that leaves the system, which an empty report is not worth. */
 export async function readPublishedReport(
-  deps: Context,
+  deps: DbAndClock,
   actor: Actor,
   orderId: string,
   action: string,
@@ -47,7 +45,7 @@ export async function readPublishedReport(
 }
 
 export async function listResults(
-  deps: Context,
+  deps: DbAndClock,
   actor: Actor,
   orderId: string,
 ): Promise<Page<Result>> {

@@ -3,6 +3,7 @@ import * as api from '@lab/core/api/results';
 import * as entry from '@lab/core/api/results-entry';
 import { etagOf, isUnchanged } from '../../http/download';
 import { route } from '../../http/route';
+import { labName } from '../lab/lab-name';
 import { correctPatient, listOrderPeople, moveToPerson } from './change-patient';
 import { saveDraft } from './drafts';
 import { emailReport } from './email-report';
@@ -28,7 +29,7 @@ export const resultRoutes = [
   ),
   route(api.getReportFhir, async (deps, { actor, params }) => {
     const report = await readPublishedReport(deps, actor, params.id, 'export report');
-    return fhirBundle(report, actor.locale, deps.settings.LAB_NAME);
+    return fhirBundle(report, actor.locale, labName(deps.settings, actor.locale));
   }),
 
   route(records.getRecordManifest, async ({ db }, call) => {

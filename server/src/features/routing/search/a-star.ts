@@ -10,7 +10,6 @@ const SLOT_MASK = (1 << SLOT_BITS) - 1;
 export const MAX_AREAS = 1 << (31 - SLOT_BITS);
 const NO_STATE = -1;
 
-/** About a millisecond's work. */
 /** Each round trip of every other request may wait for a whole slice. */
 const STEPS_PER_SLICE = 500;
 

@@ -1,13 +1,13 @@
 import { buffer } from 'node:stream/consumers';
 import { formatNumericDate } from '@lab/core/rules/format';
 import { DateTime } from 'luxon';
-import { drawChanges } from './pdf/draw-changes';
-import { drawHeading } from './pdf/draw-heading';
-import { drawTable } from './pdf/draw-table';
-import { reportFonts } from './pdf/fonts';
-import { SMALL, SMALL_STRONG, type PrintedReport } from './pdf/printed-report';
-import { fullWidth, heightOf, LEFT, Sheet, type Band } from './pdf/sheet';
-import { REPORT_WORDS } from './report-words';
+import { REPORT_WORDS } from '../report-words';
+import { drawChanges } from './draw-changes';
+import { drawHeading } from './draw-heading';
+import { drawTable } from './draw-table';
+import { reportFonts } from './fonts';
+import { SMALL, SMALL_STRONG, type PrintedReport } from './printed-report';
+import { fullWidth, heightOf, LEFT, Sheet, type Band } from './sheet';
 
 const FOOTER_GAP = 7;
 
@@ -40,7 +40,10 @@ function drawFooters(sheet: Sheet, printed: PrintedReport): void {
   }
 }
 
-export function renderReportPdf(printed: PrintedReport, fonts = reportFonts()): Promise<Uint8Array> {
+export function renderReportPdf(
+  printed: PrintedReport,
+  fonts = reportFonts(),
+): Promise<Uint8Array> {
   const { report, locale, lab, createdAt } = printed;
   const words = REPORT_WORDS[locale];
   const title = `${words.title} ${words.number(report.orderNumber)}`;
