@@ -1,8 +1,12 @@
+import { availableParallelism } from 'node:os';
 import { nodeProject } from './test/support/node-project.js';
 import { phoneProjects } from './test/support/phone-projects.js';
 
 export default {
   testTimeout: 120_000,
+  // More files at once would use up PostgreSQL's default of 100 connections.
+  maxWorkers: Math.min(4, availableParallelism()),
+  workerIdleMemoryLimit: '1500MB',
   globalSetup: './test/support/begin-run.js',
   globalTeardown: './test/support/end-run.js',
   projects: [
