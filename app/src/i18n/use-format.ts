@@ -28,6 +28,7 @@ interface Format {
     english: Text | null | undefined,
   ) => Text;
   name: (record: { name: string; nameEn?: string | null }) => string;
+  address: (office: { address: string; addressEn: string | null }) => string;
   money: (amount: string, currency: Currency) => string;
   decimal: (value: string | number) => string;
   /** A YYYY-MM-DD date. */
@@ -68,6 +69,7 @@ function createFormat(locale: Locale): Format {
     date,
     pick: (original, english) => inLanguage(locale, original, english),
     name: ({ name, nameEn }) => inLanguage(locale, name, nameEn),
+    address: ({ address, addressEn }) => inLanguage(locale, address, addressEn),
     money: (amount, currency) => formatMoney(locale, amount, currency),
     decimal: (value) => formatDecimal(locale, value),
     day: (instant, timezone, style) => date(dateIn(timezone, instant), style),

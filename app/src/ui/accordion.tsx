@@ -10,12 +10,11 @@ import { Touchable } from './touchable';
 interface Props {
   title: string;
   children: ReactNode;
-  initiallyOpen?: boolean;
 }
 
 /** A row of a `RowsCard` that unfolds. */
-export function Accordion({ title, children, initiallyOpen = false }: Props): ReactNode {
-  const [open, setOpen] = useState(initiallyOpen);
+export function Accordion({ title, children }: Props): ReactNode {
+  const [open, setOpen] = useState(false);
   return (
     <View>
       <Touchable aria-expanded={open} onPress={() => setOpen(!open)} style={styles.header}>

@@ -8,7 +8,7 @@ export const isActiveOn = ({ startsAt, endsAt }: Offer, date: string): boolean =
   startsAt <= date && date <= endsAt;
 
 /** The largest discount among one test's promotions on a date, or 0. */
-export const discountOn = (promotions: readonly Offer[], date: string): number =>
+const discountOn = (promotions: readonly Offer[], date: string): number =>
   Math.max(
     0,
     ...promotions.map((offer) => (isActiveOn(offer, date) && offer.discountPercent) || 0),

@@ -19,7 +19,7 @@ export function OfficeField(): ReactNode {
         label={t(office ? 'office' : 'chooseOffice')}
         hideLabel
         icon={MapPin}
-        text={office && format.pick(office.address, office.addressEn)}
+        text={office && format.address(office)}
         placeholder={t('chooseOffice')}
         error={error}
         onPress={() => setPicking(true)}

@@ -1,3 +1,4 @@
+import { DAYS_A_YEAR } from '@lab/core/rules/durations';
 import type { Band } from '@lab/core/rules/range-choice';
 import type { TFunction } from 'i18next';
 
@@ -16,7 +17,7 @@ function exactAge(t: Translate, years: number): string {
   const isWholeMonths = months > 0.5 && Math.abs(months - Math.round(months)) < 0.07;
   return isWholeMonths || years > 1
     ? t('band.months', { count: Math.round(months) })
-    : t('band.days', { count: Math.round(years * 365.25) });
+    : t('band.days', { count: Math.round(years * DAYS_A_YEAR) });
 }
 
 function ages(t: Translate, { ageMinYears: from, ageMaxYears: to }: Band): string {

@@ -1,16 +1,14 @@
 import { router } from 'expo-router';
-import Info from 'lucide-react-native/icons/info';
 import TestTubes from 'lucide-react-native/icons/test-tubes';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../i18n/use-format';
-import { useLab } from '../../infra/use-lab';
-import { Banner } from '../../ui/banner';
 import { RowsCard } from '../../ui/card';
 import { EmptyState } from '../../ui/empty-state';
 import { ListRow } from '../../ui/list-row';
 import { SectionHeader } from '../../ui/section-header';
 import { useRoom } from '../../ui/use-room';
+import { LabNotice } from '../profile/lab-notice';
 import { categoriesOf, UNCATEGORISED } from './categories';
 import { categoryIcon } from './icons';
 import { PromotionCarousel } from './promotion-carousel';
@@ -44,16 +42,15 @@ interface Props {
 
 export function CatalogueHome({ catalogue, banner }: Props): ReactNode {
   const { t } = useTranslation('catalogue');
-  const format = useFormat();
-  const lab = useLab();
+
   if (catalogue.tests.length === 0) {
     return <EmptyState icon={TestTubes} title={t('empty.title')} message={t('empty.message')} />;
   }
-  const notice = lab && format.pick(lab.notice, lab.noticeEn);
+
   return (
     <>
       {banner}
-      {!!notice && <Banner tone="neutral" icon={Info} message={notice} />}
+      <LabNotice />
       <PromotionCarousel catalogue={catalogue} />
       <SectionHeader title={t('categories')} />
       <Categories tests={catalogue.tests} />

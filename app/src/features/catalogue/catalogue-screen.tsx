@@ -2,11 +2,11 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { OfflineBanner } from '../../ui/offline-banner';
 import { QueryState } from '../../ui/query-state';
+import { ShoppingScreen } from '../cart/shopping-screen';
 import { CityButton } from '../cities/city-button';
 import { CatalogueHome } from './catalogue-home';
 import { SearchBar } from './search-bar';
 import { SearchResults } from './search-results';
-import { ShoppingScreen } from './shopping-screen';
 import { useCatalogue } from './use-catalogue';
 import { useSearchIndex } from './use-search-index';
 

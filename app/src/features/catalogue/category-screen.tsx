@@ -7,11 +7,11 @@ import { List } from '../../ui/list';
 import { OfflineBanner } from '../../ui/offline-banner';
 import { QueryState } from '../../ui/query-state';
 import { SearchField } from '../../ui/search-field';
+import { ShoppingScreen } from '../cart/shopping-screen';
 import { categoryOf, UNCATEGORISED } from './categories';
 import { CorrectionNotice } from './correction-notice';
 import { ListedTest } from './listed-test';
 import { MatchList } from './match-list';
-import { ShoppingScreen } from './shopping-screen';
 import { useCatalogue } from './use-catalogue';
 import { useSearchIndex } from './use-search-index';
 

@@ -6,12 +6,13 @@ import { FlatList, StyleSheet, View } from 'react-native';
 import { EmptyState } from '../../ui/empty-state';
 import { useGutter } from '../../ui/gutter';
 import { space } from '../../ui/theme';
+import { useSettled } from '../../ui/use-settled';
 import { ListedTest } from './listed-test';
 import type { Catalogue } from './use-catalogue';
-import { useHasSettled } from './use-has-settled';
 
 /** What fits above a keyboard. Drawing more for each keystroke would make typing lag. */
 const ROWS_WHILE_TYPING = 4;
+const TYPING_PAUSE_MS = 300;
 
 const NothingFound = memo(function NothingFound(): ReactNode {
   const { t } = useTranslation('catalogue');
@@ -40,7 +41,7 @@ export function MatchList({ catalogue, query, tests, words, header, footer }: Pr
     if (hasScrolled.current) list.current?.scrollToOffset({ offset: 0, animated: false });
   }, [query]);
 
-  const hasSettled = useHasSettled(query);
+  const hasSettled = useSettled(query, TYPING_PAUSE_MS) === query;
   const shown = hasSettled ? tests : tests.slice(0, ROWS_WHILE_TYPING);
   return (
     <FlatList

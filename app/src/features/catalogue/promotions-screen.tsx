@@ -12,8 +12,8 @@ import { List } from '../../ui/list';
 import { OfflineBanner } from '../../ui/offline-banner';
 import { QueryState } from '../../ui/query-state';
 import { space } from '../../ui/theme';
+import { ShoppingScreen } from '../cart/shopping-screen';
 import { PromotionCard } from './promotion-card';
-import { ShoppingScreen } from './shopping-screen';
 import { TestRow } from './test-row';
 import { useCatalogue, type Catalogue } from './use-catalogue';
 

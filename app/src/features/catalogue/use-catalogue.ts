@@ -8,20 +8,14 @@ import {
 import type { ResponseOf } from '@lab/core/api/endpoint';
 import type { Currency } from '@lab/core/api/fields';
 import { dateIn } from '@lab/core/rules/calendar';
-import { discounted } from '@lab/core/rules/money';
-import { discountOn, isActiveOn } from '@lab/core/rules/promotions';
+import { isActiveOn, priceOn, type TestPrice } from '@lab/core/rules/promotions';
 import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useApi } from '../../infra/services';
 import { syncedQuery } from '../../infra/synced-query';
 import { useMe } from '../../infra/use-me';
 
-export interface Price {
-  price: string;
-  /** 0 without a promotion. */
-  discountPercent: number;
-  /** What the patient pays. */
-  amount: string;
+export interface Price extends TestPrice {
   currency: Currency;
 }
 
@@ -58,8 +52,7 @@ function catalogueOf(tests: IndexedTest[], list: PriceList, today: string): Cata
       const price = prices[id];
       if (price === undefined) return undefined;
       const offers = promotions.filter(({ testIds }) => testIds.includes(id));
-      const discountPercent = discountOn(offers, today);
-      return { price, discountPercent, amount: discounted(price, discountPercent), currency };
+      return { ...priceOn(price, offers, today), currency };
     },
   };
 }

@@ -13,8 +13,8 @@ import { QueryState } from '../../ui/query-state';
 import { SearchField } from '../../ui/search-field';
 import { Sheet } from '../../ui/sheet';
 import { Text } from '../../ui/text';
-import { useOrderPages } from '../operator/desk-queries';
-import { useSettled } from '../operator/use-settled';
+import { useSettled } from '../../ui/use-settled';
+import { useDeskPages } from '../operator/desk-queries';
 import { PatientComparison } from './patient-comparison';
 import { useRelease } from './use-release';
 
@@ -24,7 +24,7 @@ function FoundOrders({ q, onChoose }: { q: string; onChoose: (order: Order) => v
   const { t } = useTranslation(['labFeed', 'orders']);
   const api = useApi();
   const format = useFormat();
-  const found = useOrderPages(['assign', q], () =>
+  const found = useDeskPages(['assign', q], () =>
     api.call(listOrders, { query: { q, limit: 20 } }),
   );
   const describe = ({ number, patient, createdAt, timezone, lines }: Order): string =>

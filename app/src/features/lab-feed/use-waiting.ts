@@ -1,21 +1,15 @@
 import { countWaiting, listWaiting, type WaitingItem } from '@lab/core/api/lab-feed';
-import { useInfiniteQuery, useQuery, type UseInfiniteQueryResult } from '@tanstack/react-query';
+import { useQuery, type UseInfiniteQueryResult } from '@tanstack/react-query';
 import { useApi } from '../../infra/services';
-import { LIVE } from '../operator/desk-queries';
+import { LIVE, useDeskPages } from '../operator/desk-queries';
 
 const PAGE_SIZE = 20;
 
 export function useWaiting(): UseInfiniteQueryResult<WaitingItem[]> {
   const api = useApi();
-  return useInfiniteQuery({
-    ...LIVE,
-    queryKey: ['desk', 'waiting'],
-    queryFn: ({ pageParam: cursor }) =>
-      api.call(listWaiting, { query: { cursor, limit: PAGE_SIZE } }),
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: ({ next }) => next,
-    select: ({ pages }) => pages.flatMap(({ items }) => items),
-  });
+  return useDeskPages(['waiting'], (cursor) =>
+    api.call(listWaiting, { query: { cursor, limit: PAGE_SIZE } }),
+  );
 }
 
 /** The badge of the desk's tab, if anything waits. */

@@ -20,7 +20,7 @@ interface Props {
 
 export function OfficeActions({ office, canRoute, inCard }: Props): ReactNode {
   const { t } = useTranslation('offices');
-  const address = useFormat().pick(office.address, office.addressEn);
+  const address = useFormat().address(office);
   const named = (label: string) => ({
     label,
     'aria-label': inCard ? `${label}: ${address}` : undefined,

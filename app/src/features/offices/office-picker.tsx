@@ -1,6 +1,7 @@
 import type { Office } from '@lab/core/api/offices';
 import { findOffices } from '@lab/core/rules/find-offices';
 import { openingStatusAt } from '@lab/core/rules/opening-hours';
+import { foldCase } from '@lab/core/search/alphabets';
 import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../i18n/use-format';
@@ -13,8 +14,6 @@ import { useMinute } from './use-minute';
 import { useOffices } from './use-offices';
 
 type Choice = Office & { distanceMeters: number | null };
-
-const fold = (text: string): string => text.toLowerCase().replaceAll('ё', 'е');
 
 /** The offices of the user's city, nearest first. A search reaches other cities too, after it. */
 export function OfficePicker(props: PickerProps<Office>): ReactNode {
@@ -40,13 +39,13 @@ export function OfficePicker(props: PickerProps<Office>): ReactNode {
   );
 
   function find(offices: readonly Choice[], typed: string): readonly Choice[] {
-    const words = fold(typed)
+    const words = foldCase(typed)
       .split(/[\s,.]+/)
       .filter(Boolean);
     if (words.length === 0) return offices.some(isLocal) ? offices.filter(isLocal) : offices;
     const found = offices.filter(({ name, nameEn, address, addressEn, cityId: itsCity }) => {
       const city = cities.get(itsCity);
-      const text = fold([name, nameEn, address, addressEn, city?.name, city?.nameEn].join(' '));
+      const text = foldCase([name, nameEn, address, addressEn, city?.name, city?.nameEn].join(' '));
       return words.every((word) => text.includes(word));
     });
     return [...found.filter(isLocal), ...found.filter((office) => !isLocal(office))];
@@ -58,7 +57,7 @@ export function OfficePicker(props: PickerProps<Office>): ReactNode {
       .map(format.name)
       .join(' · ');
     return {
-      title: format.pick(office.address, office.addressEn),
+      title: format.address(office),
       subtitle: `${place}\n${statusWords(statusOf(office)).join('')}`,
       value: position && format.distance(office.distanceMeters ?? 0),
     };

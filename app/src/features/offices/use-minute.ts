@@ -1,6 +1,5 @@
+import { MINUTE_MS } from '@lab/core/rules/durations';
 import { useMemo, useSyncExternalStore } from 'react';
-
-const MINUTE_MS = 60_000;
 
 function subscribe(check: () => void): () => void {
   // Timers stop while a phone sleeps, so one set for the next minute would be late on waking.

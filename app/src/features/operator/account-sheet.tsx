@@ -32,11 +32,7 @@ export function AccountSheet({ onClose }: { onClose: () => void }): ReactNode {
           subtitle={spacedPhone(me.phone)}
         />
         {office && (
-          <ListRow
-            icon={MapPin}
-            title={format.name(office)}
-            subtitle={format.pick(office.address, office.addressEn)}
-          />
+          <ListRow icon={MapPin} title={format.name(office)} subtitle={format.address(office)} />
         )}
         <ListRow
           icon={Languages}

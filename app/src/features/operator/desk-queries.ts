@@ -45,20 +45,20 @@ export function useReloadSheet(id: string): () => Promise<EntrySheet> {
 
 export type OrderPages = UseInfiniteQueryResult<Order[]>;
 
-const ordersOf = ({ pages }: InfiniteData<Page<Order>>): Order[] =>
+const itemsOf = <Item>({ pages }: InfiniteData<Page<Item>>): Item[] =>
   pages.flatMap(({ items }) => items);
 
-export function useOrderPages(
+export function useDeskPages<Item>(
   key: readonly unknown[],
-  fetchPage: (cursor: string | undefined) => Promise<Page<Order>>,
-): OrderPages {
+  fetchPage: (cursor: string | undefined) => Promise<Page<Item>>,
+): UseInfiniteQueryResult<Item[]> {
   return useInfiniteQuery({
     ...LIVE,
     queryKey: ['desk', ...key],
     queryFn: ({ pageParam }) => fetchPage(pageParam),
     initialPageParam: undefined as string | undefined,
     getNextPageParam: ({ next }) => next,
-    select: ordersOf,
+    select: itemsOf<Item>,
   });
 }
 

@@ -27,7 +27,7 @@ export function OfficeFilter(): ReactNode {
           hideLabel
           compact
           label={t('queue.office')}
-          text={office ? format.pick(office.address, office.addressEn) : t('queue.allOffices')}
+          text={office ? format.address(office) : t('queue.allOffices')}
           active={!!officeId}
           onPress={() => setOpen(true)}
         />

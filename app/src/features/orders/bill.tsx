@@ -26,7 +26,7 @@ function Entry({ label, sum, color = 'muted' }: { label: string; sum: string; co
 }
 
 /** One test's price, with the full one struck out if it is discounted. */
-export function LinePrice({ price, amount, currency }: Price & { currency: Currency }): ReactNode {
+function LinePrice({ price, amount, currency }: Price & { currency: Currency }): ReactNode {
   const { t } = useTranslation('orders');
   const { money } = useFormat();
   return (

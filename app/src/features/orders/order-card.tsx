@@ -61,7 +61,7 @@ export function OrderCard({ order }: { order: Order }): ReactNode {
               text={`${t('mode.home')} · ${format.date(slotDate)}, ${slotText(slotWindow)}`}
             />
           ) : (
-            <Fact icon={MapPin} text={format.pick(office.address, office.addressEn)} />
+            <Fact icon={MapPin} text={format.address(office)} />
           )}
         </Column>
       </Card>

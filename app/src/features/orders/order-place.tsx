@@ -35,7 +35,7 @@ export function OrderPlace({ order }: { order: Order }): ReactNode {
         ) : (
           <ListRow
             icon={MapPin}
-            title={format.pick(office.address, office.addressEn)}
+            title={format.address(office)}
             subtitle={format.name(office)}
             onPress={
               hasPage ? () => router.push(`/offices/${officeId}`, { withAnchor: true }) : undefined

@@ -9,10 +9,8 @@ import { EmptyState } from '../../ui/empty-state';
 import { List } from '../../ui/list';
 import { OfflineBanner } from '../../ui/offline-banner';
 import { QueryState } from '../../ui/query-state';
-import { Screen } from '../../ui/screen';
 import { SectionHeader } from '../../ui/section-header';
-import { CartBar } from '../cart/cart-bar';
-import { useCart } from '../cart/use-cart';
+import { ShoppingScreen } from '../cart/shopping-screen';
 import { useRecords } from '../records/use-records';
 import { OrderCard } from './order-card';
 
@@ -37,15 +35,9 @@ export function OrdersScreen(): ReactNode {
   const { t } = useTranslation('orders');
   const router = useRouter();
   const records = useRecords();
-  const { testIds } = useCart();
   const entries = useMemo(() => entriesOf(records.data ?? []), [records.data]);
   return (
-    <Screen
-      title={t('title')}
-      scroll={false}
-      footer={testIds.length > 0 && <CartBar />}
-      plainFooter
-    >
+    <ShoppingScreen title={t('title')} scroll={false}>
       <QueryState query={records}>
         {() => (
           <List
@@ -66,6 +58,6 @@ export function OrdersScreen(): ReactNode {
           />
         )}
       </QueryState>
-    </Screen>
+    </ShoppingScreen>
   );
 }

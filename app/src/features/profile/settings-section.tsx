@@ -51,7 +51,7 @@ export function SettingsSection(): ReactNode {
           needsNetwork
           icon={Hospital}
           title={t('profile.office')}
-          subtitle={office ? format.pick(office.address, office.addressEn) : t('profile.noOffice')}
+          subtitle={office ? format.address(office) : t('profile.noOffice')}
           onPress={() => setSheet('office')}
         />
         <ListRow

@@ -12,7 +12,6 @@ export const common = {
   clear: 'Clear',
   done: 'Done',
   save: 'Save',
-  saved: 'Saved',
   signOut: 'Sign out',
   language: 'Language',
   tryAgain: 'Try again',

@@ -15,7 +15,6 @@ export const common: Translation<typeof english> = {
   clear: 'Очистить',
   done: 'Готово',
   save: 'Сохранить',
-  saved: 'Сохранено',
   signOut: 'Выйти',
   language: 'Язык',
   tryAgain: 'Повторить',

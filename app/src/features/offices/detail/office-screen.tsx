@@ -66,7 +66,7 @@ function OfficeDetail({ office }: { office: Office }): ReactNode {
       <MapPreview office={office} />
       <Card>
         <Text selectable variant="heading">
-          {format.pick(office.address, office.addressEn)}
+          {format.address(office)}
         </Text>
         <Text variant="secondary" color="muted">
           {whereabouts.filter(Boolean).join(' · ')}

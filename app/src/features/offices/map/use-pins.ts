@@ -22,8 +22,7 @@ export function usePins(): PinMaker {
   const { t } = useTranslation('offices');
   const format = useFormat();
   return {
-    office: (office, kind = 'office') =>
-      pin(kind, office.id, office, format.pick(office.address, office.addressEn)),
+    office: (office, kind = 'office') => pin(kind, office.id, office, format.address(office)),
     cluster: (id, position, count) => ({
       ...pin('cluster', id, position, t('map.cluster', { count })),
       count,

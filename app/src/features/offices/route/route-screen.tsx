@@ -45,7 +45,7 @@ function RouteMap({ size, office, from, line }: RouteMapProps): ReactNode {
 
 function RouteTo({ office }: { office: Office }): ReactNode {
   const { t } = useTranslation('offices');
-  const address = useFormat().pick(office.address, office.addressEn);
+  const address = useFormat().address(office);
   const location = useLocation();
   const from = location.position;
   const [chosenMode, setMode] = useState<TravelMode>();

@@ -24,7 +24,7 @@ export function OfficeCard({ found, search }: { found: FoundOffice; search: Sear
   const format = useFormat();
   const me = useMe();
   const city = useCity(office.cityId);
-  const address = format.pick(office.address, office.addressEn);
+  const address = format.address(office);
   const distance = distanceMeters !== null && format.distance(distanceMeters);
   const offers = [
     ...format.pick(office.services, office.servicesEn),

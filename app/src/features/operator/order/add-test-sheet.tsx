@@ -17,8 +17,8 @@ import { QueryState } from '../../../ui/query-state';
 import { SearchField } from '../../../ui/search-field';
 import { Sheet } from '../../../ui/sheet';
 import { space } from '../../../ui/theme';
+import { useSettled } from '../../../ui/use-settled';
 import { useDeskChange } from '../desk-queries';
-import { useSettled } from '../use-settled';
 
 const SEARCH_PAUSE_MS = 150;
 

@@ -46,11 +46,7 @@ function Contacts({ order }: { order: Order }): ReactNode {
           subtitle={homeAddress}
         />
       )}
-      <ListRow
-        icon={MapPin}
-        title={format.name(office)}
-        subtitle={format.pick(office.address, office.addressEn)}
-      />
+      <ListRow icon={MapPin} title={format.name(office)} subtitle={format.address(office)} />
     </RowsCard>
   );
 }

@@ -2,9 +2,9 @@ import { listOrders } from '@lab/core/api/orders';
 import { readOrderNumber } from '@lab/core/rules/order-number';
 import { useSnapshot } from 'valtio';
 import { useApi } from '../../../infra/services';
+import { useSettled } from '../../../ui/use-settled';
 import { deskFilters } from '../desk-filters';
-import { useOrderPages, type OrderPages } from '../desk-queries';
-import { useSettled } from '../use-settled';
+import { useDeskPages, type OrderPages } from '../desk-queries';
 
 const SEARCH_PAUSE_MS = 250;
 
@@ -17,7 +17,7 @@ export function useQueue(): OrderPages {
   const api = useApi();
   const { q, status, officeId } = useSnapshot(deskFilters);
   const query = queueQuery({ q: useSettled(q, SEARCH_PAUSE_MS), status, officeId });
-  return useOrderPages(['queue', query], (cursor) =>
+  return useDeskPages(['queue', query], (cursor) =>
     api.call(listOrders, { query: { ...query, cursor } }),
   );
 }

@@ -16,7 +16,7 @@ import { Screen } from '../../../ui/screen';
 import { SectionHeader } from '../../../ui/section-header';
 import { slotText } from '../../orders/slot-text';
 import { deskFilters } from '../desk-filters';
-import { useOrderPages } from '../desk-queries';
+import { useDeskPages } from '../desk-queries';
 import { OfficeFilter } from '../office-filter';
 import { OrderPagesList } from '../order-pages-list';
 import { useDeskToday } from '../use-desk-today';
@@ -29,7 +29,7 @@ export function VisitsScreen(): ReactNode {
   const today = useDeskToday();
   const [date = today, setDate] = useState<string>();
   const { officeId } = useSnapshot(deskFilters);
-  const visits = useOrderPages(['visits', date, officeId], (cursor) =>
+  const visits = useDeskPages(['visits', date, officeId], (cursor) =>
     api.call(listHomeVisits, { query: { date, officeId, cursor } }),
   );
   const day = (label: string, value: string): ReactNode => (

@@ -1,6 +1,7 @@
 import type { Result } from '@lab/core/api/results';
+import { DAY_MS, DAYS_A_YEAR } from '@lab/core/rules/durations';
 
-const YEAR_MS = 365.25 * 24 * 60 * 60 * 1000;
+const YEAR_MS = DAYS_A_YEAR * DAY_MS;
 const LENGTHS = { year: YEAR_MS, twoYears: 2 * YEAR_MS, all: Infinity };
 
 export type Period = keyof typeof LENGTHS;

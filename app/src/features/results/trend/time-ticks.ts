@@ -1,9 +1,10 @@
+import { DAY_MS } from '@lab/core/rules/durations';
+
 export interface TimeTicks {
   unit: 'hour' | 'day' | 'month' | 'year';
   times: number[];
 }
 
-const DAY_MS = 24 * 60 * 60 * 1000;
 const MONTH_STEPS = [1, 2, 3, 6, 12, 24, 60, 120];
 
 function monthOf(time: number): number {

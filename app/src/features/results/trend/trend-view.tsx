@@ -1,4 +1,5 @@
 import type { Report, Result } from '@lab/core/api/results';
+import { DAY_MS } from '@lab/core/rules/durations';
 import type { Trend } from '@lab/core/rules/result-history';
 import Info from 'lucide-react-native/icons/info';
 import Ruler from 'lucide-react-native/icons/ruler';
@@ -21,8 +22,6 @@ import { hasOneRange } from './chart-layout';
 import { PERIODS, within, type Period } from './periods';
 import { TrendCard } from './trend-card';
 import { TableHead, TableRow } from './trend-table';
-
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 type TableLine = Result | 'head';
 
