@@ -48,12 +48,24 @@ function byNumberOrPhone(typed: string, search: Search) {
   return newest(search);
 }
 
+function withNames(db: Database, { orders, limitedTo: { status } }: Search): Knex.QueryBuilder {
+  // Few orders have these statuses. This lets their index be read side by side with the name's.
+  if (status && status !== 'completed') {
+    return orders
+      .join('orderNameWords as named', 'named.orderId', 'orders.id')
+      .whereRaw('named.created_at = orders.created_at');
+  }
+  // Given a plain join, PostgreSQL may choose to read all of an office's orders for each word.
+  const order = orders.whereRaw('orders.id = named.order_id').select('id', 'createdAt').limit(1);
+  return db('orderNameWords as named').crossJoin(db.raw('lateral ? as orders', [order]));
+}
+
 /**
  * Steps through the distinct words that begin as typed, and takes the newest orders of each. The
  * work depends on how many such words there are, not on how many orders bear them.
  */
 async function byName(db: Database, typed: string, search: Search) {
-  const { officeId, status } = search.limitedTo;
+  const { officeId } = search.limitedTo;
   const [first, ...others] = await db
     .from(db.raw('unnest(name_words(?)) as word', [typed]))
     .pluck<string[]>('word');
@@ -66,14 +78,8 @@ async function byName(db: Database, typed: string, search: Search) {
     .limit(1)
     .select('named.word');
 
-  search.orders
-    .join('orderNameWords as named', 'named.orderId', 'orders.id')
-    .whereRaw('named.word = words.word')
-    .where(inOffice);
-  // Few orders have these statuses. This lets their index be read side by side with the name's.
-  if (status && status !== 'completed')
-    search.orders.whereRaw('named.created_at = orders.created_at');
-  for (const other of others) search.orders.whereRaw('strpos(all_words, ?) > 0', [` ${other}`]);
+  const orders = withNames(db, search).whereRaw('named.word = words.word').where(inOffice);
+  for (const other of others) orders.whereRaw('strpos(all_words, ?) > 0', [` ${other}`]);
   const { rows } = await db.raw<{ rows: { id: string }[] }>(
     `with recursive words (word) as (
        select ? union all select ? from words where words.word is not null)
@@ -82,7 +88,7 @@ async function byName(db: Database, typed: string, search: Search) {
     [
       nextWord.clone().where('named.word', '>=', first),
       nextWord.clone().whereRaw('named.word > words.word'),
-      newest(search, ['named.createdAt', 'named.orderId']),
+      newest({ ...search, orders }, ['named.createdAt', 'named.orderId']),
       search.count,
     ],
   );
