@@ -173,7 +173,7 @@ test("the office picker lists the city's offices nearest first, with whether the
   const page = await open('/profile', NEAR_KHIMKI);
   await setClock(page, '2027-03-05T09:00');
   await tap(page, /^My office/);
-  await see(page, '16 km');
+  await see(page.getByRole('dialog'), '16 km');
   expect(await namesFromTop(page.getByRole('dialog').getByRole('radio'))).toEqual([
     expect.stringMatching(/Forest St.*opens at 10:00/s),
     expect.stringMatching(/Садовая.*Open until 19:00/s),

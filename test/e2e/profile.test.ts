@@ -96,7 +96,7 @@ test('signing out ends the other sessions, or this one with all that the tab hel
   await tap(page, 'Sign out');
   await see(page, 'Get code');
   await eventually(() => patient.get('/me').expect(401));
-  expect(await storedInTab(page)).toEqual([]);
+  await eventually(async () => expect(await storedInTab(page)).toEqual([]));
 });
 
 test('deleting the account says what the lab keeps, and needs the network', async () => {
@@ -112,7 +112,7 @@ test('deleting the account says what the lab keeps, and needs the network', asyn
   await tap(page, 'Delete');
   await see(page, 'Your account is deleted');
   expect(await lab.db('users').where({ id: patient.user.id })).toEqual([]);
-  expect(await storedInTab(page)).toEqual([]);
+  await eventually(async () => expect(await storedInTab(page)).toEqual([]));
 });
 
 test("a patient can't open the desk, nor an operator a patient's screens", async () => {

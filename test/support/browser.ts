@@ -98,6 +98,12 @@ export const tap = (page, name, role = 'button') =>
 /** What axe finds against WCAG 2.2 AA on the screen as it stands. */
 export async function accessProblems(page) {
   await page.evaluate(await readFile(require.resolve('axe-core/axe.min.js'), 'utf8'));
+  // What is still fading in has neither its contrast nor, in a dialog, its role.
+  await page.waitForFunction(() =>
+    document
+      .getAnimations()
+      .every((each) => each.playState !== 'running' || each.effect.getTiming().iterations > 1),
+  );
   const { violations } = await page.evaluate(
     (runOnly) => globalThis.axe.run({ runOnly }),
     ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'],
