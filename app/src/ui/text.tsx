@@ -31,7 +31,7 @@ export function Text({
       style={[
         styles.base,
         // Inter's tabular figures come with a hyphen as wide as a digit, which tears words apart.
-        !(typeof rest.children === 'string' && rest.children.includes('-')) && styles.tabular,
+        typeof rest.children === 'string' && !rest.children.includes('-') && styles.tabular,
         styles[variant],
         strong && styles.strong,
         grow && styles.grow,
