@@ -6,13 +6,13 @@ import type { z } from 'zod';
 import { useMe, useUpdateMe } from '../../infra/use-me';
 import { useAppForm } from '../../ui/form';
 import { Text } from '../../ui/text';
-import { EMAIL_INPUT } from '../../ui/text-field';
 import {
   IDENTITY_FIELDS,
   identityDraft,
   IdentityFields,
   IdentitySaveError,
 } from '../people/identity-fields';
+import { OwnEmailField } from './own-email-field';
 
 const personalForm = identity.extend({ email: optionalEmail });
 
@@ -42,16 +42,7 @@ export function PersonalDataSheet({ onClose }: { onClose: () => void }): ReactNo
           {t('identity.editNote')}
         </Text>
         <IdentityFields own form={form} fields={IDENTITY_FIELDS} saveError={save.error} />
-        <form.AppField name="email">
-          {(field) => (
-            <field.Text
-              {...EMAIL_INPUT}
-              label={t('profile.email')}
-              hint={t('profile.optional')}
-              autoComplete="email"
-            />
-          )}
-        </form.AppField>
+        <OwnEmailField form={form} fields={{ email: 'email' }} />
       </form.Sheet>
     </form.AppForm>
   );

@@ -8,7 +8,6 @@ import { useMe, useRefreshedMe, useUpdateMe } from '../../infra/use-me';
 import { Button } from '../../ui/button';
 import { useAppForm } from '../../ui/form';
 import { Screen } from '../../ui/screen';
-import { EMAIL_INPUT } from '../../ui/text-field';
 import { CityField } from '../cities/city-field';
 import {
   IDENTITY_FIELDS,
@@ -17,6 +16,7 @@ import {
   IdentitySaveError,
 } from '../people/identity-fields';
 import { useSignOut } from '../sign-in/use-sign-out';
+import { OwnEmailField } from './own-email-field';
 
 const setupForm = identity.extend({ cityId: catalogueId, email: optionalEmail });
 
@@ -51,16 +51,7 @@ export function ProfileSetupScreen(): ReactNode {
     >
       <IdentityFields own form={form} fields={IDENTITY_FIELDS} saveError={save.error} />
       <form.AppField name="cityId">{() => <CityField />}</form.AppField>
-      <form.AppField name="email">
-        {(field) => (
-          <field.Text
-            {...EMAIL_INPUT}
-            label={t('profile.email')}
-            hint={t('profile.optional')}
-            autoComplete="email"
-          />
-        )}
-      </form.AppField>
+      <OwnEmailField form={form} fields={{ email: 'email' }} />
     </Screen>
   );
 }
