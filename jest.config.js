@@ -6,7 +6,8 @@ export default {
   testTimeout: 120_000,
   // More files at once would use up PostgreSQL's default of 100 connections.
   maxWorkers: Math.min(4, availableParallelism()),
-  workerIdleMemoryLimit: '1500MB',
+  // Jest gives a worker 500 ms to exit, and freeing the heap that phone tests leave can take longer.
+  workerIdleMemoryLimit: '300MB',
   globalSetup: './test/support/begin-run.js',
   globalTeardown: './test/support/end-run.js',
   projects: [

@@ -1,29 +1,11 @@
-import { execFile } from 'node:child_process';
 import { readFile } from 'node:fs/promises';
-import path from 'node:path';
-import { promisify } from 'node:util';
 import { chromium } from 'playwright-core';
 import { chromiumOptions } from './chromium';
 import { oncePerRun } from './database';
+import { exportApp } from './export-app';
 
 /** The production web build, made once per run: `useLab({ webApp })`. */
-export const webApp = () =>
-  oncePerRun('web-app', (folder) =>
-    promisify(execFile)(
-      process.execPath,
-      [require.resolve('expo/bin/cli'), 'export', '--platform', 'web', '--output-dir', folder],
-      {
-        cwd: path.join(__dirname, '../../app'),
-        env: {
-          ...process.env,
-          NODE_ENV: 'production',
-          JEST_WORKER_ID: undefined,
-          EXPO_OFFLINE: '1',
-          EXPO_NO_TELEMETRY: '1',
-        },
-      },
-    ),
-  );
+export const webApp = () => oncePerRun('web-app', (folder) => exportApp('web', folder));
 
 /** Runs in the page: leaves what a sign-in would, once, so that a sign-out outlasts a reload. */
 function seedSession({ token, user }) {
@@ -94,6 +76,28 @@ export const see = (page, text) => page.getByText(text).filter({ visible: true }
 /** Taps the control with exactly this accessible name, or one that matches a pattern. */
 export const tap = (page, name, role = 'button') =>
   page.getByRole(role, { name, exact: true }).last().click();
+
+/** Waits until the page has had a whole answer from each of these endpoints. */
+export const downloaded = (page, ...endpoints) =>
+  page.waitForFunction(
+    (paths) => {
+      const answered = performance.getEntriesByType('resource').map(({ name }) => new URL(name));
+      return paths.every((path) => answered.some(({ pathname }) => pathname === path));
+    },
+    endpoints.map(({ path }) => path),
+  );
+
+/** Waits out a refresh under way, which the next screen would join instead of starting its own. */
+export async function refreshed(page) {
+  for (let last; ;) {
+    // On the page's own timers, and longer than the app waits for a frame before it asks.
+    await page.evaluate(() => new Promise((resume) => setTimeout(resume, 200)));
+    const requests = await page.requests();
+    if (requests.at(-1) === last) return;
+    last = requests.at(-1);
+    await Promise.all(requests.map((request) => request.response()));
+  }
+}
 
 /** What axe finds against WCAG 2.2 AA on the screen as it stands. */
 export async function accessProblems(page) {

@@ -22,8 +22,8 @@ export function useLabFeed(lab) {
         results,
         shown: async () => (await results()).map(({ display }) => display),
         read: () => ok(owner.get(`/orders/${order.id}`)),
-        message: (rows, more, patient) =>
-          oru({ ...order.patient, ...patient }, [obr(order, tests[0], more), ...rows]),
+        message: (rows, more, patient, header) =>
+          oru({ ...order.patient, ...patient }, [obr(order, tests[0], more), ...rows], header),
       };
     },
   };

@@ -39,7 +39,8 @@ export function useLab({ content = 'empty', settings = {}, services = {}, webApp
       return { ...server, url: `http://127.0.0.1:${server.port}` };
     },
 
-    newPhone: () => `+7916${String(++phones).padStart(7, '0')}`,
+    // With no run of zeros: a search for a leaked number would find it in 0.003916000000565.
+    newPhone: () => `+7916${3_570_000 + ++phones}`,
     lastCode: (phone) => lab.inbox.codes.findLast((each) => each.phone === phone).code,
 
     async signIn(phone = lab.newPhone()) {
@@ -65,10 +66,20 @@ export function useLab({ content = 'empty', settings = {}, services = {}, webApp
     },
 
     /** Waits until every push that is due has gone out. */
-    jobsDone: () =>
-      eventually(async () =>
-        expect(await lab.db('graphile_worker.jobs').whereRaw('run_at <= now()')).toEqual([]),
-      ),
+    async jobsDone() {
+      // `now()` is from before the query looks, and would miss a retry that was queued in between.
+      const due = lab.db('graphile_worker.jobs').whereRaw('run_at <= clock_timestamp()');
+      await eventually(async () => expect(await due).toEqual([]));
+    },
+
+    /** Waits until a query waits for a table that the test has locked. */
+    async blockedAt(table) {
+      const waiting = lab
+        .db('pgLocks')
+        .join('pgDatabase', 'pgDatabase.oid', 'database')
+        .whereRaw('not granted and datname = current_database() and relation = ?::regclass', table);
+      await eventually(async () => expect(await waiting).toHaveLength(1));
+    },
   };
 
   beforeAll(async () => {

@@ -138,6 +138,7 @@ export function usePhone(labOptions) {
       device.network = state;
       return happen('network');
     },
+    openLink: (url) => happen('url', { url }),
     openSwitcher: () => happen('app-change', 'inactive'),
     leave: () => happen('app-change', 'background'),
     comeBack: () => happen('app-change', 'active'),

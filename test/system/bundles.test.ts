@@ -1,7 +1,8 @@
 import { readdir, readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { oncePerRun } from '../support/database';
-import { build, root, run } from './production-lab';
+import { exportApp } from '../support/export-app';
+import { build, root } from './production-lab';
 
 async function readAll(folder, ending) {
   const names = (await readdir(folder, { recursive: true })).filter((name) =>
@@ -22,27 +23,7 @@ test.each(['ios', 'android', 'web'])(
   'the %s bundle is made of app and core alone',
   async (platform) => {
     const folder = await oncePerRun(platform, (output) =>
-      run(
-        'npm',
-        [
-          'exec',
-          '-w',
-          'app',
-          '--',
-          'expo',
-          'export',
-          '-p',
-          platform,
-          '--source-maps',
-          '--output-dir',
-          output,
-        ],
-        {
-          EXPO_OFFLINE: '1',
-          EXPO_NO_TELEMETRY: '1',
-          ...(platform !== 'web' && { EXPO_PUBLIC_API_URL: 'https://lab.example' }),
-        },
-      ),
+      exportApp(platform, output, '--source-maps'),
     );
     const sources = (await readAll(folder, '.map')).flatMap((map) => JSON.parse(map).sources);
     const files = sources

@@ -13,9 +13,6 @@ const MOST_ORDERS_EACH = 90;
 
 const lab = useProductionLab();
 
-const start = () =>
-  lab.start({ REQUESTS_PER_MINUTE: '1000000' }, [process.execPath, 'server/dist/main.js']);
-
 const cutConnections = () =>
   onServer((db) =>
     db.raw(
@@ -26,7 +23,7 @@ const cutConnections = () =>
   );
 
 test('20 kills and cut connections lose and double nothing, and every push goes out', async () => {
-  let server = await start();
+  let server = await lab.start();
   const { operator, office, ferritin } = await lab.cast(server);
   const patients = [];
   for (let index = 0; index < PATIENTS; index++) {
@@ -77,7 +74,7 @@ test('20 kills and cut connections lose and double nothing, and every push goes 
       await sleep(kill * 3);
       server.child.kill('SIGKILL');
       expect(await server.exited).toEqual([null, 'SIGKILL']);
-      server = await start();
+      server = await lab.start();
     }
   } finally {
     killing = false;
@@ -98,7 +95,9 @@ test('20 kills and cut connections lose and double nothing, and every push goes 
   }
   await eventually(
     () =>
-      expect(new Set(lab.pushes().map(({ body }) => body.orderId))).toEqual(new Set(published())),
+      expect(new Set(lab.outside.receivedPushes.map(({ body }) => body.orderId))).toEqual(
+        new Set(published()),
+      ),
     restartedAt + 120_000 - Date.now(),
   );
 });

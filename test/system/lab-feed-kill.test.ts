@@ -1,36 +1,25 @@
-import { spawn } from 'node:child_process';
-import { once } from 'node:events';
-import { client } from '../support/client';
 import { eventually } from '../support/eventually';
 import { frame, obx, overMllp } from '../support/hl7';
 import { useLab } from '../support/lab';
 import { useLabFeed } from '../support/lab-feed';
-import { startMailServer } from '../support/mail-server';
+import { startOutsideServices } from '../support/outside-services';
+import { startProductionServer } from '../support/production-server';
 import { reportOf } from '../support/results';
-import { freePort } from './free-port';
-import { requiredSettings, root, shellEnvironment } from './production-lab';
 
 const lab = useLab();
 const feed = useLabFeed(lab);
-let doomed, mllpPort, mail;
+let doomed, outside;
 
 beforeAll(async () => {
-  const port = await freePort();
-  [mllpPort, mail] = [await freePort(), await startMailServer()];
-  doomed = spawn(process.execPath, ['--import', 'tsx', 'server/src/main.ts'], {
-    cwd: root,
-    stdio: ['ignore', 'ignore', 'inherit'],
-    env: shellEnvironment({
-      ...requiredSettings(lab.databaseUrl, mail),
-      PORT: port,
-      MLLP_PORT: mllpPort,
-    }),
-  });
-  await eventually(() => client(`http://127.0.0.1:${port}`).get('/health').expect(200), 90_000);
+  outside = await startOutsideServices();
+  doomed = await startProductionServer(
+    { ...outside.settings, DATABASE_URL: lab.databaseUrl, MLLP_PORT: '0' },
+    'exec node --import tsx server/src/main.ts',
+  );
 });
-afterAll(() => {
-  doomed.kill('SIGKILL');
-  return mail.stop();
+afterAll(async () => {
+  await doomed.stop();
+  await outside.stop();
 });
 
 test('another instance finishes the message that a killed one was publishing', async () => {
@@ -41,11 +30,10 @@ test('another instance finishes the message that a killed one was publishing', a
   // Stops the message at its last write, after its results.
   await lab.db.transaction(async (trx) => {
     await trx.raw('lock table lab_order_memory in share mode');
-    const answers = overMllp({ server: { mllpPort } }, [frame(message)]).catch(() => []);
-    const blocked = `not granted and relation = 'lab_order_memory'::regclass`;
-    await eventually(async () => expect(await lab.db('pgLocks').whereRaw(blocked)).toHaveLength(1));
-    doomed.kill('SIGKILL');
-    await once(doomed, 'exit');
+    const answers = overMllp({ server: doomed }, [frame(message)]).catch(() => []);
+    await lab.blockedAt('lab_order_memory');
+    doomed.child.kill('SIGKILL');
+    await doomed.exited;
     expect([await answers, await order.shown()]).toEqual([[], []]);
   });
 

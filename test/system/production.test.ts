@@ -1,11 +1,10 @@
 import { see, useBrowser } from '../support/browser';
 import { client, ok } from '../support/client';
-import { createDatabase } from '../support/database';
+import { createDatabase, oncePerRun } from '../support/database';
 import { eventually } from '../support/eventually';
 import { advance, atOffice } from '../support/orders';
 import { pdfText } from '../support/pdf-text';
 import { currentResults, publishValues, reportOf } from '../support/results';
-import { freePort } from './free-port';
 import { run, useProductionLab } from './production-lab';
 
 const lab = useProductionLab();
@@ -27,10 +26,10 @@ test('the main job runs on the production build', async () => {
   const order = await publishedOrder(cast);
 
   const aps = { alert: { body: `Results ready for order #${order.number}` } };
-  await eventually(() => expect(lab.pushes()).toMatchObject([{ aps }]));
+  await eventually(() => expect(lab.outside.receivedPushes).toMatchObject([{ aps }]));
   expect(await currentResults(patient, order)).toMatchObject([{ display: '7.50', flag: 'low' }]);
   await ok(patient.post(`/results/${order.id}/email`, { email: 'doctor@clinic.example' }));
-  const { recipients, attachments } = lab.mail.mails.at(-1);
+  const { recipients, attachments } = lab.outside.mails.at(-1);
   expect(recipients).toEqual(['doctor@clinic.example']);
   expect(await pdfText(attachments[0].content)).toMatch(/Лаборатория «Ока».*7\.50/s);
 
@@ -42,17 +41,20 @@ test('the main job runs on the production build', async () => {
 });
 
 test('it has no inbox, keeps its metrics apart, says what is off, and stops on SIGTERM', async () => {
-  const METRICS_PORT = await freePort();
-  const { url, child, exited, log } = await lab.start({ METRICS_PORT });
+  const { url, child, exited, log } = await lab.start(
+    { METRICS_PORT: '0' },
+    'exec npm start --silent',
+  );
+  const [{ metricsPort, off }] = await log();
   await client(url).get('/dev/inbox.json').expect(404);
   await client(url).get('/metrics').expect(404);
-  await client(`http://127.0.0.1:${METRICS_PORT}`)
+  await client(`http://127.0.0.1:${metricsPort}`)
     .get('/metrics')
     .expect(200, /http_request_duration/);
-  expect(log[0].off).toEqual(expect.arrayContaining(['FCM', 'Sentry']));
+  expect(off).toEqual(expect.arrayContaining(['FCM', 'Sentry']));
   child.kill('SIGTERM');
   expect(await exited).toEqual([0, null]);
-  expect(log.at(-1).msg).toBe('stopped');
+  expect((await log()).at(-1).msg).toBe('stopped');
 });
 
 test('a dump restored into a new database gives the same reports', async () => {
@@ -61,9 +63,16 @@ test('a dump restored into a new database gives the same reports', async () => {
   const correction = [[cast.ferritin.analytes[0], '<5']];
   await ok(publishValues(cast.operator, order, correction, { reason: 'Повторное измерение' }));
 
-  const [dump, restored] = [`${lab.folder}/lab.dump`, await createDatabase('blank')];
-  await run('pg_dump', ['--format=custom', `--file=${dump}`, lab.databaseUrl]);
-  await run('pg_restore', ['--no-owner', '--exit-on-error', `--dbname=${restored}`, dump]);
+  const dump = await oncePerRun('dump', (folder) =>
+    run('pg_dump', ['--format=custom', `--file=${folder}/lab.dump`, lab.databaseUrl]),
+  );
+  const restored = await createDatabase('blank');
+  await run('pg_restore', [
+    '--no-owner',
+    '--exit-on-error',
+    `--dbname=${restored}`,
+    `${dump}/lab.dump`,
+  ]);
 
   const copy = await lab.start({ DATABASE_URL: restored });
   const everything = async (patient) => [

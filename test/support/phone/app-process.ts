@@ -82,6 +82,7 @@ export function startApp({ address, ...settings }) {
   const testing = jest.requireActual('@testing-library/react-native');
   const { AppState, Linking } = jest.requireActual('react-native');
   AppState.addEventListener.mockImplementation((event, handle) => listen(`app-${event}`, handle));
+  Linking.addEventListener.mockImplementation(listen);
   Linking.openURL.mockImplementation(async (url) => device.openedLinks.push(url));
 
   const runtime = openRuntime();

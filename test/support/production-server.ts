@@ -1,7 +1,7 @@
-import { execFile, spawn } from 'node:child_process';
+import { execFile, spawn, type ChildProcess } from 'node:child_process';
 import { randomBytes } from 'node:crypto';
 import { once } from 'node:events';
-import { mkdir, mkdtemp, open, rm } from 'node:fs/promises';
+import { mkdtemp, open, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
@@ -16,6 +16,11 @@ const AUTH_SECRET = randomBytes(32).toString('hex');
 
 export interface ProductionServer {
   url: string;
+  mllpPort?: number;
+  child: ChildProcess;
+  /** Its exit code and signal. */
+  exited: Promise<unknown[]>;
+  log: () => Promise<LogLine[]>;
   /** Its resident memory. */
   megabytes: () => Promise<number>;
   /** The warnings and errors in its log. */
@@ -27,12 +32,8 @@ interface LogLine {
   level: number;
   msg: string;
   port?: number;
-}
-
-/** Leaves out the app's web build, which takes minutes. */
-export async function buildServer(): Promise<void> {
-  await mkdir(serverFile('../app/dist'), { recursive: true });
-  await run(process.execPath, ['--import=tsx', serverFile('build.ts')]);
+  mllpPort?: number;
+  metricsPort?: number;
 }
 
 async function linesOf(file: string, wanted: (line: LogLine) => boolean): Promise<LogLine[]> {
@@ -48,21 +49,20 @@ async function linesOf(file: string, wanted: (line: LogLine) => boolean): Promis
 // Nothing else is inherited: the shell may hold a real Sentry's or FCM's settings.
 const inherited = Object.entries(process.env).filter(([name]) => /^(PG|HOME$|PATH$)/.test(name));
 
+/** `settings` name the database and the senders. */
 export async function startProductionServer(
-  databaseUrl: string,
-  senders: Record<string, string>,
+  settings: Record<string, string>,
+  command = project.scripts.start,
 ): Promise<ProductionServer> {
-  const folder = await mkdtemp(path.join(tmpdir(), 'lab-bench-'));
+  const folder = await mkdtemp(path.join(tmpdir(), 'lab-server-'));
   const logFile = path.join(folder, 'server.log');
   const log = await open(logFile, 'w');
-  const child = spawn(project.scripts.start, {
+  const child = spawn(command, {
     shell: true,
     cwd: serverFile('..'),
     stdio: ['ignore', log.fd, 'inherit'],
     env: {
       ...Object.fromEntries(inherited),
-      ...senders,
-      DATABASE_URL: databaseUrl,
       HOST: '127.0.0.1',
       PORT: '0',
       AUTH_SECRET,
@@ -72,6 +72,7 @@ export async function startProductionServer(
       // Every caller has the same address. The limits still count.
       REQUESTS_PER_MINUTE: '1000000000',
       CODES_PER_ADDRESS_HOUR: '1000000000',
+      ...settings,
     },
   });
   const exited = once(child, 'exit');
@@ -89,6 +90,10 @@ export async function startProductionServer(
     if (!listening) continue;
     return {
       url: `http://127.0.0.1:${listening.port}`,
+      mllpPort: listening.mllpPort,
+      child,
+      exited,
+      log: () => linesOf(logFile, () => true),
       megabytes: async () =>
         Number((await run('ps', ['-o', 'rss=', '-p', String(child.pid)])).stdout) / 1024,
       complaints: () => linesOf(logFile, ({ level }) => level >= WARNING_LEVEL),
