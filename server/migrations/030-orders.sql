@@ -96,40 +96,54 @@ create table order_keys (
   primary key (user_id, key)
 );
 
--- The letters are spelt out because lower() folds only ASCII in a database with the C locale.
+-- The first eight words. The letters are spelt out because lower() folds only ASCII in a database
+-- with the C locale.
 create function name_words(name text) returns text[] language sql immutable strict parallel safe as $$
-  select array_remove(regexp_split_to_array(translate(
+  select (array_remove(regexp_split_to_array(translate(
     lower(name collate "C"),
     'ЁёАБВГДЕЖЗИЙКЛМНОПРСТУФХЦЧШЩЪЫЬЭЮЯӘҒҚҢӨҰҮҺІЎЇЄҐÁÄÇÉĞÍÑÓÖŞÚÜŪԱԲԳԴԵԶԷԸԹԺԻԼԽԾԿՀՁՂՃՄՅՆՇՈՉՊՋՌՍՎՏՐՑՒՓՔՕՖ',
     'ееабвгдежзийклмнопрстуфхцчшщъыьэюяәғқңөұүһіўїєґáäçéğíñóöşúüūաբգդեզէըթժիլխծկհձղճմյնշոչպջռսվտրցւփքօֆ'
-  ), '[ .,-]+'), '')
+  ), '[ .,-]+'), ''))[:8]
 $$;
 
 -- Each word of each patient's name, since people write the surname first or last.
 create table order_name_words (
   order_id uuid not null references orders,
-  word text collate "C" not null,
-  -- The whole name, with a space before each word.
-  all_words text not null,
   office_id bigint not null,
   created_at timestamptz not null,
-  -- With the whole name in both indexes, namesakes are passed over without reading the table.
-  primary key (word, created_at, order_id) include (all_words)
+  word text collate "C" not null,
+  -- A word has one row alone, with '' here, and one with the first three letters of each other
+  -- word. Those lead to one «Иванов Олег» among a network's Ивановы.
+  beside text collate "C" not null,
+  -- Each after a space. With these in both indexes, namesakes are passed over without the table.
+  other_words text not null,
+  primary key (word, beside, created_at, order_id) include (other_words)
 );
-create index on order_name_words (office_id, word, created_at, order_id) include (all_words);
--- Plans for the commonest surname. For an average one, it would sort all the orders that bear it.
-alter table order_name_words alter word set (n_distinct = 100);
+create index on order_name_words (office_id, word, created_at, order_id) include (other_words)
+  where beside = '';
+-- Plans for the commonest name. For an average one, it would sort all the orders that bear it.
+alter table order_name_words
+  alter word set (n_distinct = 100), alter beside set (n_distinct = 10);
+
+create function name_pairs(name text) returns table (word text, beside text, other_words text)
+language sql immutable rows 9 as $$
+  select distinct on (word, beside) word, beside, ' ' || array_to_string(others, ' ')
+  from name_words(name) as words,
+    unnest(words) with ordinality as each_word (word, place),
+    array_cat(words[:place - 1], words[place + 1:]) as others,
+    unnest(others || ''::text) as other,
+    left(other, 3) as beside
+$$;
 
 create function index_order_name() returns trigger language plpgsql as $$
 begin
   if tg_op = 'UPDATE' then
-    delete from order_name_words
-    where word = any (name_words(old.patient_name))
-      and created_at = old.created_at and order_id = old.id;
+    delete from order_name_words using name_pairs(old.patient_name) as pair
+    where (order_name_words.word, order_name_words.beside, created_at, order_id)
+      = (pair.word, pair.beside, old.created_at, old.id);
   end if;
-  insert into order_name_words (order_id, word, all_words, office_id, created_at)
-  select distinct new.id, word, ' ' || array_to_string(words, ' '), new.office_id, new.created_at
-  from name_words(new.patient_name) as words, unnest(words) as word;
+  insert into order_name_words
+  select new.id, new.office_id, new.created_at, * from name_pairs(new.patient_name);
   return null;
 end $$;
 create trigger index_name after insert or update of patient_name, office_id, created_at on orders

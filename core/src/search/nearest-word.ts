@@ -4,7 +4,6 @@ import { stem } from './stem';
 interface Candidate {
   text: string;
   stem: string;
-  letters: number;
   tests: readonly unknown[];
 }
 
@@ -21,10 +20,10 @@ export function lettersOf(text: string, length = text.length): number {
   return letters;
 }
 
-function countBits(bits: number): number {
-  let count = 0;
-  for (let rest = bits; rest; rest &= rest - 1) count++;
-  return count;
+/** Counts no further than three. */
+export function countBits(bits: number): number {
+  const butOne = bits & (bits - 1);
+  return butOne & (butOne - 1) ? 3 : butOne ? 2 : bits ? 1 : 0;
 }
 
 /** Nothing for abbreviations: one letter is all that tells АЛТ from АСТ. */
@@ -37,30 +36,37 @@ function allowedSlips({ length }: string): number {
 }
 
 /** Of equally near words, the one closest in length wins, and then the commonest. */
-export function nearestWord(typed: string, words: readonly Candidate[]): string | undefined {
+export function nearestWord(
+  typed: string,
+  withLettersOf: (text: string, mayLack: number) => Candidate[],
+): string | undefined {
   const limit = allowedSlips(typed);
   if (limit === 0) return undefined;
   const typedStem = stem(typed);
   const start = typedStem.length >= MIN_COMPARED_STEM ? typedStem : typed;
-  const [needed, allowed] = [lettersOf(start), lettersOf(typed)];
+  const allowed = lettersOf(typed);
   const strangeLetters = Math.min(2, limit * 2);
   const alphabet = typed.charCodeAt(0) >> 8;
 
-  let best: { text: string; cost: number } | undefined;
-  for (const word of words) {
-    // These three cheap checks spare nearly every word the costly one.
-    if (countBits(needed & ~word.letters) > strangeLetters) continue;
-    const { text } = word;
-    if (text.charCodeAt(0) >> 8 !== alphabet || text.length < start.length - 2 * limit) continue;
-    if (countBits(lettersOf(text, start.length) & ~allowed) > strangeLetters) continue;
+  function nearestOf(words: Candidate[]): string | undefined {
+    let best: { text: string; cost: number } | undefined;
+    for (const { text, stem, tests } of words) {
+      // These cheap checks spare most words the costly one.
+      if (text.charCodeAt(0) >> 8 !== alphabet || text.length < start.length - 2 * limit) continue;
+      if (countBits(lettersOf(text, start.length) & ~allowed) > strangeLetters) continue;
 
-    const distance = Math.min(
-      spellingDistance(typed, text, limit),
-      start === typed ? Infinity : spellingDistance(start, word.stem, limit) + OTHER_ENDING,
-    );
-    const slips = distance + (text[0] === typed[0] ? 0 : OTHER_INITIAL);
-    const cost = slips + Math.abs(text.length - typed.length) / 50 + 0.2 / (2 + word.tests.length);
-    if (slips <= limit && (!best || cost < best.cost)) best = { text, cost };
+      const distance = Math.min(
+        spellingDistance(typed, text, limit),
+        start === typed ? Infinity : spellingDistance(start, stem, limit) + OTHER_ENDING,
+      );
+      const slips = distance + (text[0] === typed[0] ? 0 : OTHER_INITIAL);
+      const cost = slips + Math.abs(text.length - typed.length) / 50 + 0.2 / (2 + tests.length);
+      if (slips <= limit && (!best || cost < best.cost)) best = { text, cost };
+    }
+    return best?.text;
   }
-  return best?.text;
+
+  // People seldom miss the first letter.
+  const words = withLettersOf(start, strangeLetters);
+  return nearestOf(words.filter(({ text }) => text[0] === typed[0])) ?? nearestOf(words);
 }

@@ -20,14 +20,14 @@ const EXACT_CODE = 100;
 const EXACT_NAME = 10;
 const START_OF_CODE = 0.5;
 
-function scoreCodes({ codes }: TestIndex, query: string, scores: Map<number, number>): void {
+function scoreCodes({ byCode }: TestIndex, query: string, scores: Map<number, number>): void {
   const wanted = codeKey(query.replace(/^(?:код|code|№|#)\s*(?=\S*\d)/i, ''));
-  const mayBeUnfinished = /\d/.test(wanted);
-  codes.forEach((code, position) => {
-    if (code === wanted) scores.set(position, EXACT_CODE);
-    else if (mayBeUnfinished && code.startsWith(wanted) && !scores.has(position)) {
-      scores.set(position, START_OF_CODE);
-    }
+  for (const position of byCode.get(wanted) ?? []) scores.set(position, EXACT_CODE);
+  if (!/\d/.test(wanted)) return;
+  byCode.forEach((positions, code) => {
+    if (!code.startsWith(wanted)) return;
+    for (const position of positions)
+      if (!scores.has(position)) scores.set(position, START_OF_CODE);
   });
 }
 

@@ -1,6 +1,6 @@
 import { MAX_TERMS, type Term } from './terms';
 import type { Field, TestIndex } from './test-index';
-import type { Matches } from './vocabulary';
+import type { Entry, Matches } from './vocabulary';
 
 const FIELD_WEIGHT: Record<Field['kind'], number> = {
   name: 1,
@@ -20,6 +20,7 @@ const OUT_OF_ORDER = 0.98;
 interface Wanted {
   terms: Term[];
   matches: Matches[];
+  entries: Entry[];
   /** By word id: one bit for each term that the word answers. */
   answers: Int32Array;
   /** By word id: 1 if another wording of the query has the word, so that it is no surplus. */
@@ -31,13 +32,14 @@ interface Wanted {
 
 // Shared, because thousands of fields are scored for each keystroke.
 const qualities = new Float64Array(MAX_TERMS);
+let masks = new Int32Array();
 
 /** One bit for each term that the field answers. */
 function termsIn({ words }: Field, { answers, glued }: Wanted): number {
   let found = 0;
   let before = 0;
   for (let at = 0; at < words.length; at++) {
-    const bits = answers[words[at]!.id]!;
+    const bits = answers[words[at]!]!;
     found |= bits & (~glued | (before << 1));
     before = bits;
   }
@@ -45,7 +47,7 @@ function termsIn({ words }: Field, { answers, glued }: Wanted): number {
 }
 
 function scoreField({ kind, words, weights }: Field, wanted: Wanted): number {
-  const { terms, matches, answers, expected, glued } = wanted;
+  const { terms, matches, entries, answers, expected, glued } = wanted;
   let found = 0;
   let before = 0;
   let covered = 0;
@@ -53,11 +55,12 @@ function scoreField({ kind, words, weights }: Field, wanted: Wanted): number {
   let order = 1;
   for (let at = 0; at < words.length; at++) {
     const word = words[at]!;
-    const bits = answers[word.id]! & (~glued | (before << 1));
-    if (!(bits & ~found) && !expected[word.id]) surplus += weights[at]!;
+    const bits = answers[word]! & (~glued | (before << 1));
+    if (!(bits & ~found) && !expected[word]) surplus += weights[at]!;
     for (let term = 0, bit = 1; bit <= bits; term++, bit <<= 1) {
       if (!(bits & bit)) continue;
-      qualities[term] = Math.max(found & bit ? qualities[term]! : 0, matches[term]!.get(word)!);
+      const quality = matches[term]!.get(entries[word]!)!;
+      qualities[term] = Math.max(found & bit ? qualities[term]! : 0, quality);
       if (found & bit) continue;
       const { weight, required } = terms[term]!;
       if (required && covered >= 1 && !((before << 1) & bit)) order *= OUT_OF_ORDER;
@@ -102,8 +105,10 @@ export function scoreTests(
   { terms, matches, expected }: Pick<Wanted, 'terms' | 'matches' | 'expected'>,
   report: (position: number, score: number) => void,
 ): void {
-  const answers = new Int32Array(index.vocabulary.entries.length);
-  const foundIn = new Int32Array(index.tests.length);
+  const { entries } = index.vocabulary;
+  const size = entries.length + index.tests.length;
+  masks = masks.length === size ? masks.fill(0) : new Int32Array(size);
+  const [answers, foundIn] = [masks, masks.subarray(entries.length)];
   let required = 0;
   let glued = 0;
   terms.forEach((term, at) => {
@@ -117,7 +122,7 @@ export function scoreTests(
   });
   if (!required) return;
 
-  const wanted = { terms, matches, answers, expected, required, glued };
+  const wanted = { terms, matches, entries, answers, expected, required, glued };
   for (let at = foundIn.indexOf(required); at >= 0; at = foundIn.indexOf(required, at + 1)) {
     const score = scoreTest(index.fields[at]!, wanted);
     if (score > 0) report(at, score);

@@ -199,3 +199,9 @@ test('any text is answered, with each test at most once', () => {
     }),
   );
 });
+
+test('«ОАК» is not the tree that looks the same in Latin letters', async () => {
+  const withOak = await indexOf([{ name: BLOOD_COUNT }, { name: 'Дуб, IgE', nameEn: 'Oak, IgE' }]);
+  expect(names('ОАК', withOak)).toEqual([BLOOD_COUNT]);
+  expect(names('OAK', withOak).sort()).toEqual(['Дуб, IgE', BLOOD_COUNT]);
+});

@@ -33,7 +33,8 @@ export function stem(word: string): string {
     return word.length > 4 ? word.replace(/ies$/, 'y').replace(/([^isu])s$/, '$1') : word;
   }
   const base = russianStem(word);
-  if (base.length > 3) return base;
+  // The commonest query of all is no oak.
+  if (base.length > 3 || base === 'оак') return base;
   const latin = LETTER_NAMES[base] ?? twinsToLatin(base);
   return hasCyrillic(latin) ? base : latin;
 }

@@ -1,4 +1,5 @@
 import type { IndexedTest } from '../api/catalogue-download';
+import { addTo } from '../group-by';
 import { twinsToLatin } from './alphabets';
 import { dictionaryWords } from './dictionary/dictionary';
 import { isPreposition, withoutDenied } from './terms';
@@ -8,7 +9,8 @@ import { wordsOf, type Word } from './words';
 /** One of a test's names. */
 export interface Field {
   kind: 'name' | 'english' | 'synonym' | 'category';
-  words: Entry[];
+  /** Their ids in the vocabulary. */
+  words: number[];
   /** What each word costs a match that leaves it out. */
   weights: number[];
 }
@@ -16,11 +18,11 @@ export interface Field {
 export interface TestIndex {
   tests: readonly IndexedTest[];
   vocabulary: Vocabulary;
-  /** These three are by a test's position in `tests`. */
+  /** These two are by a test's position in `tests`. */
   fields: Field[][];
-  codes: string[];
   boosts: number[];
   byName: Map<string, number[]>;
+  byCode: Map<string, number[]>;
 }
 
 const BRACKETED_WEIGHT = 0.3;
@@ -51,7 +53,7 @@ function addField(index: TestIndex, position: number, kind: Field['kind'], name:
   function addWord(word: string): Entry {
     const entry = index.vocabulary.add(word);
     if (entry.tests[entry.tests.length - 1] !== position) entry.tests.push(position);
-    field.words.push(entry);
+    field.words.push(entry.id);
     return entry;
   }
   let asides = 0;
@@ -69,8 +71,7 @@ function addField(index: TestIndex, position: number, kind: Field['kind'], name:
     field.weights.push(0);
   });
   if (kind === 'name' || kind === 'english') {
-    const key = nameKey(text === name ? words : wordsOf(name));
-    index.byName.set(key, [...(index.byName.get(key) ?? []), position]);
+    addTo(index.byName, nameKey(text === name ? words : wordsOf(name)), position);
   }
   return field;
 }
@@ -81,9 +82,9 @@ function* buildInSteps(tests: readonly IndexedTest[]): Generator<void, TestIndex
     tests,
     vocabulary,
     fields: [],
-    codes: [],
     boosts: [],
     byName: new Map(),
+    byCode: new Map(),
   };
   const topPopularity = tests.reduce((top, test) => Math.max(top, test.popularity), 1);
 
@@ -96,7 +97,7 @@ function* buildInSteps(tests: readonly IndexedTest[]): Generator<void, TestIndex
       ...add('synonym', test.synonyms),
       ...add('category', [test.category, test.categoryEn]),
     ]);
-    index.codes.push(codeKey(test.code));
+    addTo(index.byCode, codeKey(test.code), position);
     const popularity = Math.sqrt(Math.max(0, test.popularity) / topPopularity);
     // Of equal matches, the shorter name is the plainer test.
     index.boosts.push(1 + POPULARITY_BOOST * popularity - Math.min(test.name.length, 200) / 5000);

@@ -1,4 +1,5 @@
-import { lettersOf, nearestWord } from './nearest-word';
+import { addTo } from '../group-by';
+import { countBits, lettersOf, nearestWord } from './nearest-word';
 import { stem } from './stem';
 import { weightOf, type Term } from './terms';
 
@@ -7,8 +8,6 @@ export interface Entry {
   text: string;
   stem: string;
   weight: number;
-  /** One bit for each letter that it has, to skip most words in a spelling check. */
-  letters: number;
   /** Positions of the tests that have it. Empty for a word that only the dictionary knows. */
   tests: number[];
 }
@@ -20,29 +19,28 @@ const MIN_ROOT = 5;
 /** Leads from «токсоплазмоз» to «токсоплазма», and from «фолатный» to «фолат». */
 const DERIVING_SUFFIX = /(?:и?озн?|ез|ийн|н|ов|ев)$/;
 
-function addTo(groups: Map<string, Entry[]>, key: string, entry: Entry): void {
-  const group = groups.get(key);
-  if (group) group.push(entry);
-  else groups.set(key, [entry]);
-}
-
 /** Every distinct word of a catalogue. */
 export class Vocabulary {
   readonly entries: Entry[] = [];
   private readonly byText = new Map<string, Entry>();
   private readonly byStem = new Map<string, Entry[]>();
-  private readonly byInitial = new Map<string, Entry[]>();
+  /** By the first letter, and by the first two. */
+  private readonly byStart = new Map<string, Entry[]>();
+  /** By word id. Apart from the entries, it is scanned many times faster. */
+  private readonly letters: number[] = [];
 
   add(text: string): Entry {
     let entry = this.byText.get(text);
     if (!entry) {
       const base = stem(text);
       const id = this.entries.length;
-      entry = { id, text, stem: base, weight: weightOf(base), letters: lettersOf(text), tests: [] };
+      entry = { id, text, stem: base, weight: weightOf(base), tests: [] };
       this.entries.push(entry);
       this.byText.set(text, entry);
       addTo(this.byStem, base, entry);
-      addTo(this.byInitial, text.charAt(0), entry);
+      addTo(this.byStart, text.charAt(0), entry);
+      if (text.length > 1) addTo(this.byStart, text.slice(0, 2), entry);
+      this.letters.push(lettersOf(text));
     }
     return entry;
   }
@@ -58,7 +56,7 @@ export class Vocabulary {
   }
 
   startingWith(start: string): Entry[] {
-    return this.byInitial.get(start.charAt(0))?.filter(({ text }) => text.startsWith(start)) ?? [];
+    return this.byStart.get(start.slice(0, 2))?.filter(({ text }) => text.startsWith(start)) ?? [];
   }
 
   matches(term: Term): Matches {
@@ -89,18 +87,23 @@ export class Vocabulary {
 
   private containing(term: Term): Entry[] {
     const part = term.stem.length >= MIN_ROOT ? term.stem : term.text;
-    const wanted = lettersOf(part);
-    return this.entries.filter(
-      ({ text, letters }) =>
-        (letters & wanted) === wanted && text.includes(part) && !text.startsWith(`не${part}`),
+    return this.withLettersOf(part, 0).filter(
+      ({ text }) => text.includes(part) && !text.startsWith(`не${part}`),
     );
   }
 
-  /** The word that a misspelt one most likely stands for. People seldom miss the first letter. */
+  private withLettersOf(text: string, mayLack: number): Entry[] {
+    const wanted = lettersOf(text);
+    const found: Entry[] = [];
+    for (let id = 0; id < this.letters.length; id++) {
+      const lacking = wanted & ~this.letters[id]!;
+      if (!lacking || (mayLack > 0 && countBits(lacking) <= mayLack)) found.push(this.entries[id]!);
+    }
+    return found;
+  }
+
+  /** The word that a misspelt one most likely stands for. */
   nearest(typed: string): string | undefined {
-    return (
-      nearestWord(typed, this.byInitial.get(typed.charAt(0)) ?? []) ??
-      nearestWord(typed, this.entries)
-    );
+    return nearestWord(typed, (text, mayLack) => this.withLettersOf(text, mayLack));
   }
 }

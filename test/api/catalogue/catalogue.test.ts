@@ -145,3 +145,10 @@ describe("the phone's copy", () => {
     expect(after.map(({ status }) => status)).toEqual([304, 200, 304]);
   });
 });
+
+test('a search that was made before an import is answered from the new catalogue', async () => {
+  const found = async () => (await ok(lab.guest.get('/tests', { q: 'гомоцистеин' }))).items;
+  expect(await found()).toEqual([]);
+  const { id } = await lab.add.test(lab.city, { name: 'Гомоцистеин' });
+  expect(await found()).toMatchObject([{ id }]);
+});

@@ -18,5 +18,5 @@ describeWithOutsideData('search over the official test names', () => {
     }
     expect(places.filter((place) => place >= 0).length).toBeGreaterThanOrEqual(95);
     expect(places.filter((place) => place === 0).length).toBeGreaterThanOrEqual(85);
-  }, 60_000);
+  });
 });

@@ -155,4 +155,4 @@ test('random actions reach no illegal state, and no total that differs from its 
     { numRuns: 20 },
   );
   expect(reached).toEqual(new Set(STATUSES));
-}, 120_000);
+});

@@ -10,6 +10,8 @@ const NAMES = [
   'Римская-Корсакова Лидия',
   "Mary O'Neil",
   'Հակոբյան Անի',
+  'Петров Олег',
+  'Али Али Петрович',
 ];
 
 const lab = useLab();
@@ -36,7 +38,7 @@ async function found(query, who = operator) {
 }
 
 test('the queue is newest first, and pages neither skip nor repeat', async () => {
-  expect(await found({ limit: 2 })).toEqual([6, 5, 4, 3, 2, 1, 0]);
+  expect(await found({ limit: 2 })).toEqual([8, 7, 6, 5, 4, 3, 2, 1, 0]);
   expect(await found({ q: 'сокол', limit: 1 })).toEqual([1, 0]);
   expect(await refusal(operator.get('/orders', { cursor: 'nonsense' }))).toBe('400 invalid_cursor');
 });
@@ -50,10 +52,23 @@ test('it is filtered by status and office, also while searching', async () => {
   }
 });
 
+test('a search by two words is filtered too', async () => {
+  expect(await found({ q: 'сокол анна', status: 'confirmed' })).toEqual([0]);
+  expect(await found({ q: 'сокол анна', status: 'preliminary' })).toEqual([]);
+  expect(await found({ q: 'сокол петр', officeId: branch.id })).toEqual([1]);
+  expect(await found({ q: 'сокол анна', officeId: branch.id })).toEqual([]);
+});
+
 test.each([
   ['СОКОЛОВА', [0]],
   ['соколов петр', [1]],
   ['Соколова А. И.', [0]],
+  ['игор анна сок', [0]],
+  ['римская лидия', [4]],
+  ['петров олег', [7]],
+  ['петров олеся', []],
+  ['петров петр', []],
+  ['али али', [8]],
   ['ли', [2]],
   ['әбдіқ', [3]],
   ['корсакова', [4]],
@@ -71,13 +86,21 @@ test('a number is found as printed, typed or scanned, and a phone in any form', 
   }
 });
 
+test('an order is found once, however many of its words begin as typed', async () => {
+  const patient = await lab.patient({ name: 'Иванов Иван Иванович' });
+  const tests = [await lab.add.test(lab.city)];
+  const place = orders.push(await ok(patient.post('/orders', atOffice(lab.office, tests)))) - 1;
+  expect(await found({ q: 'иванов' })).toEqual([place]);
+  expect(await ok(operator.get('/orders', { q: 'иван', limit: 1 }))).toMatchObject({ next: null });
+});
+
 test('a search follows a changed name, and a deleted account leaves no phone', async () => {
   const patient = await lab.patient({ name: 'Ершова Ольга' });
   const tests = [await lab.add.test(lab.city)];
   const place = orders.push(await ok(patient.post('/orders', atOffice(lab.office, tests)))) - 1;
   await ok(patient.patch('/me', { name: 'Власова Ольга' }));
   await ok(patient.delete('/me'));
-  expect(await found({ q: 'Ершова' })).toEqual([]);
+  for (const q of ['Ершова', 'Ольга Ершова']) expect(await found({ q })).toEqual([]);
   expect(await found({ q: patient.user.phone })).toEqual([]);
   const { items } = await ok(operator.get('/orders', { q: 'Власова' }));
   expect(items).toMatchObject([{ id: orders[place].id, phone: null, userId: null }]);

@@ -154,6 +154,11 @@ describe('turn restrictions', () => {
     expect([await drive('eb'), await drive('eg')]).toEqual(['efjfb', 'efjfg']);
   });
 
+  test("a dead end in the junction's own tile serves to turn round too", async () => {
+    await draw({ ef: '', fb: '', fj: '' }, ['ef f fj', 'restriction=no_right_turn']);
+    expect(await drive('ej')).toBe('efbfj');
+  });
+
   const BLOCKS = { ab: '', bf: '', fj: '', ji: '', fe: '', bcgkj: '' };
 
   test('one through ways bans only the whole passage', async () => {

@@ -1,3 +1,4 @@
+import { addTo } from '../../group-by';
 import { allRequired, termsOf, type Term } from '../terms';
 import { LAY_NAMES } from './lay-names';
 import { PATHOGENS } from './pathogens';
@@ -15,6 +16,8 @@ const NEXT_GUESS = 0.93;
 const MIN_UNFINISHED = 4;
 
 const wordings = new Map<string, Wording[]>();
+/** The keys of one word, by their first letters. */
+const keysByStart = new Map<string, string[]>();
 const mereWords = new Set<string>();
 const wordsByLine: string[][] = [];
 
@@ -33,6 +36,8 @@ const phrasesOf = (line: string): Term[][] =>
 
 function define(phrases: Term[][], meanings: Wording[]): void {
   for (const key of new Set(phrases.map(keyOf))) {
+    const isNewWord = !wordings.has(key) && !key.includes(' ');
+    if (isNewWord) addTo(keysByStart, key.slice(0, MIN_UNFINISHED), key);
     wordings.set(key, [...(wordings.get(key) ?? []), ...meanings]);
   }
   wordsByLine.push(phrases.flat().map((term) => term.text));
@@ -81,9 +86,7 @@ export const isTestName = (phrase: Term[]): boolean =>
 /** For a word that is still being typed: «кови» already finds what «ковид» will. */
 export function wordingsOfUnfinished({ text }: Term): Wording[] {
   if (text.length < MIN_UNFINISHED) return [];
-  const found: Wording[] = [];
-  wordings.forEach((meanings, key) => {
-    if (key.startsWith(text) && !key.includes(' ')) found.push(...meanings);
-  });
-  return found.map(({ terms, certainty }) => ({ terms, certainty: certainty * 0.7 }));
+  return (keysByStart.get(text.slice(0, MIN_UNFINISHED)) ?? [])
+    .flatMap((key) => (key.startsWith(text) ? wordings.get(key)! : []))
+    .map(({ terms, certainty }) => ({ terms, certainty: certainty * 0.7 }));
 }

@@ -6,14 +6,23 @@ import type { Deps } from '../../infra/deps';
 import { listedTests, searchIndex } from './listed-tests';
 import { todaysPrices, withPrice } from './todays-prices';
 
+/** Most people look for the same few tests, and begin to type them alike. */
+const REMEMBERED_QUERIES = 1000;
+
+const search = (deps: Deps, q: string) =>
+  deps.cache.get({ name: 'searches', key: q, max: REMEMBERED_QUERIES }, async () => {
+    const answer = searchTests(await searchIndex(deps), q);
+    return { tests: bestMatches(answer), correction: answer.correction };
+  });
+
 export async function listTests(
   deps: Deps,
   query: InputOf<typeof api.listTests>['query'],
 ): Promise<ResponseOf<typeof api.listTests>> {
   const { q, category, cityId } = query;
   const prices = await todaysPrices(deps, cityId);
-  const answer = q ? searchTests(await searchIndex(deps), q) : null;
-  const tests = answer ? bestMatches(answer) : await listedTests(deps);
+  const answer = q ? await search(deps, q) : null;
+  const tests = answer?.tests ?? (await listedTests(deps));
   const inCategory = category
     ? tests.filter((test) => test.category === category || test.categoryEn === category)
     : tests;

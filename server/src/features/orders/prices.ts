@@ -4,17 +4,15 @@ import { preparedQuery, type Database } from '../../infra/database';
 
 const pricesWhere = (testFilter: string) =>
   preparedQuery<{ testId: string; price: string; offers: Offer[] | null }>(
-    `with recursive lists as (
-       select id, prices_from, currency, array[id] as path from cities where id = :cityId
-       union all
-       select lender.id, lender.prices_from, lender.currency, path || lender.id
-       from lists join cities lender on lender.id = lists.prices_from
-       where lender.currency = lists.currency and lender.id <> all (path)
+    `with lists as (
+       select list.id, list.id <> city.id as borrowed
+       from cities city join cities list on list.id in (city.id, city.prices_from)
+       where city.id = :cityId and list.currency = city.currency
      ), chosen as (
        select distinct on (test_id) test_id, amount as price
        from lists join prices on prices.city_id = lists.id
        where valid_from <= :date and ${testFilter}
-       order by test_id, cardinality(path), valid_from desc
+       order by test_id, borrowed, valid_from desc
      ), promoted as (
        select test_id, json_agg(json_build_object(
          'startsAt', starts_at, 'endsAt', ends_at, 'discountPercent', discount_percent)) as offers

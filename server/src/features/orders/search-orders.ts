@@ -16,6 +16,8 @@ interface Search {
 
 // A shorter beginning fits too many names to be of use, so it must be a whole word: "Ли".
 const SHORTEST_BEGINNING = 3;
+/** What the column order_name_words.beside holds of a word. */
+const BESIDE = /[^ ]{3}/u;
 const LAST_CHARACTER = '\u{10FFFF}';
 
 /** One page, read from an index that ends with the columns of `key`. */
@@ -70,20 +72,23 @@ async function byName(db: Database, typed: string, search: Search) {
     .from(db.raw('unnest(name_words(?)) as word', [typed]))
     .pluck<string[]>('word');
   if (!first) return [];
-  const inOffice = officeId ? { 'named.officeId': officeId } : {};
+  const inOffice = officeId ? { 'named.officeId': officeId, 'named.beside': '' } : undefined;
   const nextWord = db('orderNameWords as named')
-    .where(inOffice)
+    .where(inOffice ?? {})
     .where('named.word', '<=', first.length < SHORTEST_BEGINNING ? first : first + LAST_CHARACTER)
     .orderBy('named.word')
     .limit(1)
     .select('named.word');
 
-  const orders = withNames(db, search).whereRaw('named.word = words.word').where(inOffice);
-  for (const other of others) orders.whereRaw('strpos(all_words, ?) > 0', [` ${other}`]);
+  const beside = BESIDE.exec(others.join(' '))?.[0] ?? '';
+  const orders = withNames(db, search)
+    .whereRaw('named.word = words.word')
+    .where(inOffice ?? { 'named.beside': beside });
+  for (const other of others) orders.whereRaw('strpos(other_words, ?) > 0', [` ${other}`]);
   const { rows } = await db.raw<{ rows: { id: string }[] }>(
     `with recursive words (word) as (
        select ? union all select ? from words where words.word is not null)
-     select found.id from words cross join lateral ? as found
+     select distinct found.created_at, found.id from words cross join lateral ? as found
      order by found.created_at desc, found.id desc limit ?`,
     [
       nextWord.clone().where('named.word', '>=', first),

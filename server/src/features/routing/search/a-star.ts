@@ -30,6 +30,18 @@ interface Area {
   arrivals: CutLeg[];
 }
 
+/** A dead end that returns to the very same vertex, and so gets round no turn restriction either. */
+function leadsOnlyBack({ firstArc, arcLeg, arcHead }: Tile, arc: number, tail: number): boolean {
+  const head = arcHead[arc]!;
+  if (head >= firstArc.length - 1) return false;
+  const onward = firstArc[head]!;
+  return (
+    firstArc[head + 1] === onward + 1 &&
+    arcHead[onward] === tail &&
+    arcLeg[onward] === reverseOf(arcLeg[arc]!)
+  );
+}
+
 /** A* in slices. Between them its caller lets other work run, and brings the tiles that it asks for. */
 export class AStar {
   private readonly areas: Area[] = [];
@@ -115,6 +127,7 @@ export class AStar {
       const leg = arcLeg[arc]!;
       if (leg === legBack && !mayTurnBack) continue;
       if (area.arrivals.length > 0) this.tryArriving(area, leg, meters, state);
+      if (!this.slotPerArc && leadsOnlyBack(area.tile, arc, vertex)) continue;
       this.reach(area, arc, Math.fround(meters + arcMeters[arc]!), state);
     }
   }
