@@ -17,7 +17,7 @@ async function main(): Promise<void> {
     ? (await import('./production/sentry')).startSentry(settings.SENTRY_DSN)
     : undefined;
 
-  const { deps, port, mllpPort, stop } = await start(
+  const { deps, port, mllpPort, metricsPort, stop } = await start(
     {
       settings,
       now: () => new Date(),
@@ -41,11 +41,11 @@ async function main(): Promise<void> {
     APNs: settings.APNS_KEY_FILE,
     FCM: settings.FCM_SERVICE_ACCOUNT_FILE,
     Sentry: settings.SENTRY_DSN,
-    metrics: settings.METRICS_PORT,
+    metrics: metricsPort,
     MLLP: mllpPort,
   };
   const off = Object.entries(optional).flatMap(([name, on]) => (on === undefined ? name : []));
-  deps.log.info({ host: settings.HOST, port, mllpPort, off }, 'listening');
+  deps.log.info({ host: settings.HOST, port, mllpPort, metricsPort, off }, 'listening');
 }
 
 await main().catch(exitWith);

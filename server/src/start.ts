@@ -22,6 +22,7 @@ interface Pages {
 export interface Server {
   port: number;
   mllpPort: number | undefined;
+  metricsPort: number | undefined;
   deps: Deps;
   stop(this: void): Promise<void>;
 }
@@ -34,11 +35,12 @@ export async function start(services: Services, { webApp, plugin }: Pages = {}):
   if (plugin) await app.register(plugin, { deps });
   const labFeed = await startLabFeed(deps);
   await app.listen({ host: deps.settings.HOST, port: deps.settings.PORT });
+  const metrics = await serveMetrics(deps);
 
   const stoppers = [
     () => app.close(),
     labFeed.stop,
-    await serveMetrics(deps),
+    metrics.stop,
     startJobs(deps, [deliverPush]),
     repeat(1000, deps.cache.refresh, deps.reportError),
     repeat(HOUR_MS, () => removeExpired(deps), deps.reportError),
@@ -46,6 +48,7 @@ export async function start(services: Services, { webApp, plugin }: Pages = {}):
   return {
     port: (app.server.address() as AddressInfo).port,
     mllpPort: labFeed.mllpPort,
+    metricsPort: metrics.port,
     deps,
     async stop() {
       await Promise.all(stoppers.map((stop) => stop()));

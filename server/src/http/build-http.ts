@@ -8,6 +8,7 @@ import { z } from 'zod';
 import type { Deps } from '../infra/deps';
 import { answerErrors, sendError } from './answer-errors';
 import { ApiError } from './api-error';
+import { hangUpOnClose } from './hang-up-on-close';
 import { observeRequests } from './observe-requests';
 import { registerRoute } from './register-route';
 import type { Route } from './route';
@@ -47,6 +48,7 @@ export async function buildHttp(deps: Deps, routes: Route[]): Promise<FastifyIns
   allowEmptyJson(app);
   answerErrors(app, deps);
   observeRequests(app, deps);
+  hangUpOnClose(app);
 
   addSecurityHeaders(app, deps.settings);
   // No cookie is ever used, so a page of another origin can do nothing without a token.

@@ -66,9 +66,9 @@ function addRoute(app: FastifyInstance, deps: Deps, route: Route): void {
       const answer = await route.handle(deps, call as never);
       if (response) return answer ?? reply;
       if (!file) return reply.code(204).send();
-      const { filename, content } = answer as FileAnswer;
+      const { filename, content, type = file } = answer as FileAnswer;
       return reply
-        .type(file)
+        .type(type)
         .header('content-disposition', `attachment; filename="${filename}"`)
         .send(content);
     },

@@ -7,6 +7,8 @@ export interface FileAnswer {
   /** ASCII only: it goes into a header. */
   filename: string;
   content: Buffer | string;
+  /** In place of the type in the contract. */
+  type?: string;
 }
 
 type Call<E extends Endpoint> = InputOf<E> & {

@@ -2,6 +2,7 @@ import { createHash } from 'node:crypto';
 import { userInfo } from 'node:os';
 import knex, { type Knex } from 'knex';
 import pg from 'pg';
+import { camelCaseRows, toSnakeCase } from './column-names';
 import { ExplainedError } from './explained-error';
 
 /** The pool or a transaction. Names are camelCase in the query builder and in every row. */
@@ -18,34 +19,6 @@ const ARRAY_OF: Record<'text' | 'date' | 'numeric', number> = {
 setTypeParser(builtins.DATE, (date) => date);
 for (const type of [ARRAY_OF.date, ARRAY_OF.numeric]) {
   setTypeParser(type, getTypeParser(ARRAY_OF.text) as (array: string) => string[]);
-}
-
-const toSnakeCase = (name: string): string =>
-  name.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`);
-
-const camelCaseNames = new Map<string, string>();
-function toCamelCase(name: string): string {
-  let camelCase = camelCaseNames.get(name);
-  if (camelCase === undefined) {
-    camelCase = name.replace(/_([a-z])/g, (_, letter: string) => letter.toUpperCase());
-    camelCaseNames.set(name, camelCase);
-  }
-  return camelCase;
-}
-
-type Row = Record<string, unknown>;
-
-function camelCaseRows(answer: unknown): unknown {
-  if (typeof answer !== 'object' || answer === null) return answer;
-  if (Array.isArray(answer)) return answer.map(camelCaseRows);
-  if ('rows' in answer && 'command' in answer) {
-    answer.rows = camelCaseRows(answer.rows);
-    return answer;
-  }
-  if (answer instanceof Date || ArrayBuffer.isView(answer)) return answer;
-  const row: Row = {};
-  for (const name in answer) row[toCamelCase(name)] = (answer as Row)[name];
-  return row;
 }
 
 function openDatabase(url: string, poolSize = 10): Database {
@@ -131,3 +104,7 @@ export function preparedQuery<Result>(
     return camelCaseRows(rows) as Result[];
   };
 }
+
+/** SQL for a timestamp as `toISOString` would write it. */
+export const isoInstant = (column: string): string =>
+  `to_char(${column} at time zone 'UTC', 'YYYY-MM-DD"T"HH24":"MI":"SS.MS"Z"')`;

@@ -1,4 +1,5 @@
 import { LRUCache } from 'lru-cache';
+import pLimit from 'p-limit';
 import type { Database, Transaction } from './database';
 
 export type ImportSubject = 'network' | 'roads';
@@ -21,6 +22,17 @@ export interface ImportCache {
 export function createImportCache(db: Database): ImportCache {
   const versions = { network: '', roads: '' };
   const caches = new Map<string, LRUCache<string, Promise<unknown>>>();
+  // A late answer must not bring an older version back.
+  const inTurn = pLimit(1);
+
+  async function readVersions(): Promise<void> {
+    const rows = await db<{ subject: ImportSubject; version: string }>('importVersions');
+    for (const { subject, version } of rows) {
+      if (subject === 'network' && version !== versions.network) caches.clear();
+      versions[subject] = version;
+    }
+  }
+
   return {
     get<Value>(
       { name, key = '', max = 1 }: Parameters<ImportCache['get']>[0],
@@ -38,13 +50,7 @@ export function createImportCache(db: Database): ImportCache {
       return value;
     },
     version: (subject) => versions[subject],
-    async refresh() {
-      const rows = await db<{ subject: ImportSubject; version: string }>('importVersions');
-      for (const { subject, version } of rows) {
-        if (subject === 'network' && version !== versions.network) caches.clear();
-        versions[subject] = version;
-      }
-    },
+    refresh: () => inTurn(readVersions),
   };
 }
 

@@ -1,7 +1,7 @@
 import { Notification, Provider, type ProviderOptions } from '@parse/node-apn';
 import type { PushOutcome, PushSender } from '../infra/senders';
 
-interface ApnsOptions extends Pick<ProviderOptions, 'token' | 'ca' | 'requestTimeout'> {
+interface ApnsOptions extends Pick<ProviderOptions, 'token' | 'ca'> {
   url: string;
   /** The app's bundle identifier. */
   topic: string;

@@ -3,6 +3,8 @@ import { z } from 'zod';
 import type { PushOutcome, PushSender } from '../infra/senders';
 import type { ServiceAccount } from './production-settings';
 
+const TIMEOUT_MS = 10_000;
+
 const failure = z.object({
   error: z.object({
     details: z.array(z.object({ '@type': z.string(), errorCode: z.string().optional() })),
@@ -26,15 +28,12 @@ async function judge(response: Response): Promise<PushOutcome> {
 }
 
 /** Google's library fixes its token address, so a proxy or a test replaces `fetch` instead. */
-export function fcmSender(
-  account: ServiceAccount,
-  { fetch = globalThis.fetch, timeoutMs = 10_000 } = {},
-): PushSender {
+export function fcmSender(account: ServiceAccount, { fetch = globalThis.fetch } = {}): PushSender {
   const credentials = new JWT({
     email: account.client_email,
     key: account.private_key,
     scopes: ['https://www.googleapis.com/auth/firebase.messaging'],
-    transporterOptions: { fetchImplementation: fetch, timeout: timeoutMs },
+    transporterOptions: { fetchImplementation: fetch, timeout: TIMEOUT_MS },
   });
   const url = `https://fcm.googleapis.com/v1/projects/${account.project_id}/messages:send`;
   return {
@@ -50,7 +49,7 @@ export function fcmSender(
         method: 'POST',
         headers: { authorization: `Bearer ${token}`, 'content-type': 'application/json' },
         body: JSON.stringify({ message }),
-        signal: AbortSignal.timeout(timeoutMs),
+        signal: AbortSignal.timeout(TIMEOUT_MS),
       });
       return judge(response);
     },

@@ -19,7 +19,6 @@ beforeAll(async () => {
     topic: 'example.lab',
     token: { key, keyId: 'KEY', teamId: 'TEAM' },
     ca: [tls.cert],
-    requestTimeout: 3000,
   });
 });
 afterAll(async () => {

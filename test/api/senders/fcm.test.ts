@@ -18,7 +18,7 @@ beforeAll(async () => {
   );
   const toLocal = (url, options) =>
     fetch(`http://127.0.0.1:${google.port}${new URL(url).pathname}`, options);
-  sender = fcmSender(account, { fetch: toLocal, timeoutMs: 3000 });
+  sender = fcmSender(account, { fetch: toLocal });
 });
 afterAll(() => google.stop());
 
