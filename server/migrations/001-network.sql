@@ -55,10 +55,13 @@ create table analytes (
   unit text not null default '',
   unit_en text,
   unit_aliases text[] not null default '{}',
+  ucum text,
   loinc text,
   expected_text text,
   expected_text_en text,
-  answers text[] not null default '{}'
+  answers text[] not null default '{}',
+  -- Paired with the answers by position.
+  answers_en text[] not null default '{}' check (cardinality(answers_en) in (0, cardinality(answers)))
 );
 
 create table test_analytes (

@@ -18,8 +18,10 @@ create table results (
   digits text,
   value numeric generated always as (digits::numeric) stored,
   text_value text,
+  text_value_en text check (text_value_en is null or text_value is not null),
   unit text not null,
   unit_en text,
+  ucum text,
   range_low numeric,
   range_high numeric check (range_high >= range_low),
   range_text text,
@@ -67,9 +69,11 @@ create trigger append_only before update or delete or truncate on patient_correc
 create table result_drafts (
   order_id uuid primary key references orders,
   version integer not null,
-  -- The report's version when the draft was saved.
+  -- The report's version on the screen of whoever saved the draft.
   report_version integer not null,
   entries jsonb not null,
+  -- What each operator typed, which outlasts another value in its row.
+  by_operator jsonb not null,
   saved_at timestamptz not null
 );
 

@@ -8,6 +8,8 @@ create table lab_feed_keys (
 create table lab_messages (
   id bigint generated always as identity primary key,
   received_at timestamptz not null,
+  -- MSH-7, read as UTC if it has no zone: it is compared only with others like it.
+  sent_at timestamptz,
   -- The key's name or the MLLP sender's address.
   source text not null,
   bytes bytea not null,
@@ -45,7 +47,7 @@ create table lab_waiting (
   message_id bigint not null references lab_messages,
   order_id uuid references orders,
   reason text not null,
-  cause text,
+  cause json,
   -- What the message says of this order, and the rows that wait if the others were applied.
   part json,
   held_rows json,

@@ -156,7 +156,7 @@ test('until the sample is taken, the tests and the patient can change, or the or
   await field(desk, 'Reason').fill('As in her passport');
   await tap(desk, 'Save');
   await see(desk, '15 June 1992');
-  await tap(desk, 'Another person');
+  await tap(desk.getByRole('dialog'), 'Another person');
   await tap(desk, /^Соколов Миша/);
   await tap(desk, 'Move');
   await desk.getByRole('heading', { name: 'Another person' }).waitFor({ state: 'detached' });

@@ -1,4 +1,7 @@
+import { readFile } from 'node:fs/promises';
 import { accessProblems, see, tap, useBrowser, webApp } from '../support/browser';
+import { ok } from '../support/client';
+import { field } from '../support/desk';
 import { obx } from '../support/hl7';
 import { useLab } from '../support/lab';
 import { useLabFeed } from '../support/lab-feed';
@@ -50,4 +53,83 @@ test('an operator works through the inbox', async () => {
   await giveReason();
   await tap(page, 'Take off the list');
   await see(page, 'Nothing is waiting');
+});
+
+test("one item's values are corrected and withdrawn, each by its own answer", async () => {
+  const panel = await lab.add.test(lab.city, { analytes: [{ name: 'Glucose' }, { name: 'Urea' }] });
+  const order = await feed.order([panel]);
+  for (const value of ['5', '6']) {
+    await feed.send(
+      order.message(
+        panel.analytes.map(({ code, name, unit }) => obx({ code: `${code}^${name}`, unit }, value)),
+      ),
+    );
+  }
+  const page = await browser.open('/desk/feed', { as: feed.operator });
+  await tap(page, 'Use the new value');
+  await tap(page, 'Some of each', 'radio');
+  await tap(page.getByRole('radiogroup', { name: 'Glucose' }), 'Wrong', 'radio');
+  await tap(page.getByRole('radiogroup', { name: 'Urea' }), "Another patient's", 'radio');
+  await field(page, 'Reason for the correction').fill('Measured again');
+  await field(page, 'Reason for the withdrawal').fill("Petrov's tube");
+  await tap(page, 'Publish');
+  await see(page, 'Nothing is waiting');
+  expect(await order.results()).toMatchObject([
+    { display: '6', corrections: [{ reason: 'Measured again' }] },
+    { display: '6', corrections: [] },
+  ]);
+});
+
+test('a late value that is older than the published one is called the older', async () => {
+  const panel = await lab.add.test(lab.city);
+  const order = await feed.order([panel]);
+  await feed.send(order.message([obx(panel.analytes[0], '7')], { 22: '202001011200' }));
+  await feed.send(order.message([obx(panel.analytes[0], '6')], { 22: '202001011100' }));
+  const page = await browser.open('/desk/feed', { as: feed.operator });
+  await see(page, 'An older value came late');
+  await tap(page, 'Use the older value');
+  await see(page.getByRole('dialog'), 'Older than the report');
+});
+
+test('an item that also holds a newer value is not called the older', async () => {
+  const panel = await lab.add.test(lab.city, { analytes: [{ code: 'NA' }, { code: 'K' }] });
+  const order = await feed.order([panel]);
+  const analysed = (value, hours) =>
+    panel.analytes.map((each, place) => obx(each, value, { 19: `20200101${hours[place]}00` }));
+  await feed.send(order.message(analysed('7', [12, 12])));
+  await feed.send(order.message(analysed('6', [11, 13])));
+  const page = await browser.open('/desk/feed', { as: feed.operator });
+  for (const text of ['Differs from the report', 'Older than the report']) await see(page, text);
+});
+
+test('in Russian, the inbox says why a message is unreadable, and saves an attachment', async () => {
+  const order = await feed.order([await lab.add.test(lab.city)]);
+  await feed.system.send(order.message([obx({ code: 'A' }, '5..2')])).expect(400);
+  await feed.send(
+    order.message([obx({ code: 'SCAN' }, `^AP^pdf^Base64^${btoa('%PDF-1.7')}`, { 2: 'ED' })]),
+  );
+  const operator = await lab.operator();
+  await ok(operator.patch('/me', { locale: 'ru' }));
+  const page = await browser.open('/desk/feed', { as: operator, locale: 'ru' });
+  await see(page, 'Строка 4');
+  await see(page, 'Число не читается');
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    tap(page, 'Сохранить файл'),
+  ]);
+  expect([download.suggestedFilename(), await readFile(await download.path(), 'utf8')]).toEqual([
+    expect.stringMatching(/\.pdf$/),
+    '%PDF-1.7',
+  ]);
+});
+
+test('a critical value is named in words, and never folded away', async () => {
+  const order = await feed.order([await lab.add.test(lab.city)]);
+  const rows = [...'ABCDE'].map((code) => obx({ code }, '1'));
+  await feed.send(
+    order.message([...rows, obx({ code: 'K^Potassium' }, '7.9', { 8: 'HH' })], { 2: 'lost' }),
+  );
+  const page = await browser.open('/desk/feed', { as: feed.operator });
+  await see(page, 'Show all 6');
+  expect(await page.locator('body').innerText()).toMatch(/Potassium\s+7\.9\s+Critical value/);
 });

@@ -19,7 +19,7 @@ export const verifyCode = endpoint({
   method: 'POST',
   path: '/auth/verify',
   summary:
-    'Sign in with a code. Errors: code_incorrect, birth_date_required, birth_date_incorrect, locked',
+    'Sign in with a code. Errors: code_incorrect, birth_date_required, birth_date_incorrect, locked, operator_idle',
   access: 'public',
   body: z.object({
     phone,

@@ -45,11 +45,9 @@ export const publishResults = endpoint({
     reason: text(MAX_REASON_LENGTH)
       .nullish()
       .describe("Why a published value changes. The patient sees a correction's reason only."),
-    expectedVersion: z.int32().optional().describe('The report version that the operator saw.'),
-    expectedPatient: order.shape.patient
-      .extend({ dependantId: order.shape.dependantId })
+    expectedSheet: text(100)
       .optional()
-      .describe("The order's `patient` and `dependantId`, as the operator saw them."),
+      .describe('The `fingerprint` of the entry sheet that the operator reviewed.'),
   }),
   response: z.object({
     version: z.int(),
@@ -74,9 +72,17 @@ export type DraftEntry = z.infer<typeof draftEntry>;
 const draft = z.object({
   version: z.int().describe('0 until the first save.'),
   savedAt: optionalText,
-  entries: z.array(draftEntry).describe('Without those published since the save.'),
+  entries: z.array(draftEntry).describe('Without those published or replaced since the save.'),
+  own: z
+    .array(draftEntry)
+    .describe(
+      'What the caller typed that is unpublished. Where `entries` differs, ask which stays.',
+    ),
 });
 export type Draft = z.infer<typeof draft>;
+
+const draftReceipt = draft.pick({ version: true, savedAt: true });
+export type DraftReceipt = z.infer<typeof draftReceipt>;
 
 const sheetRow = reportItem.extend({
   testId: optionalText,
@@ -84,6 +90,7 @@ const sheetRow = reportItem.extend({
   unit: z.string(),
   unitEn: optionalText,
   answers: z.array(z.string()).describe('The usual text answers.'),
+  answersEn: z.array(z.string()).describe('Their English twins, in the same order, or none.'),
   expectedText: optionalText,
   expectedTextEn: optionalText,
   range: range.nullable().describe("The catalogue's, for this patient."),
@@ -91,13 +98,17 @@ const sheetRow = reportItem.extend({
   current: result.nullable(),
   ownRange: z.boolean().describe('The current range came with its value, not from the catalogue.'),
   notPerformed: z.object({ reason: optionalText }).nullable(),
+  replacedIn: z
+    .int()
+    .describe('The last report version that gave it a value, even one since withdrawn, or 0.'),
   previous: result.nullable(),
 });
 export type SheetRow = z.infer<typeof sheetRow>;
 
 const entrySheet = z.object({
   order,
-  version: z.int().describe('Pass it back as expectedVersion.'),
+  version: z.int().describe("The report's."),
+  fingerprint: z.string().describe('Changes with the report, its patient or its ranges.'),
   rows: z.array(sheetRow),
   draft,
 });
@@ -120,9 +131,15 @@ export const saveDraft = endpoint({
   params,
   body: z.object({
     version: z.int32().min(0).describe('The version of the draft that this one replaces.'),
-    entries: z.array(draftEntry).max(MAX_ENTRIES),
+    reportVersion: z
+      .int32()
+      .min(0)
+      .optional()
+      .describe("The `version` of the entry sheet on the operator's screen. Left out, the latest."),
+    entries: z.array(draftEntry).max(MAX_ENTRIES).describe('What all operators share.'),
+    own: z.array(draftEntry).max(MAX_ENTRIES).optional().describe('Kept for the caller alone.'),
   }),
-  response: draft.omit({ entries: true }),
+  response: draftReceipt,
 });
 
 export const listOrderPeople = endpoint({

@@ -23,6 +23,7 @@ export type ReportItem = z.infer<typeof reportItem>;
 
 const reading = z.object({
   display: z.string().describe("The lab's digits with a point and any comparator, or the text."),
+  displayEn: optionalText.describe("The catalogue's English twin of a text answer."),
   unit: z.string(),
   unitEn: optionalText,
   range: range.nullable(),
@@ -53,6 +54,7 @@ export const result = z.object({
   expectedText: optionalText,
   expectedTextEn: optionalText,
   loinc: optionalText,
+  ucum: optionalText.describe("The unit's UCUM code, where the catalogue gives one."),
   method: optionalText,
   comment: optionalText,
   sensitive: z.boolean().describe('Veiled in lists until the patient asks.'),

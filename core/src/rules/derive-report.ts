@@ -38,13 +38,14 @@ interface Standing {
 
 type Dates = Pick<Report, 'publishedAt' | 'correctedAt' | 'withdrawnAt'>;
 
-const readingOf = ({ unit, unitEn, range, flag, marks }: ResultRow, value: Value): Reading => ({
+const readingOf = (row: ResultRow, value: Value): Reading => ({
   display: displayOf(value),
-  unit,
-  unitEn,
-  range,
-  flag,
-  marks,
+  displayEn: row.textValueEn,
+  unit: row.unit,
+  unitEn: row.unitEn,
+  range: row.range,
+  flag: row.flag,
+  marks: row.marks,
 });
 
 /** A withdrawal takes the value's whole history with it: that was another patient's too. */
@@ -96,6 +97,7 @@ function toResult(
     expectedText: row.expectedText,
     expectedTextEn: row.expectedTextEn,
     loinc: row.loinc,
+    ucum: row.ucum,
     method: row.method,
     comment: row.comment,
     sensitive,

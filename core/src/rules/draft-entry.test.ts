@@ -14,6 +14,7 @@ const row = (more) => ({
   key: '1',
   unit: 'mmol/L',
   answers: [],
+  answersEn: [],
   range: range('3.0', '5.5'),
   conditionalRanges: [],
   ...more,

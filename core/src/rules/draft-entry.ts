@@ -72,10 +72,12 @@ export function typedValue(
     : { value: typed };
 }
 
-/** The one usual answer that begins with these letters. */
+/** The one usual answer that begins with these letters, in either language. */
 export function completedAnswer(row: SheetRow, typed = ''): string | undefined {
   const beginning = typed.trim().toLowerCase();
-  const [answer, another] = row.answers.filter((each) => each.toLowerCase().startsWith(beginning));
+  const [answer, another] = row.answers.filter((each, place) =>
+    [each, row.answersEn[place]].some((words) => words?.toLowerCase().startsWith(beginning)),
+  );
   return /\p{L}/u.test(beginning) && !another && answer !== typed ? answer : undefined;
 }
 
@@ -114,6 +116,13 @@ export function outcomeOf(row: SheetRow, entry: Partial<DraftEntry> = {}): Outco
     doubt: kept || entry.confirmed ? null : doubtAbout(value, range, previous?.value ?? null),
     changed: !kept || !sameRange || comment !== (kept.comment?.trim() || null),
   };
+}
+
+/** Whether an entry is published by now, or repeats the value `typedOver` that is now withdrawn. */
+export function isSpent(row: SheetRow, entry?: DraftEntry, typedOver?: string | null): boolean {
+  const outcome = outcomeOf(row, entry);
+  const repeats = outcome.kind === 'value' && displayOf(outcome.value) === typedOver;
+  return !outcome.changed || (repeats && !row.current && !row.notPerformed);
 }
 
 export const blocksReview = (outcome: Outcome): boolean =>

@@ -29,6 +29,29 @@ test('each distinct instruction appears once, with its tests', () => {
   ]);
 });
 
+const merged = (...texts) =>
+  mergePreparation(texts, (text) => text).flatMap(({ instructions }) => instructions);
+
+test.each([
+  ['Не есть 4 часа, воду пить можно.', 'Не есть 12 часов, воду пить можно.'],
+  ['Do not eat for 4 hours; water is fine.', 'Do not eat for 8 hours; water is fine.'],
+  ['Fast for 1 hour', 'Do not eat for 8 hours.'],
+])('%j gives way to %j, which then stands for both tests', (shorter, longer) => {
+  expect(mergePreparation([shorter, longer], (text) => text)).toEqual([
+    { instructions: [longer], tests: [shorter, longer] },
+  ]);
+  expect(merged(longer, shorter)).toEqual([longer]);
+});
+
+test.each([
+  ['Не есть 4 часа.', 'Не есть 8 часов, воду пить можно.'],
+  ['Не есть 4 часа, но не дольше.', 'Не есть 8 часов, но не дольше.'],
+  ['Не есть 2–4 часа.', 'Не есть 8 часов.'],
+  ['Детям не есть 2 часа.', 'Не есть 8 часов.'],
+  ['Не есть 4 часа. Затем выпить раствор глюкозы.', 'Не есть 8 часов.'],
+  ['Collect urine for 12 hours.', 'Collect urine for 24 hours.'],
+])('%j stays beside %j', (...texts) => expect(merged(...texts)).toEqual(texts));
+
 test('no word of any text is dropped', () => {
   const piece = fc.constantFrom('Не', 'есть', 'Это', 'т.ч.', ' ', '. ', ':', '\n', '- ', '• ');
   const lettersOf = (text) => text.replace(/\P{L}/gu, '');

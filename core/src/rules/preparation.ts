@@ -50,6 +50,18 @@ const wordingOf = (instruction: string): string =>
     .replace(/\s*[-–—]\s*/g, '-')
     .replace(/[.;!\s]+$/, '');
 
+// A whole instruction that sets only the least length of a fast. Any other word ("8-12", "no
+// longer", "children") may set a limit or a condition that a longer fast would break.
+const PLAIN_FAST =
+  /^(?:не есть|не принимать пищу|do not eat for|fast for) (\d+) (?:час(?:а|ов)?|hours?)([,;] (?:воду пить можно|water is fine))?$/;
+
+/** Instructions of one kind ask the same thing, and the one with the most hours covers them all. */
+function demandOf(instruction: string): { kind: string; hours: number } {
+  const wording = wordingOf(instruction);
+  const [, hours, water = ''] = PLAIN_FAST.exec(wording) ?? [];
+  return hours ? { kind: `FAST${water}`, hours: Number(hours) } : { kind: wording, hours: 0 };
+}
+
 interface InstructionGroup<Test> {
   tests: Test[];
   instructions: string[];
@@ -57,18 +69,19 @@ interface InstructionGroup<Test> {
 
 /**
  * Each distinct instruction once, grouped by the tests that it is for, the most widely shared
- * first. None is dropped or reworded: only the lab can say that one makes another needless.
+ * first. None is reworded, and none is dropped but a plain fast that a longer one includes.
  */
 export function mergePreparation<Test>(
   tests: readonly Test[],
   preparationOf: (test: Test) => string | null | undefined,
 ): InstructionGroup<Test>[] {
-  const distinct = new Map<string, { text: string; places: Set<number> }>();
+  const distinct = new Map<string, { text: string; hours: number; places: Set<number> }>();
   tests.forEach((test, place) => {
     for (const text of instructionsOf(preparationOf(test))) {
-      const instruction = distinct.get(wordingOf(text)) ?? { text, places: new Set() };
-      instruction.places.add(place);
-      distinct.set(wordingOf(text), instruction);
+      const { kind, hours } = demandOf(text);
+      const known = distinct.get(kind);
+      const places = (known?.places ?? new Set<number>()).add(place);
+      if (!known || hours > known.hours) distinct.set(kind, { text, hours, places });
     }
   });
   const groups = new Map<string, InstructionGroup<Test>>();

@@ -14,6 +14,15 @@ const oldestFirst = (reports: readonly Report[], dependantId: string | null): Re
     .filter((report) => report.dependantId === dependantId)
     .sort((a, b) => Date.parse(a.takenAt) - Date.parse(b.takenAt));
 
+/** In plain loops, since a screen that is opening runs it over a whole history. */
+function resultsIn({ groups }: Report, series: string): Result[] {
+  const found = [];
+  for (const { results } of groups) {
+    for (const result of results) if (seriesOf(result) === series) found.push(result);
+  }
+  return found;
+}
+
 /**
  * Finds the person's last result before `report` with the same analyte and unit. A veiled value
  * is never given. Nor is one of several that share an analyte in a report, as a culture's do.
@@ -24,17 +33,17 @@ export function previousFinder(
 ): (of: Measured & { unit: string }) => Result | null {
   const earlier = oldestFirst(reports, report.dependantId)
     .filter(({ takenAt }) => takenAt < report.takenAt)
-    .reverse()
-    .flatMap(resultsOf)
-    .filter(({ sensitive }) => !sensitive);
-  const bySeries = groupBy(earlier, seriesOf);
-  const ownSeries = resultsOf(report).map(seriesOf);
+    .reverse();
   return (measured) => {
     const series = seriesOf(measured);
-    if (ownSeries.indexOf(series) !== ownSeries.lastIndexOf(series)) return null;
-    const [last, beforeLast] =
-      bySeries.get(series)?.filter(({ unit }) => isSameUnit(unit, measured.unit)) ?? [];
-    return last && last.orderId !== beforeLast?.orderId ? last : null;
+    if (resultsIn(report, series).length > 1) return null;
+    for (const each of earlier) {
+      const [only, another] = resultsIn(each, series).filter(
+        ({ sensitive, unit }) => !sensitive && isSameUnit(unit, measured.unit),
+      );
+      if (only) return another ? null : only;
+    }
+    return null;
   };
 }
 
@@ -56,9 +65,9 @@ interface TrendChoice {
 }
 
 export function trendOf(reports: readonly Report[], choice: TrendChoice): Trend {
-  const all = oldestFirst(reports, choice.dependantId)
-    .flatMap(resultsOf)
-    .filter((result) => seriesOf(result) === choice.series);
+  const all = oldestFirst(reports, choice.dependantId).flatMap((report) =>
+    resultsIn(report, choice.series),
+  );
   const shown = all.filter(({ sensitive }) => choice.withVeiled || !sensitive);
   const chosenUnit = choice.unit ?? shown.at(-1)?.unit ?? '';
   const trend: Trend = { results: [], otherUnits: [], veiled: all.length - shown.length };

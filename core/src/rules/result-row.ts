@@ -13,8 +13,10 @@ export interface ResultContent {
   nameEn: string | null;
   /** Only a final row has one. */
   value: Value | null;
+  textValueEn: string | null;
   unit: string;
   unitEn: string | null;
+  ucum: string | null;
   range: Range | null;
   /** The range came with the value, not from the catalogue. */
   ownRange: boolean;

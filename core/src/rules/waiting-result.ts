@@ -1,5 +1,6 @@
 import type { Sex } from '../api/fields';
-import type { WaitingReason } from '../api/lab-feed';
+import type { WaitingItem, WaitingReason } from '../api/lab-feed';
+import type { Revision } from './draft-entry';
 
 /** Names are spelt too many ways to compare, so the lab's patient is known by sex and birth date. */
 export function comparePatients(
@@ -27,3 +28,12 @@ const WAYS_OUT: Partial<Record<WaitingReason, WayOut[]>> = {
 
 /** What an operator can do with a waiting item, besides dismissing it. */
 export const waysOut = (reason: WaitingReason): WayOut[] => WAYS_OUT[reason] ?? [];
+
+/** What a row in conflict would do to the report. Of a new value, only the operator can tell. */
+export function revisionBy(row: WaitingItem['rows'][number]): Revision | 'either' | null {
+  const { superseded, intent, display, published } = row;
+  if (superseded) return null;
+  if (intent === 'withdrawal') return 'withdrawal';
+  const replaces = published && (intent === 'not_performed' || display !== published.display);
+  return replaces ? 'either' : 'correction';
+}

@@ -18,7 +18,8 @@ function textsOf(test: SampleTest) {
     test.interpretation,
     test.specimen,
     ...test.preparation,
-    ...test.analytes.flatMap(({ name, unit, expected, deviationCauses }) => [
+    ...test.analytes.flatMap(({ name, unit, expected, answers = [], deviationCauses }) => [
+      ...answers,
       name,
       unit,
       expected,

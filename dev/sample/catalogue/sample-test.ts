@@ -15,10 +15,11 @@ export interface SampleAnalyte {
   name: Text;
   unit?: Text;
   unitAliases?: readonly string[];
+  ucum?: string;
   loinc?: string;
   expected?: Text;
   /** The text answers that an operator picks from. */
-  answers?: readonly string[];
+  answers?: readonly Text[];
   ranges?: readonly SampleRange[];
   deviationCauses?: Text;
 }

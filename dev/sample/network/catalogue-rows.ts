@@ -25,9 +25,10 @@ export const analyteRows = (tests: SampleTest[]): Row[] =>
       ...bothLanguages('name', analyte.name),
       ...bothLanguages('unit', analyte.unit),
       ...bothLanguages('expected_text', analyte.expected),
+      ...bothLanguages('answers', joined(analyte.answers ?? [], '|')),
       unit_aliases: analyte.unitAliases?.join('|'),
       loinc: analyte.loinc,
-      answers: analyte.answers?.join('|'),
+      ucum: analyte.ucum,
     })),
   );
 

@@ -1,5 +1,6 @@
 import { startSentry } from '@lab/server/production/sentry';
 import pg from 'pg';
+import { eventually } from '../../support/eventually';
 import { useLab } from '../../support/lab';
 import { startRecordingServer } from '../../support/recording-server';
 import { eachEndpoint } from './endpoints';
@@ -54,6 +55,7 @@ test('personal data reaches no log, Sentry event, metric or push', async () => {
     await sentry.flush();
   }
   await lab.jobsDone();
+  await eventually(async () => expect(await sentry.flush()).toBe(true));
 
   const events = sentryServer.requests.map(({ body }) => JSON.parse(body.split('\n')[2]));
   expect(failures).toBeGreaterThan(eachEndpoint.length * 0.8);

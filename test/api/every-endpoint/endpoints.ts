@@ -113,9 +113,13 @@ export const ENDPOINTS = {
   'POST /lab-feed': [[401, 401, 401, 401, 401], ({ message }) => ({ input: message })],
   'GET /lab-feed/waiting': [OPERATORS],
   'GET /lab-feed/waiting/count': [OPERATORS],
+  'GET /lab-feed/waiting/:id/attachments/:position': [
+    OFFICE,
+    ({ attached }) => ({ ids: [attached.id, 2] }),
+  ],
   'POST /lab-feed/waiting/:id/release': [
     OFFICE,
-    ({ waiting }) => ({ ids: [waiting.id], input: { replacement: { reason: 'Повтор' } } }),
+    ({ waiting }) => ({ ids: [waiting.id], input: { replacements: [{ reason: 'Повтор' }] } }),
   ],
   'POST /lab-feed/waiting/:id/dismiss': [
     OFFICE,

@@ -31,9 +31,13 @@ export async function setScene(lab) {
 
   const system = await labSystem(lab);
   const differing = obx(test.analytes[0], `<${CANARY.value}`);
-  const message = oru(reported.patient, [obr(reported, test), differing]);
+  const file = obx({ code: 'NOTE' }, `^TEXT^^A^${CANARY.value}`, { 2: 'ED' });
+  const message = oru(reported.patient, [obr(reported, test), differing, file]);
   await ok(system.send(resent(message)));
-  const waiting = await lab.db('labWaiting').where({ orderId: reported.id }).first('id');
+  const [waiting, attached] = await lab
+    .db('labWaiting')
+    .where({ orderId: reported.id })
+    .orderBy('id');
 
   const slotDate = addDays(dateIn(lab.city.timezone, new Date()), 2);
   const visit = { homeAddress: CANARY.address, slotDate, slotWindow: '07:00-08:00' };
@@ -65,6 +69,7 @@ export async function setScene(lab) {
     reported,
     message,
     waiting,
+    attached,
     visit,
     phone,
     code,

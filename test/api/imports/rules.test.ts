@@ -138,8 +138,62 @@ test('a unit may take a listed spelling, or change once no bound or spelling is 
   expect(await files.import('analytes', respelled)).toMatchObject({ changed: 1 });
   await load('ranges', 'GLU,any,18,120,,');
   await expect(load('analytes', '007,GLU,Глюкоза,мг/дл')).rejects.toThrow('old spellings');
-  const whole = 'test,code,name,unit,unit_en\n007,GLU,Глюкоза,мг/дл,mg/dL';
+  const whole = 'test,code,name,unit,unit_en,ucum\n007,GLU,Глюкоза,мг/дл,mg/dL,';
   expect(await files.import('analytes', whole)).toMatchObject({ changed: 1 });
+});
+
+test('another spelling of a unit keeps its UCUM code', async () => {
+  await load('analytes', '1045,FER,Ферритин,нг/мл');
+  expect(await files.export('analytes')).toContain('ug/L,2276-4');
+});
+
+describe('an export that is edited in Russian alone', () => {
+  const RHESUS = 'test,code,name,answers,answers_en\n007,RH,Резус';
+  const edited = async (from, to) =>
+    files.import('analytes', (await files.export('analytes')).replace(from, to));
+
+  test("can't leave a new unit with the old one's English name or code", async () => {
+    await load('ranges', 'GLU,any,18,120,,');
+    await expect(edited('ммоль/л', 'мг/дл')).rejects.toThrow('old spellings');
+    await expect(edited('ммоль/л,mmol/L', 'мг/дл,mg/dL')).rejects.toThrow('old spellings');
+  });
+
+  test("can't give an answer another's twin, though twins can be put right", async () => {
+    await files.import('analytes', `${RHESUS},плюс|минус,negative|positive`, { replace: true });
+    expect(await edited('negative|positive', 'positive|negative')).toMatchObject({ changed: 1 });
+    await expect(edited('плюс|минус', 'минус|плюс')).rejects.toThrow(
+      '"negative" was the twin of "минус", and would now be that of "плюс"',
+    );
+    expect(await edited('плюс|минус', 'положительный|минус')).toMatchObject({ changed: 1 });
+  });
+});
+
+test('twins in the wrong order are refused, whatever the case of the expected answer', async () => {
+  const file = `test,code,name,expected_text,expected_text_en,answers,answers_en
+007,HCV,HCV,Не обнаружено,Not detected,обнаружено|не обнаружено,not detected|detected`;
+  await expect(files.import('analytes', file, { replace: true })).rejects.toThrow(
+    'the expected answer is "detected" here',
+  );
+});
+
+test.each([
+  ['answers_en', 'detected', 'it lists 1 where answers lists 2'],
+  ['answers_en', 'detected|not detected', 'the expected answer is "detected" here'],
+  ['ucum', 'ммоль/л', 'is not a UCUM code'],
+])('%s %j is refused', async (column, cell, cause) => {
+  const file = `test,code,name,${column}\n3010,HBSAG,HBsAg,${cell}`;
+  await expect(files.import('analytes', file)).rejects.toThrow(cause);
+});
+
+test.each([
+  ['answers_en', 'analytes', 'answers\n3010,HBSAG,HBsAg,,обнаружен|не обнаружен', '|detected'],
+  ['expected_text_en', 'analytes', 'expected_text\n3010,HBSAG,HBsAg,,обнаружен', ',not detected,'],
+  ['condition_en', 'ranges', 'condition\nHGB,f,18,50,110,140,после родов', 'pregnancy'],
+])('%s does not outlive what it restates', async (column, kind, rest, stale) => {
+  expect(await files.export(kind)).toContain(stale);
+  const { notes } = await files.import(kind, `${HEADERS[kind]},${rest}`, { replace: true });
+  expect(notes[0]).toContain(`Cleared ${column} for line 2`);
+  expect(await files.export(kind)).not.toContain(stale);
 });
 
 test('new tests are marked sensitive by name and listed, unless the file says', async () => {

@@ -112,7 +112,9 @@ test('in a batch, an unreadable message is refused whole and listed, and the oth
   const { body } = await feed.system.send(batch.join('\r\n')).expect(400);
   expect(verdicts(body.acknowledgement)).toEqual(['AE', 'AA']);
   expect([await broken.shown(), await sound.shown()]).toEqual([[], ['4']]);
-  expect(await feed.waiting()).toMatchObject([{ reason: 'unreadable', cause: body.message }]);
+  expect(await feed.waiting()).toMatchObject([
+    { reason: 'unreadable', cause: { fault: 'bad_number', line: 5 } },
+  ]);
 });
 
 describe('when publishing fails after a message is stored', () => {

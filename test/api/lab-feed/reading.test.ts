@@ -133,7 +133,7 @@ test.each([
   ['MSH-12', withRow('1', {}, { 12: '2.2' })],
   ['OBX-5 of GLU', withRow('5,9,1')],
   ['too large', withRow('1e16')],
-  ['Line 5 is not a whole segment', withRow('not\ndetected', { 2: 'TX' })],
+  ['Line 5: not a whole segment', withRow('not\ndetected', { 2: 'TX' })],
   ['OBX has no OBR', oru({}, [obx(GLUCOSE, '1')])],
   ['OBR-7', oru({}, [obr({}, {}, { 7: '20270230' })])],
   ['1000 OBX', oru({}, [obr({}, {}), ...Array(1001).fill(obx(GLUCOSE, '1'))])],

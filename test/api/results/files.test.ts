@@ -16,7 +16,7 @@ const mailer = {
   },
 };
 const lab = useLab({ services: { mailer }, settings: { LAB_LICENCE: 'Л000-00000-00/00000000' } });
-let operator, patient, order, tests, analytes;
+let operator, patient, earlier, order, tests, analytes;
 
 const NAMES = 'Ёлкина Әсел Құнанбайқызы Ўладзіміраўна Өмүрбек Жаңыл Հովհաննիսյան Արևիկ';
 
@@ -36,7 +36,13 @@ beforeAll(async () => {
   lab.clock.set('2026-10-20T05:00:00Z');
   operator = await lab.operator();
   patient = await lab.patient({ locale: 'ru' });
-  const glucose = { name: 'Глюкоза', nameEn: 'Glucose', unitEn: 'mmol/L', loinc: '14749-6' };
+  const glucose = {
+    name: 'Глюкоза',
+    nameEn: 'Glucose',
+    unitEn: 'mmol/L',
+    ucum: 'mmol/L',
+    loinc: '14749-6',
+  };
   const phases = [
     { low: '0.3', high: '2.2', condition: 'Фолликулярная фаза' },
     { low: '7.0', high: '56.6', condition: 'Лютеиновая фаза' },
@@ -60,7 +66,7 @@ beforeAll(async () => {
     }),
   ];
   analytes = tests.flatMap((test) => test.analytes);
-  const earlier = await orderInProgress(lab, { patient, operator, tests });
+  earlier = await orderInProgress(lab, { patient, operator, tests });
   await ok(publishValues(operator, earlier, [[analytes[0], '4,80']]));
 
   lab.clock.set('2027-03-05T05:12:00Z');
@@ -133,6 +139,22 @@ describe('the PDF', () => {
     expect(text).not.toMatch(/Partial|Corrected/);
   });
 
+  test("gives the age on the sample's date in the order's city", async () => {
+    lab.clock.set('2026-03-04T21:30:00Z');
+    const [owner, own] = await smallReport({ birthDate: '1996-03-05', locale: 'en' });
+    lab.clock.set('2027-03-04T21:15:00Z');
+    expect(await pdfText(await pdfOf(owner, own))).toContain('30 years at sampling');
+  });
+
+  test('of an operator is audited for the order of its previous values too', async () => {
+    await pdfOf(operator, order);
+    const entries = await lab.db('auditLog').orderBy('id', 'desc').limit(2);
+    expect(entries).toMatchObject([
+      { operatorId: operator.user.id, action: 'read previous values', orderIds: [earlier.id] },
+      { operatorId: operator.user.id, action: 'print report', orderIds: [order.id] },
+    ]);
+  });
+
   test('breaks 200 analytes and a very long answer across numbered pages', async () => {
     const name = 'Константинопольская-Преображенская '.repeat(5).trim();
     const owner = await lab.patient({ name, locale: 'ru' });
@@ -188,6 +210,15 @@ describe('the FHIR export', () => {
     ]);
   });
 
+  test("gives no UCUM code to a value in another unit than the catalogue's", async () => {
+    const own = await orderInProgress(lab, { patient: await lab.patient(), operator, tests });
+    const value = { kind: 'number', comparator: null, digits: '90' };
+    const observation = { key: analytes[0].id, state: 'final', value, unit: 'mg/dL' };
+    await lab.db.transaction((db) => publish({ db, now: lab.clock.now }, own, [observation]));
+    const { text } = await operator.get(`/results/${own.id}/fhir`).expect(200);
+    expect(JSON.parse(text).entry[2].resource.valueQuantity).toEqual({ value: 90, unit: 'mg/dL' });
+  });
+
   test('keeps digits, comparators, ranges, flags and corrections', async () => {
     const json = await exported();
     const [person, report, ...observations] = JSON.parse(json).entry.map((each) => each.resource);
@@ -198,7 +229,12 @@ describe('the FHIR export', () => {
       {
         status: 'corrected',
         code: { coding: [{ system: 'http://loinc.org', code: '14749-6' }], text: 'Глюкоза' },
-        valueQuantity: { value: 5.2, unit: 'ммоль/л' },
+        valueQuantity: {
+          value: 5.2,
+          unit: 'ммоль/л',
+          system: 'http://unitsofmeasure.org',
+          code: 'mmol/L',
+        },
         referenceRange: [{ low: { value: 3 }, high: { value: 5 } }],
         interpretation: flagged('H'),
       },
@@ -212,6 +248,34 @@ describe('the FHIR export', () => {
     expect(json).toContain('"value":5.20,');
     expect(json).not.toContain('987.6');
   });
+});
+
+test('a text answer keeps the English twin that it was published with', async () => {
+  const answers = { answers: ['следы', 'обнаружено'], answersEn: ['trace', 'detected'] };
+  const strip = await lab.add.test(lab.city, {
+    analytes: [{ nameEn: 'Protein', unit: '', ...answers }],
+  });
+  const [protein] = strip.analytes;
+  const owner = await lab.patient({ locale: 'en' });
+  const own = await orderInProgress(lab, { patient: owner, operator, tests: [strip] });
+  for (const textValue of ['следы', 'Обнаружено']) {
+    await ok(publishValues(operator, own, [[protein, { textValue }]], { reason: 'Repeated' }));
+  }
+  await lab.db('analytes').where({ id: protein.id }).update({ answersEn: [] });
+
+  expect(await currentResults(owner, own)).toMatchObject([
+    {
+      display: 'Обнаружено',
+      displayEn: 'detected',
+      corrections: [{ was: { displayEn: 'trace' } }],
+    },
+  ]);
+  expect(await pdfText(await pdfOf(owner, own))).toMatch(
+    /Protein detected .*was trace; now detected/s,
+  );
+  expect((await owner.get(`/results/${own.id}/fhir`)).text).toContain('"valueString":"detected"');
+  await ok(owner.patch('/me', { locale: 'ru' }));
+  expect(await pdfText(await pdfOf(owner, own))).toContain('было следы; стало Обнаружено');
 });
 
 describe('mail to a doctor', () => {

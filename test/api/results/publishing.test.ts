@@ -158,6 +158,23 @@ describe('ranges', () => {
     expect(await results()).toMatchObject([{ rangeLow: null, rangeHigh: 2, flag: 'normal' }]);
   });
 
+  test('a corrected birth date chooses the band again, by the exact age of an infant', async () => {
+    lab.clock.set('2026-06-14T06:00:00Z');
+    const analyte = await orderOf({
+      ranges: [
+        { ageMaxYears: 0.083, high: 1 },
+        { ageMinYears: 0.5, ageMaxYears: 0, high: 2 },
+        { ageMinYears: 18, high: 3 },
+      ],
+    });
+    await ok(send([[analyte, 2.5]]));
+    const correction = { birthDate: '2025-07-14', reason: 'Опечатка' };
+    await ok(operator.patch(`/orders/${order.id}/patient`, correction));
+    expect(await results()).toMatchObject([
+      { rangeHigh: 2, flag: 'high', corrections: [{ was: { flag: 'normal' } }] },
+    ]);
+  });
+
   test('a conditional range is shown, and flags only once accepted', async () => {
     const analyte = await orderOf({
       ranges: [{ low: 1, high: 2, condition: 'Фолликулярная фаза' }],

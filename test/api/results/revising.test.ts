@@ -74,18 +74,23 @@ describe('changing what is published', () => {
     expect(await kept.pluck('value')).toEqual(['7.41', '7.42', null, '5']);
   });
 
+  const reviewed = async () => ({
+    expectedSheet: (await ok(operator.get(`/orders/${order.id}/entry-sheet`))).fingerprint,
+  });
+
   test('a late retry does not bring a withdrawn value back, but the right one may equal it', async () => {
-    const { version } = await ok(send([[crp, { withdraw: true }]], { reason: 'Чужая проба' }));
+    await ok(send([[crp, { withdraw: true }]], { reason: 'Чужая проба' }));
     expect(await refusal(send([[crp, 1]]))).toBe('409 reason_required');
-    expect(await ok(send([[crp, 1]], { expectedVersion: version }))).toMatchObject({ changed: 1 });
+    expect(await ok(send([[crp, 1]], await reviewed()))).toMatchObject({ changed: 1 });
   });
 
   test("an operator can't overwrite a version that they have not seen", async () => {
-    const seen = { reason: 'Опечатка', expectedVersion: 1 };
+    const sheet = await reviewed();
+    const seen = { reason: 'Опечатка', ...sheet };
     await ok(send([[glucose, 5]], seen));
     await ok(send([[glucose, 5]], seen));
     expect(await refusal(send([[glucose, 6]], seen))).toBe('409 report_changed');
-    expect(await refusal(send([[glucose, 6]], { expectedVersion: 1 }))).toBe('409 report_changed');
+    expect(await refusal(send([[glucose, 6]], sheet))).toBe('409 report_changed');
     expect((await results())[0].display).toBe('5');
     expect(await pushes()).toHaveLength(2);
   });

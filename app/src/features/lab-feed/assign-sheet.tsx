@@ -91,13 +91,13 @@ export function AssignSheet({
         loading={release.isPending}
         onPress={() => release.mutate({ orderId: order.id })}
       />
-      <Button variant="text" label={t('assign.back')} onPress={() => setOrder(undefined)} />
     </>
   );
   return (
     <Sheet title={t('assign.check')} onClose={onClose} footer={footer}>
-      <PatientComparison sent={patient} numbers={numbers} order={order} />
       {differs && <Banner message={t('errors.patient_differs')} />}
+      <PatientComparison sent={patient} numbers={numbers} order={order} />
+      <Button variant="text" label={t('assign.back')} onPress={() => setOrder(undefined)} />
     </Sheet>
   );
 }

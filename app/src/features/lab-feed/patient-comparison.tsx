@@ -44,7 +44,11 @@ function Panel({ label, patient, against = patient }: PanelProps): ReactNode {
   );
 }
 
-type Props = Pick<WaitingItem, 'numbers' | 'order'> & { sent: Patient };
+interface Props {
+  sent: Patient;
+  numbers: string[];
+  order: { number: string; patient: Patient } | null;
+}
 
 /** The lab's patient beside the order's. */
 export function PatientComparison({ sent, numbers, order }: Props): ReactNode {

@@ -1,35 +1,38 @@
 import type { WaitingItem } from '@lab/core/api/lab-feed';
-import { REVISIONS } from '@lab/core/rules/draft-entry';
-import { revalidateLogic, useStore } from '@tanstack/react-form';
-import type { ReactNode } from 'react';
+import { revisionBy } from '@lab/core/rules/waiting-result';
+import { revalidateLogic } from '@tanstack/react-form';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useFormat } from '../../i18n/use-format';
 import { ErrorBanner } from '../../ui/banner';
 import { useAppForm } from '../../ui/form';
-import { explained, NO_EXPLANATION } from './explanation';
+import { EXPLANATION_FIELDS, ExplanationCard } from '../operator/explanation-card';
+import { explaining, NO_REASONS, revisionsIn, unanswered } from '../operator/revisions';
 import { useRelease } from './use-release';
 import { WaitingValues } from './waiting-values';
 
-export function ReplaceSheet({
-  item,
-  onClose,
-}: {
-  item: WaitingItem;
-  onClose: () => void;
-}): ReactNode {
-  const { t } = useTranslation(['labFeed', 'operator']);
+export function ReplaceSheet(props: { item: WaitingItem; onClose: () => void }): ReactNode {
+  const { t } = useTranslation('labFeed');
+  const format = useFormat();
+  // It holds still, so that each answer is about the value that was read.
+  const [item] = useState(props.item);
   const release = useRelease(item);
-  const form = useAppForm({
-    defaultValues: NO_EXPLANATION,
-    validationLogic: revalidateLogic(),
-    validators: { onDynamic: explained },
-    onSubmit: ({ value: { kind, reason } }) =>
-      release.mutate({ replacement: { reason, withdraw: kind === 'withdrawal' } }),
-  });
-  const withdraws = useStore(form.store, ({ values }) => values.kind === 'withdrawal');
-  const kinds = REVISIONS.map((value) => ({
-    value,
-    label: t(`operator:review.${value}.label`),
+  const revised = item.rows.map((row) => ({
+    name: row.name,
+    published: format.decimal(row.published?.display ?? ''),
+    revision: revisionBy(row),
   }));
+  const form = useAppForm({
+    defaultValues: unanswered(revised, NO_REASONS),
+    validationLogic: revalidateLogic(),
+    validators: { onDynamic: explaining(revised) },
+    onSubmit({ value }) {
+      const replacements = revisionsIn(revised, value).map((revision) =>
+        revision ? { reason: value.reasons[revision], withdraw: revision === 'withdrawal' } : null,
+      );
+      release.mutate({ replacements, expectedVersion: item.order?.reportVersion });
+    },
+  });
   return (
     <form.AppForm>
       <form.Sheet
@@ -37,20 +40,10 @@ export function ReplaceSheet({
         action={t('release.action')}
         saving={release.isPending}
         failure={<ErrorBanner error={release.error} />}
-        onClose={onClose}
+        onClose={props.onClose}
       >
-        <WaitingValues item={item} />
-        <form.AppField name="kind">
-          {(field) => <field.Choice label={t('operator:review.which')} options={kinds} />}
-        </form.AppField>
-        <form.AppField name="reason">
-          {(field) => (
-            <field.Text
-              label={t('operator:reason.label')}
-              hint={t(withdraws ? 'operator:reason.hidden' : 'operator:reason.shown')}
-            />
-          )}
-        </form.AppField>
+        <WaitingValues whole item={item} />
+        <ExplanationCard form={form} fields={EXPLANATION_FIELDS} revised={revised} />
       </form.Sheet>
     </form.AppForm>
   );

@@ -18,9 +18,11 @@ type SheetName = 'correct' | 'assign' | 'replace' | 'dismiss';
 interface Props {
   item: WaitingItem;
   patientDiffers: boolean;
+  isSuperseded: boolean;
+  isOlder: boolean;
 }
 
-export function WaitingActions({ item, patientDiffers }: Props): ReactNode {
+export function WaitingActions({ item, patientDiffers, isSuperseded, isOlder }: Props): ReactNode {
   const { t } = useTranslation('labFeed');
   const router = useRouter();
   const release = useRelease(item);
@@ -40,13 +42,14 @@ export function WaitingActions({ item, patientDiffers }: Props): ReactNode {
   const opener = (
     name: SheetName,
     variant: ComponentProps<typeof Button>['variant'],
+    label: string = t(`${name}.open`),
   ): ReactNode => (
     <Button
       grow
       compact
       needsNetwork
       variant={variant}
-      label={t(`${name}.open`)}
+      label={label}
       onPress={() => setSheet(name)}
     />
   );
@@ -68,7 +71,11 @@ export function WaitingActions({ item, patientDiffers }: Props): ReactNode {
               onPress={publish}
             />
           ))}
-        {ways.includes('replace') && opener('replace', 'tinted')}
+        {ways.includes('replace') &&
+          !isSuperseded &&
+          (isOlder
+            ? opener('replace', 'outline', t('replace.older'))
+            : opener('replace', 'tinted'))}
         {ways.includes('assign') && opener('assign', ways.length > 1 ? 'outline' : 'tinted')}
         {order && !ways.includes('assign') && (
           <Button

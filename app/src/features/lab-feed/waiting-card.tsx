@@ -16,9 +16,12 @@ import { WaitingValues } from './waiting-values';
 export function WaitingCard({ item }: { item: WaitingItem }): ReactNode {
   const { t } = useTranslation('labFeed');
   const format = useFormat();
-  const { patient, order, rows } = item;
+  const { patient, order, rows, cause } = item;
   const differs = !!patient && !!order && comparePatients(patient, order.patient) === 'different';
-  const state = item.reason === 'patient_differs' && !differs ? 'patient_corrected' : item.reason;
+  const isSuperseded = rows.length > 0 && rows.every(({ superseded }) => superseded);
+  const reason = item.reason === 'patient_differs' && !differs ? 'patient_corrected' : item.reason;
+  const isOlder = rows.length > 0 && rows.every(({ older, superseded }) => older || superseded);
+  const state = isSuperseded ? 'superseded' : isOlder ? 'older' : reason;
   return (
     <Card gap="md">
       <Column gap="xs">
@@ -33,10 +36,15 @@ export function WaitingCard({ item }: { item: WaitingItem }): ReactNode {
       {rows.some(({ critical }) => critical) && (
         <Badge tone="high" icon={TriangleAlert} label={t('critical')} />
       )}
-      {!!item.cause && <Banner message={item.cause} />}
+      {cause && (
+        <Banner
+          title={cause.line ? t('line', { line: cause.line }) : undefined}
+          message={t(`faults.${cause.fault}`)}
+        />
+      )}
       {patient && <PatientComparison sent={patient} numbers={item.numbers} order={order} />}
       {patient && <WaitingValues item={item} />}
-      <WaitingActions item={item} patientDiffers={differs} />
+      <WaitingActions item={item} patientDiffers={differs} {...{ isSuperseded, isOlder }} />
     </Card>
   );
 }

@@ -1,5 +1,6 @@
-import type { WaitingItem } from '@lab/core/api/lab-feed';
-import { parseValue } from '@lab/core/rules/value';
+import { getAttachment, type WaitingItem } from '@lab/core/api/lab-feed';
+import { rangeText } from '@lab/core/rules/range-text';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../i18n/use-format';
@@ -8,16 +9,27 @@ import { Button } from '../../ui/button';
 import { Divider } from '../../ui/card';
 import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
+import { SaveFileButton } from '../operator/save-file-button';
 
 const SHOWN_AT_FIRST = 4;
 
-function ValueRow({ row }: { row: WaitingItem['rows'][number] }): ReactNode {
-  const { t } = useTranslation('labFeed');
+function ValueRow({ id, row }: { id: string; row: WaitingItem['rows'][number] }): ReactNode {
+  const { t } = useTranslation(['labFeed', 'results']);
   const format = useFormat();
   const reading = (display: string, unit: string): string =>
-    `${parseValue(display).kind === 'number' ? format.decimal(display) : display} ${unit}`.trim();
-  const { display, intent, published } = row;
-  const lacksValue = !display && ['final', 'correction'].includes(intent);
+    `${format.decimal(display)} ${unit}`.trim();
+  const { display, intent, published, superseded, attachment } = row;
+  const lacksValue = !display && !attachment && ['final', 'correction'].includes(intent);
+  const params = { id, position: String(row.position) };
+  const details = [
+    row.range && t('results:range.plain', { range: row.range }),
+    row.comment && t('results:report.comment', { comment: row.comment }),
+  ].filter(Boolean);
+  const seen = published && [
+    reading(published.display, published.unit),
+    published.range &&
+      t('results:range.plain', { range: rangeText(format.locale, published.range) }),
+  ];
   return (
     <Column gap="xs">
       <Divider />
@@ -28,35 +40,52 @@ function ValueRow({ row }: { row: WaitingItem['rows'][number] }): ReactNode {
             {reading(display, row.unit)}
           </Text>
         )}
-        {lacksValue && <Text color="muted">{t(row.attachment ? 'attachment' : 'noValue')}</Text>}
+        {lacksValue && <Text color="muted">{t('noValue')}</Text>}
+        {attachment && !superseded && (
+          <SaveFileButton
+            compact
+            label={t('saveFile')}
+            download={(api) => api.download(getAttachment, { params })}
+          />
+        )}
       </Row>
+      {details.length > 0 && (
+        <Text variant="secondary" color="muted">
+          {details.join('\n')}
+        </Text>
+      )}
+      {row.critical && (
+        <Badge tone="high" icon={TriangleAlert} label={t('results:marks.critical')} />
+      )}
       {intent !== 'final' && <Badge tone="neutral" label={t(`intents.${intent}`)} />}
-      {published && (
+      {superseded && <Badge tone="notice" label={t('superseded')} />}
+      {row.older && <Badge tone="notice" label={t('older')} />}
+      {seen && (
         <Text variant="secondary" color="notice">
-          {t('patientSees', { value: reading(published.display, published.unit) })}
+          {t('patientSees', { value: seen.filter(Boolean).join('\n') })}
         </Text>
       )}
     </Column>
   );
 }
 
-export function WaitingValues({ item: { tests, rows } }: { item: WaitingItem }): ReactNode {
+export function WaitingValues({ item, whole }: { item: WaitingItem; whole?: boolean }): ReactNode {
   const { t } = useTranslation('labFeed');
-  const [shown, setShown] = useState(SHOWN_AT_FIRST);
+  const { id, tests, rows } = item;
+  const [showsAll, setShowsAll] = useState(whole);
+  const shown = rows.map(({ critical }, place) => showsAll || critical || place < SHOWN_AT_FIRST);
   return (
     <Column gap="xs">
       <Text variant="label" color="muted">
         {tests.join(' · ')}
       </Text>
-      {rows.slice(0, shown).map((row, index) => (
-        <ValueRow key={index} row={row} />
-      ))}
-      {rows.length > shown && (
+      {rows.map((row, place) => shown[place] && <ValueRow key={place} id={id} row={row} />)}
+      {shown.includes(false) && (
         <Button
           compact
           variant="text"
           label={t('showAll', { total: rows.length })}
-          onPress={() => setShown(rows.length)}
+          onPress={() => setShowsAll(true)}
         />
       )}
     </Column>

@@ -1,4 +1,4 @@
-import { useWindowDimensions } from 'react-native';
+import { useWindowDimensions, type ViewStyle } from 'react-native';
 import { useRoom } from '../../ui/use-room';
 
 export const RAIL_WIDTH = 72;
@@ -11,4 +11,10 @@ export function useDeskWidth(): { wide: boolean; table: boolean } {
   const { wide } = useRoom();
   const orderWidth = wide ? width - RAIL_WIDTH - QUEUE_WIDTH : width;
   return { wide, table: orderWidth >= TABLE_FROM * fontScale };
+}
+
+/** Filters share a line until a choice or large text needs the whole of it. */
+export function useFilterRoom(chosen: boolean): ViewStyle {
+  const { fontScale } = useWindowDimensions();
+  return { flexGrow: 1, flexShrink: 1, flexBasis: chosen || fontScale > 1 ? 224 : 140 };
 }

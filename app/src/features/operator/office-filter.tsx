@@ -1,7 +1,6 @@
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { useSnapshot } from 'valtio';
 import { useFormat } from '../../i18n/use-format';
 import { useMe } from '../../infra/use-me';
@@ -11,6 +10,7 @@ import { PickerField } from '../../ui/picker-field';
 import { OfficePicker } from '../offices/office-picker';
 import { useOffice } from '../offices/use-offices';
 import { deskFilters, setFilters } from './desk-filters';
+import { useFilterRoom } from './desk-width';
 
 /** Draws nothing for an operator of one office. */
 export function OfficeFilter(): ReactNode {
@@ -19,9 +19,10 @@ export function OfficeFilter(): ReactNode {
   const { officeId } = useSnapshot(deskFilters);
   const office = useOffice(officeId);
   const [open, setOpen] = useState(false);
+  const filterRoom = useFilterRoom(!!officeId);
   if (useMe().officeId) return null;
   return (
-    <Row style={[styles.filter, !!officeId && styles.chosen]}>
+    <Row gap="xs" style={filterRoom}>
       <Column grow>
         <PickerField
           hideLabel
@@ -50,8 +51,3 @@ export function OfficeFilter(): ReactNode {
     </Row>
   );
 }
-
-const styles = StyleSheet.create({
-  filter: { flexGrow: 1, flexBasis: 140, gap: 0 },
-  chosen: { flexBasis: 240 },
-});

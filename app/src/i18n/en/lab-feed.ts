@@ -1,11 +1,13 @@
 export const labFeed = {
   title: 'Lab inbox',
-  subtitle: "Results from the lab's system that need a decision",
+  subtitle: 'Results that need a decision',
   empty: 'Nothing is waiting',
   emptyHint: 'Results that match their orders reach patients by themselves.',
   received: 'Message {{number}} · {{when}}',
   critical: 'Holds a critical value',
-  attachment: 'Attached file',
+  saveFile: 'Save file',
+  superseded: 'Out of date: do not use',
+  older: 'Older than the report',
   noValue: 'No value',
   patientSees: 'The patient now sees {{value}}',
   showAll: 'Show all {{total}}',
@@ -38,6 +40,16 @@ export const labFeed = {
       title: 'Differs from the report',
       advice: 'A value was already published or withdrawn. Ask the lab which is right.',
     },
+    older: {
+      title: 'An older value came late',
+      advice:
+        "By the lab's own time stamps, the report is newer. Use this only if the lab confirms it.",
+    },
+    superseded: {
+      title: 'The message is out of date',
+      advice:
+        'The lab has since corrected or withdrawn these results. Dismiss them, and do not pass them on.',
+    },
     ambiguous: {
       title: 'Unclear which value is meant',
       advice: 'The report may hold a wrong value. Ask the lab, and change it in the order.',
@@ -54,6 +66,20 @@ export const labFeed = {
       title: 'The server could not apply a message',
       advice: 'Nothing of it was published. Tell your administrator.',
     },
+  },
+  line: 'Line {{line}}',
+  faults: {
+    no_header: 'It does not begin with a header (MSH).',
+    message_type: 'It is not marked as a result (MSH-9).',
+    version: 'Its version of HL7 is not supported (MSH-12).',
+    unknown_charset: 'Its character set is not supported (MSH-18).',
+    wrong_charset: 'Its text is not in the expected character set (MSH-18).',
+    broken_segment: 'A segment is split over several lines.',
+    no_request: 'The order and the test are not named (OBR).',
+    bad_time: 'The sampling time is not a real date (OBR-7).',
+    no_code: 'A value has no analyte code (OBX-3).',
+    bad_number: "A number can't be read (OBX-5).",
+    too_large: 'It is too large.',
   },
   intents: {
     correction: 'Correction',
@@ -88,11 +114,13 @@ export const labFeed = {
     action: 'Assign and publish',
     back: 'Choose another order',
   },
-  replace: { open: 'Use the new value', title: 'Change the report' },
+  replace: { open: 'Use the new value', older: 'Use the older value', title: 'Change the report' },
   dismiss: { open: 'Dismiss', title: 'Dismiss without publishing', action: 'Take off the list' },
   errors: {
     patient_differs:
       'The sex or birth date differs. If the order has a typo, correct its patient first.',
+    value_changed: 'The report has just changed. Close this and check the values again',
+    unreadable_attachment: 'This file came damaged. Ask the lab to send it again',
     not_releasable: "This can't be published from here",
     already_handled: 'Someone has already dealt with this',
   },

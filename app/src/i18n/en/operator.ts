@@ -4,8 +4,8 @@ export const operator = {
   role: 'Operator',
   code: 'Code {{code}}',
   unsaved: {
-    title: 'Some values are not saved',
-    message: 'If you sign out now, you will have to type them again.',
+    title: 'A value or a reason is not saved',
+    message: 'If you sign out now, you will have to type it again.',
   },
   keys: {
     chooseOrder: 'choose an order',
@@ -73,7 +73,7 @@ export const operator = {
     dropAction: 'Remove',
     patientSees: 'The patient will see the change and the new total.',
   },
-  cancel: { title: 'Cancel order No. {{number}}', action: 'Cancel order' },
+  cancel: { title: 'Cancel No. {{number}}', action: 'Cancel order' },
   reason: {
     label: 'Reason',
     shown: 'The patient will see this.',
@@ -119,7 +119,7 @@ export const operator = {
     noFlag: 'No flag',
     noRange: 'No range',
     conditional: 'Depends on a condition',
-    previous: 'Earlier {{value}}',
+    previous: 'Earlier: {{value}}',
     noPrevious: 'No data',
     answers: 'Usual answers: {{name}}',
     completes: 'Enter completes it: {{answer}}',
@@ -157,7 +157,7 @@ export const operator = {
   },
   conflict: {
     typed: 'Another operator changed this value',
-    published: 'Someone else has just published this value',
+    published: 'Another value is already published',
     sides: 'Theirs: {{theirs}}\nYours: {{mine}}',
     nothing: 'empty',
     keepMine: 'Keep mine',
@@ -198,18 +198,18 @@ export const operator = {
       short: "Another patient's",
       reason: 'Reason for the withdrawal',
       effect:
-        "Only the lab sees this reason. The old value leaves the patient's report, trends and PDF. The right one is published as a separate step.",
+        "Only the lab sees this reason. The old value leaves the patient's report, trends and PDF.",
     },
+    leavesValues: 'What you typed in place of a withdrawn value is published as a separate step.',
     mixed: { label: 'Some of each' },
     back: 'Back to entry',
     publish: 'Publish',
     done: 'Published. The patient can see it now',
     withdrawn: 'Withdrawn. The patient no longer sees it',
-    publishNext: 'Withdrawn. Now review and publish what you typed in its place',
+    publishNext: 'Withdrawn. Publish the new value',
   },
   errors: {
-    report_changed:
-      'Someone has changed this order since you began the review. Go back and check it: your values are kept',
+    report_changed: 'The order or its ranges have changed. Go back and check your values',
     invalid_result: 'A value was refused, and nothing was published. {{message}}',
     reason_required: 'Say why the published value changes',
     not_publishable: 'This order can take no results',

@@ -7,8 +7,8 @@ export const operator: Translation<typeof english> = {
   role: 'Оператор',
   code: 'Код {{code}}',
   unsaved: {
-    title: 'Не все значения сохранены',
-    message: 'Если выйти сейчас, их придётся ввести заново.',
+    title: 'Не всё введённое сохранено',
+    message: 'Если выйти сейчас, значение или причину придётся ввести заново.',
   },
   keys: {
     chooseOrder: 'выбрать заказ',
@@ -80,7 +80,7 @@ export const operator: Translation<typeof english> = {
     dropAction: 'Убрать',
     patientSees: 'Пациент увидит изменение и новую сумму.',
   },
-  cancel: { title: 'Отмена заказа №\u00a0{{number}}', action: 'Отменить заказ' },
+  cancel: { title: 'Отмена №\u00a0{{number}}', action: 'Отменить заказ' },
   reason: {
     label: 'Причина',
     shown: 'Этот текст увидит пациент.',
@@ -121,12 +121,12 @@ export const operator: Translation<typeof english> = {
     allPublished: 'Результаты опубликованы',
     filled: 'Заполнено {{filled}} из {{total}}',
     published: 'Опубликовано',
-    publishedAs: 'Было опубликовано: {{value}}',
+    publishedAs: 'Опубликовано {{value}}',
     toWithdraw: 'К отзыву',
     noFlag: 'Без отметки',
     noRange: 'Норма не задана',
     conditional: 'Зависит от условия',
-    previous: 'Ранее {{value}}',
+    previous: 'Ранее: {{value}}',
     noPrevious: 'Нет данных',
     answers: 'Варианты ответа: {{name}}',
     completes: 'Enter допишет: {{answer}}',
@@ -172,7 +172,7 @@ export const operator: Translation<typeof english> = {
   },
   conflict: {
     typed: 'Другой оператор изменил это значение',
-    published: 'Это значение только что опубликовал кто-то другой',
+    published: 'Уже опубликовано другое значение',
     sides: 'У коллеги: {{theirs}}\nУ вас: {{mine}}',
     nothing: 'пусто',
     keepMine: 'Оставить моё',
@@ -218,18 +218,18 @@ export const operator: Translation<typeof english> = {
       short: 'Чужое значение',
       reason: 'Причина отзыва',
       effect:
-        'Эту причину видит только лаборатория. Прежнее значение исчезнет из результатов, графиков и PDF пациента. Верное публикуется отдельным шагом.',
+        'Эту причину видит только лаборатория. Прежнее значение исчезнет из результатов, графиков и PDF пациента.',
     },
+    leavesValues: 'То, что вы ввели взамен отозванного значения, публикуется отдельным шагом.',
     mixed: { label: 'Указать для каждого' },
     back: 'Назад',
     publish: 'Опубликовать',
     done: 'Опубликовано и уже доступно пациенту',
     withdrawn: 'Отозвано. Пациент этого больше не видит',
-    publishNext: 'Отозвано. Теперь проверьте и опубликуйте то, что ввели взамен',
+    publishNext: 'Отозвано. Опубликуйте замену',
   },
   errors: {
-    report_changed:
-      'Пока шла проверка, заказ изменили. Вернитесь к вводу и сверьте его: ваши значения сохранены',
+    report_changed: 'Заказ или его нормы изменились. Вернитесь и сверьте свои значения',
     invalid_result:
       'Одно из значений не принято, ничего не опубликовано. Вернитесь к вводу и проверьте их',
     reason_required: 'Укажите, почему меняется опубликованное значение',

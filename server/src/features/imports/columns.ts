@@ -6,6 +6,8 @@ export interface Column<Value = unknown> {
   required: boolean;
   /** What an empty cell stands for. */
   empty?: Value;
+  /** The field whose meaning this one repeats. */
+  restates?: string;
 }
 
 /** A file's columns in the order of an export, each under the name of the field that holds it. */
@@ -30,6 +32,12 @@ export function optional<Value>(
 export function optional(header: string, cell: Column['cell'], empty: unknown = null): Column {
   return { header, cell, required: false, empty };
 }
+
+/** A translation that would misstate a result if it outlived its original. */
+export const restating = <Value>(field: string, column: Column<Value>): Column<Value> => ({
+  ...column,
+  restates: field,
+});
 
 export const listColumns = <Row>(columns: Columns<Row>): (Column & { field: keyof Row })[] =>
   Object.entries(columns as Record<string, Column>).map(([field, column]) => ({

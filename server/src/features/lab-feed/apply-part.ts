@@ -1,5 +1,6 @@
 import type { Replacement, WaitingReason } from '@lab/core/api/lab-feed';
 import { comparePatients } from '@lab/core/rules/waiting-result';
+import { ApiError } from '../../http/api-error';
 import type { InTransaction } from '../../infra/deps';
 import type { Arrival } from './arrival';
 import type { Part } from './hl7/message';
@@ -9,8 +10,9 @@ import { readFedOrder, type FedOrder } from './matching/fed-order';
 import { judgeRow, type Judged } from './matching/judge-row';
 import { matchCatalogue } from './matching/match-catalogue';
 import type { Statement } from './matching/memory';
-import { placeRows } from './matching/place-rows';
+import { placeRows, type PlacedRow } from './matching/place-rows';
 import { saveMemory } from './matching/save-memory';
+import { timesOf } from './matching/statement';
 import { progressAfter } from './progress';
 import { publishRows } from './publish-rows';
 import { awaitsWork, samplingTime, startWork } from './start-work';
@@ -22,7 +24,7 @@ interface Delivery {
   /** An operator has checked that these results are this order's. */
   vouched?: boolean;
   /** Only these rows, which an operator lets replace the published ones. */
-  overrule?: Replacement & { rows: HeldRow[] };
+  overrule?: { row: HeldRow; replacement?: Replacement | null }[];
 }
 
 function obstacleTo({ part, vouched }: Delivery, order: FedOrder, now: Date): WaitingReason | null {
@@ -37,13 +39,28 @@ function obstacleTo({ part, vouched }: Delivery, order: FedOrder, now: Date): Wa
 /** What applies even while its message waits: taking a value away can mislead nobody. */
 function despiteObstacle(each: Judged): Judged[] {
   if (intentOf(each.row) === 'withdrawal') return [each];
-  if (each.verdict !== 'remember') return [];
+  if (each.verdict !== 'remember' || intentOf(each.row) !== 'pending') return [];
   // The last preliminary value is no longer known, so a status U must not release an older one.
   return [{ ...each, statement: { ...each.statement, digest: '', preliminary: undefined } }];
 }
 
-const statementOf = (each: Judged): Statement[] =>
-  each.verdict === 'publish' || each.verdict === 'remember' ? [each.statement] : [];
+function judgeRows(
+  rows: PlacedRow[],
+  statements: Statement[],
+  { arrival, overrule }: Delivery,
+): Judged[] {
+  if (!overrule) return rows.map((row) => judgeRow(row, statements, arrival, false));
+  return rows.flatMap((placed) => {
+    const held = overrule.find(
+      ({ row }) => row.position === placed.row.position && row.code === placed.row.code,
+    );
+    if (!held) return [];
+    const judged = judgeRow(placed, statements, arrival, true);
+    if (judged.verdict !== 'publish') return judged;
+    if (held.replacement) return { ...judged, replacement: held.replacement };
+    throw new ApiError(409, 'reason_required', 'Say why each published value changes');
+  });
+}
 
 /** Applies what a message says of one locked order. What it can't apply goes to the operators. */
 export async function applyPart(
@@ -57,9 +74,7 @@ export async function applyPart(
   const { statements } = order.memory;
   const requests = matchCatalogue(part.requests, order);
   const { rows, places } = placeRows(requests, order.memory);
-  let judged = rows
-    .filter(({ row }) => overrule?.rows.some(({ position }) => position === row.position) ?? true)
-    .map((row) => judgeRow(row, statements, arrival, !!overrule));
+  let judged = judgeRows(rows, statements, delivery);
 
   const obstacle = obstacleTo(delivery, order, now);
   if (obstacle) {
@@ -79,21 +94,20 @@ export async function applyPart(
   const progress = progressAfter(order.memory, whole, judged);
   if (!obstacle || order.takenAt) {
     const moreToCome = progress.pending.length > 0;
-    const options = { requests: whole, moreToCome, replacement: overrule };
-    judged = await publishRows(deps, order, judged, options);
+    judged = await publishRows(deps, order, judged, { requests: whole, moreToCome });
   }
 
   const notes = looseNotes(whole, judged, order.memory.notes);
   for (const reason of ['conflict', 'ambiguous', 'unshowable'] as const) {
-    const held: HeldRow[] = judged.flatMap(({ verdict, row, key }) =>
-      verdict === reason ? { ...row, key } : [],
+    const held: HeldRow[] = judged.flatMap(({ verdict, row, request, key }) =>
+      verdict === reason ? { ...row, key, times: timesOf(row, request, arrival) } : [],
     );
     if (reason === 'unshowable') held.push(...notes.rows);
     if (held.length > 0) await addWaiting(trx, arrival, { reason, orderId, part, rows: held });
   }
   await saveMemory(trx, orderId, part, {
     places,
-    statements: [...statements, ...judged.flatMap(statementOf)],
+    statements: [...statements, ...judged.flatMap(({ statement }) => statement ?? [])],
     notes: notes.seen,
     ...progress,
   });

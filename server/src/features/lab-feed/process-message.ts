@@ -37,18 +37,19 @@ export function processMessage(
   });
 }
 
-type Stored = Arrival & { bytes: Buffer; charset: Charset; failures: number; receivedAt: Date };
+type Stored = Arrival & { bytes: Buffer; charset: Charset; receivedAt: Date };
 
 /** In the end a message goes to the operators, so that it holds up its order no longer. */
 function noteFailure({ db, now }: Deps, message: Stored): Promise<void> {
-  const failures = message.failures + 1;
   const waitedMs = now().getTime() - message.receivedAt.getTime();
-  const givesUp = failures >= GIVE_UP_AFTER.failures && waitedMs >= GIVE_UP_AFTER.ms;
   return db.transaction(async (trx) => {
-    const noted = await trx('labMessages')
-      .where({ id: message.id, state: 'pending' })
-      .update({ failures, ...(givesUp && { state: 'failed', digest: null }) });
-    if (noted && givesUp) await addWaiting(trx, message, { reason: 'failed' });
+    const pending = () => trx('labMessages').where({ id: message.id, state: 'pending' });
+    const [noted] = await pending()
+      .increment('failures')
+      .returning<{ failures: number }[]>('failures');
+    if (!noted || noted.failures < GIVE_UP_AFTER.failures || waitedMs < GIVE_UP_AFTER.ms) return;
+    await pending().update({ state: 'failed', digest: null });
+    await addWaiting(trx, message, { reason: 'failed' });
   });
 }
 
@@ -59,7 +60,7 @@ const listPending = preparedQuery<{ id: string }>(
 );
 
 const readPending = preparedQuery<Stored>(
-  `select ${ARRIVAL}, bytes, charset, failures, received_at
+  `select ${ARRIVAL}, bytes, charset, received_at
    from lab_messages message where id = :id and state = 'pending'`,
 );
 

@@ -1,4 +1,3 @@
-import type { Replacement } from '@lab/core/api/lab-feed';
 import { ApiError } from '../../http/api-error';
 import type { InTransaction } from '../../infra/deps';
 import { publish } from '../results/publish';
@@ -12,7 +11,6 @@ interface Options {
   /** Those that may close their tests. */
   requests: MatchedRequest[];
   moreToCome: boolean;
-  replacement?: Replacement;
 }
 
 /** Publishes what may be, and gives the rows back with those that `publish` refused as conflicts. */
@@ -22,13 +20,13 @@ export async function publishRows(
   judged: Judged[],
   options: Options,
 ): Promise<Judged[]> {
-  const { requests, moreToCome, replacement } = options;
+  const { requests, moreToCome } = options;
   const releases = judged.filter((each) => each.verdict === 'publish');
   const closeTestIds = testsToClose(requests, judged);
   const endsWait = order.memory.pending.length > 0 && !moreToCome;
   if (releases.length + closeTestIds.length === 0 && !endsWait) return judged;
   try {
-    const observations = toObservations(releases, order.locale, replacement);
+    const observations = toObservations(releases, order.locale);
     await publish(deps, order, observations, { closeTestIds, moreToCome, guardWithdrawn: true });
     return judged;
   } catch (error) {
@@ -36,7 +34,7 @@ export async function publishRows(
     const keys = new Set(error.details.keys as (string | undefined)[]);
     const rest = judged.map((each): Judged =>
       each.verdict === 'publish' && !each.revises && keys.has(each.key)
-        ? { ...each, verdict: 'conflict' }
+        ? { ...each, verdict: 'conflict', statement: undefined }
         : each,
     );
     return publishRows(deps, order, rest, options);

@@ -4,7 +4,8 @@ import { ARRIVAL, type Arrival } from './arrival';
 import { digestOf } from './digest';
 import { acknowledge, asBatch } from './hl7/acknowledge';
 import type { Charset } from './hl7/charset';
-import { readMessage } from './hl7/read-message';
+import { readHeader, readMessage } from './hl7/read-message';
+import { readTime } from './hl7/read-time';
 import { splitBatch } from './hl7/split-batch';
 import { overLimit, Unreadable } from './hl7/unreadable';
 import { referencesOf } from './matching/find-orders';
@@ -21,8 +22,8 @@ export interface Receipt {
 // A message that is stored byte for byte already gives no row.
 const store = preparedQuery<Arrival>(
   `insert into lab_messages as message
-     (received_at, source, bytes, charset, digest, content_digest, refs, state)
-   values (:at, :source, :bytes, :charset, :digest, :contentDigest, :refs, :state)
+     (received_at, sent_at, source, bytes, charset, digest, content_digest, refs, state)
+   values (:at, :sentAt, :source, :bytes, :charset, :digest, :contentDigest, :refs, :state)
    on conflict (digest) do nothing
    returning ${ARRIVAL}`,
 );
@@ -30,18 +31,25 @@ const store = preparedQuery<Arrival>(
 async function refuse(deps: Deps, bytes: Buffer, source: string, error: unknown): Promise<Receipt> {
   if (!(error instanceof Unreadable)) throw error;
   const at = deps.now();
-  const mayHoldResults = error.kind !== 'Unsupported message type' && bytes.includes('MSH');
+  const { fault, line } = error;
+  const mayHoldResults = fault !== 'message_type' && bytes.includes('MSH');
   if (mayHoldResults || bytes.includes('OBX')) {
     await deps.db.transaction(async (trx) => {
       // Apart from the digests of accepted messages: with another setting it may yet be read.
       const digest = `refused ${digestOf(bytes)}`;
-      const unread = { charset: null, contentDigest: null, refs: [], state: 'refused' };
+      const unread = {
+        sentAt: null,
+        charset: null,
+        contentDigest: null,
+        refs: [],
+        state: 'refused',
+      };
       const [stored] = await store(trx, { at, source, bytes, digest, ...unread });
-      if (stored) await addWaiting(trx, stored, { reason: 'unreadable', cause: error.message });
+      if (stored) await addWaiting(trx, stored, { reason: 'unreadable', cause: { fault, line } });
     });
   }
   countMessage(deps, 'refused');
-  deps.log.warn({ kind: error.kind }, 'lab message refused');
+  deps.log.warn({ fault }, 'lab message refused');
   return { acknowledgement: acknowledge(bytes, at, error), refusals: [error.message] };
 }
 
@@ -53,7 +61,8 @@ async function accept(
 ): Promise<Receipt> {
   const parts = readMessage(bytes, charset);
   const [at, refs] = [deps.now(), referencesOf(parts)];
-  const read = { charset, contentDigest: digestOf(parts), refs, state: 'pending' };
+  const sentAt = readTime(readHeader(bytes).get(7), 'utc')?.toJSDate() ?? null;
+  const read = { sentAt, charset, contentDigest: digestOf(parts), refs, state: 'pending' };
   const [stored] = await store(deps.db, { at, source, bytes, digest: digestOf(bytes), ...read });
   countMessage(deps, stored ? 'accepted' : 'repeat');
   try {

@@ -4,6 +4,7 @@ import { route, type Route } from '../../http/route';
 import { receive } from './receive';
 import { dismissWaiting } from './waiting/dismiss-waiting';
 import { countWaiting, listWaiting } from './waiting/list-waiting';
+import { openAttachment } from './waiting/open-attachment';
 import { releaseWaiting } from './waiting/release-waiting';
 
 export const labFeedRoutes: Route[] = [
@@ -16,6 +17,7 @@ export const labFeedRoutes: Route[] = [
   }),
   route(api.listWaiting, (deps, { actor, query }) => listWaiting(deps, actor, query)),
   route(api.countWaiting, async (deps, { actor }) => ({ count: await countWaiting(deps, actor) })),
+  route(api.getAttachment, (deps, { actor, params }) => openAttachment(deps, actor, params)),
   route(api.releaseWaiting, (deps, { actor, params, body }) =>
     releaseWaiting(deps, actor, params.id, body),
   ),

@@ -1,5 +1,4 @@
 import type { Locale } from '@lab/core/api/fields';
-import type { Replacement } from '@lab/core/api/lab-feed';
 import type { Observation } from '../results/observation';
 import { marksOf } from './hl7/marks';
 import type { Request } from './hl7/message';
@@ -28,13 +27,9 @@ export const carrierOf = (request: Request, judged: Judged[]): Judged | undefine
   );
 
 /** What `publish` takes. */
-export function toObservations(
-  releases: Release[],
-  locale: Locale,
-  replacement?: Replacement,
-): Observation[] {
+export function toObservations(releases: Release[], locale: Locale): Observation[] {
   return releases.flatMap((release): Observation[] => {
-    const { row, request, analyte, testId, statement, revises, takesNotes } = release;
+    const { row, request, analyte, testId, statement, revises, takesNotes, replacement } = release;
     const [ofRow, ofTest] = [joinNotes(row.notes), takesNotes ? joinNotes(request.notes) : ''];
     const reason = replacement?.reason ?? (ofRow || ofTest || NO_REASON_GIVEN[locale]);
     const subject = {

@@ -6,14 +6,15 @@ import { latestByKey, slotsOf } from '@lab/core/rules/result-row';
 import { parseValue } from '@lab/core/rules/value';
 import { ApiError } from '../../http/api-error';
 import type { Transaction } from '../../infra/database';
-import type { DbAndClock } from '../../infra/deps';
+import type { DbAndClock, InTransaction } from '../../infra/deps';
 import type { Actor } from '../access/actor';
 import { lockOrder } from '../access/order-access';
+import type { OrderRow } from '../orders/order-row';
 import { nameFor, type Observation } from './observation';
 import { notPublishable, publish, type Publication } from './publish';
-import { readAnalytes } from './read-analytes';
 import { readLedger } from './read-ledger';
 import { refuseResults, type Fault } from './refuse-results';
+import { readSheetAnalytes, sheetFingerprint } from './sheet-fingerprint';
 
 type Unreadable = Omit<Fault, 'name'>;
 
@@ -47,10 +48,9 @@ async function refuseByName(
   orderId: string,
   unreadable: Unreadable[],
 ): Promise<ApiError> {
-  const { heading, tests, rows } = await readLedger(trx, orderId);
-  const [slots, latest] = [slotsOf(tests), latestByKey(rows)];
-  const ids = unreadable.map(({ key }) => slots.get(key)?.analyteId ?? null);
-  const analytes = await readAnalytes(trx, ids, heading);
+  const ledger = await readLedger(trx, orderId);
+  const [slots, latest] = [slotsOf(ledger.tests), latestByKey(ledger.rows)];
+  const analytes = await readSheetAnalytes(trx, ledger);
   const faults = unreadable.map(({ key, problem }) => {
     const around = { analyte: analytes.get(key), before: latest.get(key), slot: slots.get(key) };
     return { key, problem, name: nameFor({}, around)?.name ?? key };
@@ -58,12 +58,31 @@ async function refuseByName(
   return refuseResults(400, 'invalid_result', faults);
 }
 
+/** The sheet is compared last, so that an import during `publish` can't slip past the check. */
+async function publishAsReviewed(
+  deps: InTransaction,
+  order: OrderRow,
+  observations: Observation[],
+  expectedSheet: string,
+): Promise<Publication> {
+  const reviewed = await readLedger(deps.db, order.id);
+  const publishing = publish(deps, order, observations, { reviewed });
+  const published = await publishing.catch((error: unknown) => {
+    if (!(error instanceof ApiError)) throw error;
+  });
+  // A repeat of a request whose answer was lost changes nothing, so it succeeds.
+  if (published?.changed === 0) return published;
+  const analytes = await readSheetAnalytes(deps.db, reviewed);
+  if (sheetFingerprint(reviewed, analytes) === expectedSheet) return publishing;
+  throw new ApiError(409, 'report_changed', 'The report, its patient or its ranges have changed');
+}
+
 /** The operator's door to `publish`. */
 export function enterResults(
   { db, now }: DbAndClock,
   actor: Actor,
   orderId: string,
-  { results, reason, expectedVersion, expectedPatient }: InputOf<typeof publishResults>['body'],
+  { results, reason, expectedSheet }: InputOf<typeof publishResults>['body'],
 ): Promise<Publication> {
   const observations = new Map<string, Observation>();
   const unreadable: Unreadable[] = [];
@@ -76,25 +95,13 @@ export function enterResults(
   }
 
   return db.transaction(async (trx) => {
-    const order = await lockOrder({ db: trx, now }, actor, orderId, 'publish results');
+    const deps = { db: trx, now };
+    const order = await lockOrder(deps, actor, orderId, 'publish results');
     if (!order.takenAt) throw notPublishable(order);
     if (unreadable.length > 0) throw await refuseByName(trx, orderId, unreadable);
-    const { patientName: name, patientSex: sex, patientBirthDate: birthDate, dependantId } = order;
-    const sawPatient =
-      !expectedPatient || isDeepStrictEqual(expectedPatient, { name, sex, birthDate, dependantId });
-    const sawReport = expectedVersion === order.reportVersion;
-    const publishing = publish({ db: trx, now }, order, [...observations.values()], { sawReport });
-    if (sawPatient && (sawReport || expectedVersion === undefined)) return publishing;
-
-    // A repeat of a request whose answer was lost changes nothing, so it succeeds.
-    const repeat = await publishing.catch((error: unknown) => {
-      if (!(error instanceof ApiError)) throw error;
-    });
-    if (repeat?.changed === 0) return repeat;
-    throw new ApiError(
-      409,
-      'report_changed',
-      'Someone else has changed this report or its patient',
-    );
+    const given = [...observations.values()];
+    return expectedSheet === undefined
+      ? publish(deps, order, given)
+      : publishAsReviewed(deps, order, given, expectedSheet);
   });
 }

@@ -8,6 +8,7 @@ import { REPORT_WORDS } from './report-words';
 
 const TERMINOLOGY = 'http://terminology.hl7.org/CodeSystem';
 const LOINC = 'http://loinc.org';
+const UCUM = 'http://unitsofmeasure.org';
 const LABORATORY_REPORT = '11502-2';
 const INTERPRETATIONS = {
   low: 'L',
@@ -46,10 +47,11 @@ function stableId(orderId: string, name: string): string {
 const coded = (system: string, code: string): object => ({ coding: [{ system, code }] });
 
 function measurement(locale: Locale, result: Result): object {
-  const { range, comparator, comment, method } = result;
+  const { range, comparator, comment, method, ucum } = result;
   const unit = inLanguage(locale, result.unit, result.unitEn);
+  const unitCode = ucum ? { system: UCUM, code: ucum } : {};
   const quantity = (digits: string | null): object | null =>
-    digits === null ? null : { value: new ExactNumber(digits), unit };
+    digits === null ? null : { value: new ExactNumber(digits), unit, ...unitCode };
   const referenceRange = ({ low, high, text, condition, conditionEn }: Range): object => ({
     low: quantity(low),
     high: quantity(high),
@@ -63,7 +65,7 @@ function measurement(locale: Locale, result: Result): object {
     status: result.corrections.length > 0 ? 'corrected' : 'final',
     issued: result.publishedAt,
     valueQuantity: isText ? null : { ...quantity(digits), comparator },
-    valueString: result.textValue,
+    valueString: inLanguage(locale, result.textValue, result.displayEn),
     interpretation: [...new Set([shownFlag(result), ...result.marks])]
       .filter((flag) => flag !== 'none')
       .map((flag) => coded(`${TERMINOLOGY}/v3-ObservationInterpretation`, INTERPRETATIONS[flag])),

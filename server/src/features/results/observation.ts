@@ -6,6 +6,7 @@ import type { ResultContent, Slot } from '@lab/core/rules/result-row';
 import { isSameUnit, isUnitOf } from '@lab/core/rules/unit';
 import type { Value } from '@lab/core/rules/value';
 import Decimal from 'decimal.js';
+import { answerInEnglish } from './answer-in-english';
 import type { PatientAnalyte } from './read-analytes';
 
 /** What an operator or the lab's system says of one value. */
@@ -69,9 +70,9 @@ export function contentOf(observation: Observation, around: Surroundings): Resul
   const value = observation.state === 'final' ? observation.value : null;
   const unit = unitFor(observation, around);
   const published = before?.value && before.unit === unit.unit ? before : undefined;
-  const listed = analyte && isUnitOf(analyte, unit.unit) ? analyte.ranges : undefined;
+  const inSameUnit = analyte && isUnitOf(analyte, unit.unit) ? analyte : undefined;
   const ranges = value
-    ? rangeInForce(observation, { published, listed, rejudge })
+    ? rangeInForce(observation, { published, listed: inSameUnit?.ranges, rejudge })
     : { range: null, ownRange: false, conditionalRanges: [] };
   if ('problem' in ranges) return ranges;
 
@@ -87,7 +88,9 @@ export function contentOf(observation: Observation, around: Surroundings): Resul
     name: named.name,
     nameEn: named.nameEn,
     value,
+    textValueEn: analyte && value?.kind === 'text' ? answerInEnglish(value.text, analyte) : null,
     ...unit,
+    ucum: inSameUnit?.ucum ?? null,
     ...ranges,
     flag: value ? flagOf(value, ranges.range) : 'none',
     marks: [...new Set(marks)].sort(),

@@ -19,8 +19,8 @@ interface PublishOptions {
   moreToCome?: boolean;
   /** A withdrawn value too is replaced only with a reason, so a late repeat can't revive it. */
   guardWithdrawn?: boolean;
-  /** The sender has seen the report as it stands, so a value like a withdrawn one is no repeat. */
-  sawReport?: boolean;
+  /** The ledger as it stands, if the sender has seen it: a withdrawn value is then no repeat. */
+  reviewed?: Ledger;
   /** Makes a new version even if no value changes. `rejudge` chooses the ranges again. */
   patientChange?: { reason: string; rejudge: boolean };
 }
@@ -49,7 +49,7 @@ async function findChanges(
   trx: Transaction,
   ledger: Ledger,
   given: readonly Observation[],
-  { guardWithdrawn, sawReport, patientChange }: PublishOptions,
+  { guardWithdrawn, reviewed, patientChange }: PublishOptions,
 ): Promise<Changes> {
   const slots = slotsOf(ledger.tests);
   const latest = latestByKey<ResultContent>(ledger.rows);
@@ -62,7 +62,7 @@ async function findChanges(
     analyteId ?? (latest.get(key) ?? slots.get(key))?.analyteId ?? null;
   const analytes = await readAnalytes(trx, observations.map(analyteIdOf), ledger.heading);
   const mayBeRepeat = ({ key, value }: ResultContent): boolean =>
-    !sawReport &&
+    !reviewed &&
     !!value &&
     ledger.rows.some((old) => old.key === key && isDeepStrictEqual(old.value, value));
 
@@ -106,7 +106,7 @@ export async function publish(
   observations: readonly Observation[],
   options: PublishOptions = {},
 ): Promise<Publication> {
-  const ledger = await findLedger(trx, order.id);
+  const ledger = options.reviewed ?? (await findLedger(trx, order.id));
   if (!ledger) throw notPublishable(order);
   const { rows, revises } = await findChanges(trx, ledger, observations, options);
 

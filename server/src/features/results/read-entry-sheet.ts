@@ -1,7 +1,8 @@
+import { isDeepStrictEqual } from 'node:util';
 import type { Report, ReportItem } from '@lab/core/api/results';
 import type { EntrySheet, SheetRow } from '@lab/core/api/results-entry';
 import { previousFinder } from '@lab/core/rules/result-history';
-import { inCatalogueOrder, latestByKey } from '@lab/core/rules/result-row';
+import { inCatalogueOrder, latestByKey, type ResultRow } from '@lab/core/rules/result-row';
 import { isUnitOf } from '@lab/core/rules/unit';
 import type { DbAndClock } from '../../infra/deps';
 import type { Actor } from '../access/actor';
@@ -9,22 +10,38 @@ import { openOrder } from '../access/order-access';
 import { readOrder } from '../orders/read-orders';
 import { readDraft } from './drafts';
 import { earlierReports } from './earlier-reports';
-import { readAnalytes } from './read-analytes';
 import { readLedger, type Ledger } from './read-ledger';
 import { toReports } from './read-report';
+import { readSheetAnalytes, sheetFingerprint } from './sheet-fingerprint';
 
 type Item = ReportItem & Pick<SheetRow, 'testId' | 'current' | 'notPerformed'>;
 
-function itemsOf({ groups }: Report, { tests }: Ledger): Item[] {
-  return groups.flatMap(({ testId, results, notPerformed, awaited }) => {
-    const blank = { testId, current: null, notPerformed: null };
-    const items: Item[] = [
-      ...results.map((current) => ({ ...current, ...blank, current })),
-      ...notPerformed.map((item) => ({ ...item, ...blank, notPerformed: item })),
-      ...awaited.map((item) => ({ ...item, ...blank })),
-    ];
-    return inCatalogueOrder(items, tests.find((test) => test.testId === testId)?.analyteIds ?? []);
-  });
+/** The report's values, and those withdrawn from it, since the right one may follow. */
+function itemsOf({ groups }: Report, { tests, rows }: Ledger): Item[] {
+  const blank = { current: null, notPerformed: null };
+  const reported = groups.flatMap(({ testId, results, notPerformed, awaited }): Item[] => [
+    ...results.map((current) => ({ ...current, ...blank, testId, current })),
+    ...notPerformed.map((item) => ({ ...item, ...blank, testId, notPerformed: item })),
+    ...awaited.map((item) => ({ ...item, ...blank, testId })),
+  ]);
+  const items = latestByKey([...rows.map((row) => ({ ...row, ...blank })), ...reported]);
+  return [...tests, { testId: null, analyteIds: [] }].flatMap(({ testId, analyteIds }) =>
+    inCatalogueOrder(
+      [...items.values()].filter((item) => item.testId === testId),
+      analyteIds,
+    ),
+  );
+}
+
+/** New ranges and withdrawals are published too, but contest no typed value. */
+function lastReplacements({ rows }: Ledger): Map<string, ResultRow> {
+  const [latest, replacements] = [new Map<string, ResultRow>(), new Map<string, ResultRow>()];
+  for (const row of rows) {
+    const stays = row.value && isDeepStrictEqual(row.value, latest.get(row.key)?.value);
+    if (!stays && row.state !== 'withdrawn') replacements.set(row.key, row);
+    latest.set(row.key, row);
+  }
+  return replacements;
 }
 
 export async function readEntrySheet(
@@ -37,17 +54,15 @@ export async function readEntrySheet(
   const ledger = await readLedger(db, orderId);
   const [report] = (await toReports(db, [ledger])) as [Report];
   const items = itemsOf(report, ledger);
-  const analyteIds = items.map(({ analyteId }) => analyteId);
-  const [order, draft, analytes] = await Promise.all([
+  const [order, analytes] = await Promise.all([
     readOrder(db, orderId),
-    readDraft(db, ledger),
-    readAnalytes(db, analyteIds, ledger.heading),
+    readSheetAnalytes(db, ledger),
   ]);
 
-  const latest = latestByKey(ledger.rows);
+  const [latest, replacements] = [latestByKey(ledger.rows), lastReplacements(ledger)];
   const rows = items.map(({ key, analyteId, testId, name, nameEn, current, notPerformed }) => {
     const analyte = analytes.get(analyteId);
-    const { unit = '', unitEn = null } = current ?? analyte ?? {};
+    const { unit = '', unitEn = null } = current ?? analyte ?? latest.get(key) ?? {};
     const ranges = analyte && isUnitOf(analyte, unit) ? analyte.ranges : null;
     return {
       key,
@@ -59,6 +74,7 @@ export async function readEntrySheet(
       unit,
       unitEn,
       answers: analyte?.answers ?? [],
+      answersEn: analyte?.answersEn ?? [],
       expectedText: analyte?.expectedText ?? null,
       expectedTextEn: analyte?.expectedTextEn ?? null,
       range: ranges?.applied ?? null,
@@ -66,13 +82,16 @@ export async function readEntrySheet(
       current,
       ownRange: latest.get(key)?.ownRange ?? false,
       notPerformed,
+      replacedIn: replacements.get(key)?.version ?? 0,
     };
   });
   const previousOf = previousFinder(await earlierReports(deps, actor, report, rows), report);
+  const sheetRows = rows.map((row) => ({ ...row, previous: previousOf(row) }));
   return {
     order,
     version: report.version,
-    rows: rows.map((row) => ({ ...row, previous: previousOf(row) })),
-    draft,
+    fingerprint: sheetFingerprint(ledger, analytes),
+    rows: sheetRows,
+    draft: await readDraft(db, actor, ledger, sheetRows),
   };
 }

@@ -1,8 +1,8 @@
 import type { ReportSource } from '@lab/core/rules/derive-report';
 import { ApiError } from '../../http/api-error';
-import { preparedQuery, type Database } from '../../infra/database';
+import { isoInstant, preparedQuery, type Database } from '../../infra/database';
 import { orderOpener } from '../access/order-access';
-import { instant, PACKED_ROW, unpackRow, type PackedRow } from './packed-rows';
+import { PACKED_ROW, unpackRow, type PackedRow } from './stored-rows';
 
 /** All that the lab holds on a sampled order's results, withdrawn values included. */
 export type Ledger = Omit<ReportSource, 'analyteNames'>;
@@ -21,20 +21,20 @@ const TESTS = `
 const ROWS = `select ${PACKED_ROW} from results where order_id = orders.id order by seq`;
 
 const MAILS = `
-  select recipient as to, ${instant('at')} as "sentAt", report_version as version
+  select recipient as to, ${isoInstant('at')} as "sentAt", report_version as version
   from report_mails where order_id = orders.id and outcome = 'sent' order by id desc`;
 
 // One statement, so that a report's patient and version always agree with its values.
 const LEDGER = `
     seen_report_version as seen_version,
-    (select ${instant('max(at)')} from patient_corrections where order_id = orders.id)
+    (select ${isoInstant('max(at)')} from patient_corrections where order_id = orders.id)
       as patient_corrected_at,
     json_build_object(
       'orderId', id, 'orderNumber', number, 'dependantId', dependant_id,
       'patient', json_build_object(
         'name', patient_name, 'sex', patient_sex, 'birthDate', patient_birth_date),
       'timezone', (select timezone from cities where id = orders.city_id),
-      'orderedAt', ${instant('created_at')}, 'takenAt', ${instant('taken_at')},
+      'orderedAt', ${isoInstant('created_at')}, 'takenAt', ${isoInstant('taken_at')},
       'version', report_version) as heading,
     ${list(TESTS)} as tests, to_json(array(${ROWS})) as rows, ${list(MAILS)} as mails`;
 

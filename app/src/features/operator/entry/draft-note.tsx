@@ -1,17 +1,13 @@
 import { isSaved } from '@lab/core/rules/working-draft';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { useFormat } from '../../../i18n/use-format';
-import { Icon } from '../../../ui/icon';
-import { Column, Row } from '../../../ui/layout';
 import { Text } from '../../../ui/text';
-import { size } from '../../../ui/theme';
 import { Touchable } from '../../../ui/touchable';
 import { useDeskWidth } from '../desk-width';
 import { PINNED_TEXT_SCALE } from '../order/order-frame';
 import type { DraftStore } from './draft-store';
+import { FooterWarning } from './footer-warning';
 
 type Props = DraftStore['state'] & {
   timezone: string;
@@ -56,22 +52,7 @@ export function DraftNote({
   if (!obstacle) return note;
   return (
     <Touchable onPress={onPress}>
-      <Row gap="md" style={styles.obstacle}>
-        <Icon icon={TriangleAlert} color="notice" size={22} />
-        <Column grow>
-          <Text
-            variant="secondary"
-            strong
-            numberOfLines={2}
-            maxFontSizeMultiplier={PINNED_TEXT_SCALE}
-          >
-            {obstacle}
-          </Text>
-          {note}
-        </Column>
-      </Row>
+      <FooterWarning message={obstacle}>{note}</FooterWarning>
     </Touchable>
   );
 }
-
-const styles = StyleSheet.create({ obstacle: { minHeight: size.touch } });

@@ -1,7 +1,10 @@
-import type { Draft, DraftEntry, EntrySheet } from '@lab/core/api/results-entry';
+import type { InputOf } from '@lab/core/api/endpoint';
+import type { DraftEntry, DraftReceipt, EntrySheet, saveDraft } from '@lab/core/api/results-entry';
+import { changesIn } from '@lab/core/rules/draft-entry';
 import {
   beginSave,
   finishSave,
+  holdsUnsavedTyping,
   isSaved,
   mergeSheet,
   openDraft,
@@ -11,11 +14,12 @@ import {
 } from '@lab/core/rules/working-draft';
 import { proxy, ref } from 'valtio';
 import { errorCode } from '../../../infra/api-error';
+import { NO_REASONS, type Reasons } from '../revisions';
 
 const SAVE_AFTER_MS = 400;
 
 interface DraftServer {
-  save: (draft: Omit<Draft, 'savedAt'>) => Promise<Omit<Draft, 'entries'>>;
+  save: (draft: InputOf<typeof saveDraft>['body']) => Promise<DraftReceipt>;
   reload: () => Promise<EntrySheet>;
 }
 
@@ -30,17 +34,24 @@ export interface DraftStore {
   setReading: (key: string, reading: Reading) => void;
   settle: (key: string, keep: 'mine' | 'theirs') => void;
   merge: (sheet: EntrySheet) => void;
+  /** What was typed in the last review, while the draft still changes a value that it was about. */
+  reasons: () => Reasons;
+  setReasons: (typed: Reasons) => void;
   save: () => Promise<void>;
   /** Whether something typed exists nowhere but here. */
   isAtRisk: () => boolean;
-  /** Whether this operator has typed here, and the draft is not yet all published. */
-  isInUse: () => boolean;
 }
+
+/** The published values that a draft changes. */
+const revisedBy = ({ seen, entries }: WorkingDraft): string[] =>
+  changesIn(seen.rows, entries).flatMap(({ row: { key, current } }) =>
+    current ? JSON.stringify([key, current.display]) : [],
+  );
 
 export function createDraftStore(sheet: EntrySheet, server: DraftServer): DraftStore {
   const state = proxy({ draft: ref(openDraft(sheet)), saveFailed: false });
   let timer: ReturnType<typeof setTimeout> | undefined;
-  let typedIn = false;
+  let review = { reasons: NO_REASONS, about: new Set<string>() };
   let saving: Promise<void> | undefined;
 
   function update(draft: WorkingDraft): void {
@@ -58,7 +69,12 @@ export function createDraftStore(sheet: EntrySheet, server: DraftServer): DraftS
     const { draft, sent } = beginSave(state.draft);
     state.draft = ref(draft);
     try {
-      const answer = await server.save({ version: draft.version, entries: [...sent.values()] });
+      const answer = await server.save({
+        version: draft.version,
+        reportVersion: draft.seen.version,
+        entries: [...sent.shared.values()],
+        own: [...sent.own.values()],
+      });
       update(finishSave(state.draft, sent, answer));
       state.saveFailed = false;
     } catch (error) {
@@ -74,19 +90,24 @@ export function createDraftStore(sheet: EntrySheet, server: DraftServer): DraftS
   }
 
   function amend(key: string, fields: Partial<DraftEntry>): void {
-    typedIn = true;
     update(setEntry(state.draft, { ...state.draft.entries.get(key), ...fields, key }));
   }
+
+  const reasons = (): Reasons =>
+    revisedBy(state.draft).some((value) => review.about.has(value)) ? review.reasons : NO_REASONS;
 
   return {
     state,
     amend,
     merge,
     save,
+    reasons,
+    setReasons(typed) {
+      review = { reasons: typed, about: new Set(revisedBy(state.draft)) };
+    },
     setReading: (key, { value, textValue, notPerformed, confirmed }) =>
       amend(key, { value, textValue, notPerformed, confirmed }),
     settle: (key, keep) => update(settleConflict(state.draft, key, keep)),
-    isAtRisk: () => !isSaved(state.draft) || state.draft.conflicts.size > 0,
-    isInUse: () => typedIn && state.draft.entries.size > 0,
+    isAtRisk: () => holdsUnsavedTyping(state.draft) || Object.values(reasons()).some(Boolean),
   };
 }

@@ -20,6 +20,7 @@ import { enterField } from '../keyboard';
 import type { DraftStore } from './draft-store';
 import { RowDetailsSheet } from './row-details-sheet';
 import { ConflictQuestion, DoubtQuestion } from './row-question';
+import { useValueWords } from './row-words';
 import { Aside, FlagCell, NameCell, PreviousCell, RangeCell, Remark } from './sheet-cells';
 import { SheetLine } from './sheet-layout';
 import type { Fields } from './use-entry-keys';
@@ -44,6 +45,7 @@ export const EntryRow = memo(function EntryRow(props: Props): ReactNode {
   const { row, entry, contested, timezone, table, store, fields } = props;
   const { t } = useTranslation('operator');
   const format = useFormat();
+  const words = useValueWords(row);
   const translate = useValidationText();
   const [showsDetails, setShowsDetails] = useState(false);
   // The doubted value that is being typed again. The same value twice stands confirmed.
@@ -84,7 +86,7 @@ export const EntryRow = memo(function EntryRow(props: Props): ReactNode {
           text={
             entry?.notPerformed
               ? ''
-              : (entry?.textValue ?? entry?.value ?? format.decimal(row.current?.display ?? ''))
+              : (entry?.textValue ?? entry?.value ?? words(row.current?.display ?? ''))
           }
           wordy={takesText(row, entry)}
           invalid={!!problem}
@@ -105,7 +107,7 @@ export const EntryRow = memo(function EntryRow(props: Props): ReactNode {
       }
     >
       {!!problem && <FieldError message={problem} />}
-      {!!answer && <Aside>{t('entry.completes', { answer })}</Aside>}
+      {!!answer && <Aside>{t('entry.completes', { answer: words(answer) })}</Aside>}
       <Remark outcome={outcome} />
       {doubtful && doubtful.doubt && (
         <DoubtQuestion

@@ -24,10 +24,12 @@ type Props = DraftStore['state'] & {
   sheet: EntrySheet;
   store: DraftStore;
   action: ReactNode;
+  banner: ReactNode;
   onReview: () => void;
 };
 
-export function EntryStep({ sheet, store, draft, saveFailed, action, onReview }: Props): ReactNode {
+export function EntryStep(props: Props): ReactNode {
+  const { sheet, store, draft, saveFailed, action, banner, onReview } = props;
   const { t } = useTranslation(['operator', 'results']);
   const format = useFormat();
   const { wide, table } = useDeskWidth();
@@ -94,6 +96,7 @@ export function EntryStep({ sheet, store, draft, saveFailed, action, onReview }:
 
   return (
     <OrderFrame order={order} action={action} footer={footer}>
+      {banner}
       <StepHeading
         step={isDone ? 'done' : 'entry'}
         title={t(isDone ? 'entry.allPublished' : 'entry.title')}

@@ -53,8 +53,6 @@ export function useDraftStore(sheet: EntrySheet): DraftStore {
   const reload = useReloadSheet(id);
   const [store] = useState(() => {
     const known = drafts.get(id);
-    // The server drops an entry once its row gets a new version, even if only the range changed.
-    if (known?.isInUse()) return known;
     if (known && (known.isAtRisk() || known.state.draft.version > sheet.draft.version))
       return known;
     return createDraftStore(sheet, {

@@ -9,27 +9,22 @@ import { IconButton } from '../../../ui/icon-button';
 import { dropFocus } from '../keyboard';
 import type { DraftStore } from './draft-store';
 import { EntryStep } from './entry-step';
-import { NO_REASONS } from './revisions';
 import { useDraftStore } from './open-drafts';
 import { ReviewStep } from './review-step';
 
 interface Props {
   sheet: EntrySheet;
+  banner: ReactNode;
   onRefresh: () => unknown;
   onShowDetails: () => void;
 }
 
-// Not the order's revision, which also grows when the patient opens the report.
-const contentOf = ({ version, rows, order }: EntrySheet): string =>
-  JSON.stringify([version, rows, order.patient, order.dependantId]);
-
-export function ResultEntry({ sheet, onRefresh, onShowDetails }: Props): ReactNode {
+export function ResultEntry({ sheet, banner, onRefresh, onShowDetails }: Props): ReactNode {
   const { t } = useTranslation('operator');
   const store = useDraftStore(sheet);
   const { draft, saveFailed } = useSnapshot(store.state, { sync: true }) as DraftStore['state'];
   // The review holds still, so that what is published is exactly what was read.
   const [reviewed, setReviewed] = useState<{ sheet: EntrySheet; draft: WorkingDraft }>();
-  const [reasons, setReasons] = useState(NO_REASONS);
   const action = (
     <IconButton icon={ReceiptText} label={t('order.details')} onPress={onShowDetails} />
   );
@@ -41,21 +36,19 @@ export function ResultEntry({ sheet, onRefresh, onShowDetails }: Props): ReactNo
   }
 
   if (!reviewed)
-    return <EntryStep {...{ sheet, store, draft, saveFailed, action }} onReview={review} />;
+    return <EntryStep {...{ sheet, store, draft, saveFailed, action, banner }} onReview={review} />;
   return (
     <ReviewStep
       sheet={reviewed.sheet}
       changes={changesIn(reviewed.sheet.rows, reviewed.draft.entries)}
       outdated={
-        contentOf(sheet) !== contentOf(reviewed.sheet) ||
+        sheet.fingerprint !== reviewed.sheet.fingerprint ||
+        draft.seen.version < sheet.version ||
         draft.entries !== reviewed.draft.entries ||
         draft.conflicts.size > 0
       }
-      reasons={reasons}
-      onLeave={(typed) => {
-        setReasons(typed);
-        setReviewed(undefined);
-      }}
+      store={store}
+      onLeave={() => setReviewed(undefined)}
     />
   );
 }

@@ -9,7 +9,8 @@ import { Column, Row } from '../../../ui/layout';
 import { useShortcuts } from '../keyboard';
 import type { DraftStore } from './draft-store';
 import { amendments, detailsOf, rowDetails } from './row-details';
-import { Aside, useRangeWords } from './sheet-cells';
+import { useRangeWords } from './row-words';
+import { Aside } from './sheet-cells';
 import { NUMBER_INPUT } from './value-field';
 
 interface Props {

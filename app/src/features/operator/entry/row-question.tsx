@@ -11,7 +11,7 @@ import { Button } from '../../../ui/button';
 import { Icon } from '../../../ui/icon';
 import { Column, Row } from '../../../ui/layout';
 import { Text } from '../../../ui/text';
-import { useRangeWords } from './sheet-cells';
+import { useRangeWords, useValueWords } from './row-words';
 
 function Question(props: { title: string; message: string; children: ReactNode }): ReactNode {
   return (
@@ -80,7 +80,7 @@ interface ConflictProps {
 
 export function ConflictQuestion({ row, mine, theirs, onSettle }: ConflictProps): ReactNode {
   const { t } = useTranslation(['operator', 'results']);
-  const format = useFormat();
+  const valueWords = useValueWords(row);
   const rangeWords = useRangeWords();
 
   function describe(entry: DraftEntry | undefined): string {
@@ -91,7 +91,7 @@ export function ConflictQuestion({ row, mine, theirs, onSettle }: ConflictProps)
     if (outcome.kind !== 'value') return entry?.value || t('conflict.nothing');
     const { value, range, comment } = outcome;
     const details = [range && rangeWords(range), comment].filter(Boolean).join('; ');
-    return format.decimal(displayOf(value)) + (details && ` (${details})`);
+    return valueWords(displayOf(value)) + (details && ` (${details})`);
   }
 
   const isPublished = !theirs && !!(row.current ?? row.notPerformed);

@@ -2,7 +2,6 @@ import type { Range } from '@lab/core/api/results';
 import type { SheetRow } from '@lab/core/api/results-entry';
 import type { Outcome } from '@lab/core/rules/draft-entry';
 import { shownFlag } from '@lab/core/rules/flag';
-import { rangeText } from '@lab/core/rules/range-text';
 import { displayOf } from '@lab/core/rules/value';
 import Ban from 'lucide-react-native/icons/ban';
 import Undo2 from 'lucide-react-native/icons/undo-2';
@@ -13,6 +12,7 @@ import { Badge } from '../../../ui/badge';
 import { Text } from '../../../ui/text';
 import { FlagBadge, type Judged } from '../../results/flag-badge';
 import { RangeBar } from '../../results/range-bar';
+import { useRangeWords, useValueWords } from './row-words';
 
 interface CellProps {
   row: SheetRow;
@@ -31,7 +31,8 @@ export function NameCell({ row, outcome }: CellProps): ReactNode {
   const { t } = useTranslation('operator');
   const format = useFormat();
   const { code, current, notPerformed } = row;
-  const was = current && t('entry.publishedAs', { value: format.decimal(current.display) });
+  const words = useValueWords(row);
+  const was = current && t('entry.publishedAs', { value: words(current.display) });
   const published = outcome.changed ? was : (current ?? notPerformed) && t('entry.published');
   return (
     <>
@@ -66,19 +67,11 @@ export function FlagCell({ row, outcome }: CellProps): ReactNode {
   );
 }
 
-/** "3,0–5,2", with what the range assumes. */
-export function useRangeWords(): (range: Range) => string {
-  const format = useFormat();
-  return (range) =>
-    [rangeText(format.locale, range), format.pick(range.condition, range.conditionEn)]
-      .filter(Boolean)
-      .join(' · ');
-}
-
 export function RangeCell({ row, outcome, range }: CellProps & { range: Range | null }): ReactNode {
   const { t } = useTranslation(['operator', 'results']);
   const format = useFormat();
   const words = useRangeWords();
+  if (outcome.kind === 'not_performed') return null;
   if (!range) {
     const answer = format.pick(row.expectedText, row.expectedTextEn);
     if (answer) return <Aside>{t('results:range.expected', { answer })}</Aside>;
@@ -111,6 +104,7 @@ export function PreviousCell(props: {
   const { t } = useTranslation('operator');
   const format = useFormat();
   const { row, timezone, table } = props;
+  const words = useValueWords(row);
   if (!row.previous) {
     return (
       table && (
@@ -120,7 +114,7 @@ export function PreviousCell(props: {
       )
     );
   }
-  const value = format.decimal(row.previous.display);
+  const value = words(row.previous.display);
   const variant = table ? 'body' : 'secondary';
   return (
     <>

@@ -50,9 +50,9 @@ export function SheetLine(props: LineProps): ReactNode {
             <View style={styles.reading}>{value}</View>
             {flag}
           </Row>
-          <Row gap="xl" align="flex-start">
-            <Column grow>{range}</Column>
-            <View style={styles.half}>{previous}</View>
+          <Row wrap align="flex-start" justify="flex-end" gap="md">
+            <View style={styles.bar}>{range}</View>
+            <View style={styles.earlier}>{previous}</View>
           </Row>
         </>
       )}
@@ -72,7 +72,14 @@ export function PanelHeading({ title, table }: { title: string; table: boolean }
   );
 }
 
-export function SheetCard({ order, children }: { order: Order; children: ReactNode }): ReactNode {
+interface CardProps {
+  order: Order;
+  /** With no field inside, the card itself takes the focus, so that a keyboard can scroll it. */
+  readOnly?: boolean;
+  children: ReactNode;
+}
+
+export function SheetCard({ order, readOnly, children }: CardProps): ReactNode {
   const { t } = useTranslation('operator');
   const styles = useStyles();
   const { table } = useDeskWidth();
@@ -83,7 +90,7 @@ export function SheetCard({ order, children }: { order: Order; children: ReactNo
     </Text>
   );
   return (
-    <View style={styles.card}>
+    <View tabIndex={readOnly ? 0 : undefined} style={styles.card}>
       {table && (
         <SheetLine
           table
@@ -127,5 +134,6 @@ const useStyles = makeStyles((colors) => ({
   more: { width: size.touch, marginLeft: -space.md, marginRight: -20 },
   corner: { margin: -space.sm },
   reading: { flexGrow: 1, flexShrink: 1 },
-  half: { maxWidth: '50%' },
+  bar: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
+  earlier: { maxWidth: '100%' },
 }));

@@ -17,6 +17,7 @@ import { OptionsSheet } from '../../../ui/select';
 import { Text } from '../../../ui/text';
 import { TextField } from '../../../ui/text-field';
 import { fonts, space, typography } from '../../../ui/theme';
+import { useValueWords } from './row-words';
 
 export const NUMBER_INPUT = {
   // The decimal keypads have no "<" and no minus. These have them, and show the digits at once.
@@ -52,6 +53,10 @@ export function ValueField(props: Props): ReactNode {
   const [choosing, setChoosing] = useState(false);
   const name = format.name(row);
   const unit = format.pick(row.unit, row.unitEn);
+  const words = useValueWords(row);
+  const answers = row.answers.map((value) => ({ value, label: words(value) }));
+  const inLabsWords = (shown: string): string =>
+    answers.find(({ label }) => label === shown)?.value ?? shown;
   const { fontScale } = useWindowDimensions();
   // A field that hid a digit would show another number.
   const width = Math.max(text.length, USUAL_DIGITS) * DIGIT_WIDTH * fontScale + space.xxl;
@@ -65,6 +70,12 @@ export function ValueField(props: Props): ReactNode {
       />
     </View>
   );
+
+  function type(typed: string): void {
+    // A pasted cell of a spreadsheet brings control characters, which no draft may hold.
+    onChange(inLabsWords(typed.replace(/\p{Cc}/gu, ' ')));
+  }
+
   return (
     <Row wrap style={styles.reading}>
       <View
@@ -75,7 +86,7 @@ export function ValueField(props: Props): ReactNode {
           hideLabel
           label={name}
           invalid={invalid}
-          value={text}
+          value={row.answers.includes(text) ? words(text) : text}
           {...NUMBER_INPUT}
           {...(wordy && { keyboardType: 'default' })}
           maxLength={wordy ? MAX_TEXT_LENGTH : MAX_VALUE_LENGTH}
@@ -86,8 +97,7 @@ export function ValueField(props: Props): ReactNode {
           selectTextOnFocus={Platform.OS !== 'web'}
           trailing={chooser}
           style={wordy ? styles.words : styles.number}
-          // A pasted cell of a spreadsheet brings control characters, which no draft may hold.
-          onChangeText={(typed) => onChange(typed.replace(/\p{Cc}/gu, ' '))}
+          onChangeText={type}
           onFocus={onFocus}
           onSubmitEditing={onSubmit}
         />
@@ -100,8 +110,8 @@ export function ValueField(props: Props): ReactNode {
       {choosing && (
         <OptionsSheet
           label={name}
-          options={row.answers.map((answer) => ({ value: answer, label: answer }))}
-          value={text}
+          options={answers}
+          value={inLabsWords(text)}
           onChange={onChange}
           onClose={() => setChoosing(false)}
         />

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
-import { Column, Row } from '../../../ui/layout';
+import { StyleSheet } from 'react-native';
+import { Column } from '../../../ui/layout';
 import { useDeskWidth } from '../desk-width';
 
 /** A footer's buttons, with a note beside them where there is room and above them elsewhere. */
@@ -10,18 +11,15 @@ export function ActionBar({
   note?: ReactNode;
   children: ReactNode;
 }): ReactNode {
-  if (!useDeskWidth().table) {
-    return (
-      <Column gap="sm">
-        {note}
-        {children}
-      </Column>
-    );
-  }
+  const { table } = useDeskWidth();
   return (
-    <Row gap="md">
-      <Column grow>{note}</Column>
+    <Column gap={table ? 'md' : 'sm'} style={table && styles.beside}>
+      {!!note && <Column grow={table}>{note}</Column>}
       {children}
-    </Row>
+    </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  beside: { flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-end' },
+});

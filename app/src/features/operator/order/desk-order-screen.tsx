@@ -10,6 +10,7 @@ import { SkeletonCards } from '../../../ui/skeleton';
 import { useDeskOrder } from '../desk-queries';
 import { useDeskWidth } from '../desk-width';
 import { ResultEntry } from '../entry/result-entry';
+import { useStepBack } from '../use-step-back';
 import { OrderHandling } from './order-handling';
 
 function DeskOrder({ id }: { id: string }): ReactNode {
@@ -20,6 +21,8 @@ function DeskOrder({ id }: { id: string }): ReactNode {
   const [showsDetails, setShowsDetails] = useState(false);
   const { data, error } = query;
   const missing = errorCode(error) === 'not_found';
+  const showResults = (): void => setShowsDetails(false);
+  useStepBack(showsDetails ? showResults : undefined);
 
   if (!data || missing) {
     const toQueue = { label: t('queue.showAll'), onPress: () => router.dismissTo('/desk') };
@@ -40,20 +43,18 @@ function DeskOrder({ id }: { id: string }): ReactNode {
       </Screen>
     );
   }
+  const offline = !wide && <OfflineBanner query={query} />;
   if ('rows' in data && data.order.status !== 'sample_taken' && !showsDetails) {
     return (
       <ResultEntry
         sheet={data}
+        banner={offline}
         onRefresh={query.refetch}
         onShowDetails={() => setShowsDetails(true)}
       />
     );
   }
-  return (
-    <OrderHandling order={data.order} onShowResults={() => setShowsDetails(false)}>
-      {!wide && <OfflineBanner query={query} />}
-    </OrderHandling>
-  );
+  return <OrderHandling order={data.order} banner={offline} onShowResults={showResults} />;
 }
 
 export function DeskOrderScreen(): ReactNode {

@@ -2,6 +2,7 @@ import type { Order } from '@lab/core/api/orders';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
 import { useFormat } from '../../../i18n/use-format';
 import { Column, Row } from '../../../ui/layout';
 import { Screen } from '../../../ui/screen';
@@ -50,7 +51,6 @@ export function OrderFrame({ order, action, footer, children }: Props): ReactNod
   const { wide } = useDeskWidth();
   const { patient, takenAt, timezone } = order;
   const number = t('orders:number', { number: order.number });
-  const status = <StatusBadge status={order.status} />;
   const about = [
     format.date(patient.birthDate, 'numeric'),
     usePatientAge(order),
@@ -73,42 +73,45 @@ export function OrderFrame({ order, action, footer, children }: Props): ReactNod
     </View>
   );
 
-  if (!wide) {
-    return (
-      <Screen
-        wide
-        alignStart
-        back="/desk"
-        title={number}
-        subtitle={t(`orders:status.${order.status}`)}
-        action={action}
-        pinned={identity}
-        footer={footer}
-      >
-        {children}
-      </Screen>
-    );
-  }
-  return (
-    <Screen wide scroll={false} footer={footer && <View style={styles.footer}>{footer}</View>}>
-      <Row wrap justify="space-between" style={styles.bar}>
-        {identity}
-        <Row gap="xl">
-          <Fact label={t('orders:order')} value={number} />
-          {!!takenAt && (
-            <Fact
-              label={t('orders:status.sample_taken')}
-              value={format.dateTime(takenAt, timezone, 'numeric')}
-            />
-          )}
-          <Row>
-            {status}
-            {action}
-          </Row>
+  const header = {
+    alignStart: true,
+    back: '/desk',
+    title: number,
+    subtitle: t(`orders:status.${order.status}`),
+    action,
+    pinned: identity,
+  } as const;
+  const bar = (
+    <Row wrap justify="space-between" style={styles.bar}>
+      {identity}
+      <Row gap="xl">
+        <Fact label={t('orders:order')} value={number} />
+        {!!takenAt && (
+          <Fact
+            label={t('orders:status.sample_taken')}
+            value={format.dateTime(takenAt, timezone, 'numeric')}
+          />
+        )}
+        <Row>
+          <StatusBadge status={order.status} />
+          {action}
         </Row>
       </Row>
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-        {children}
+    </Row>
+  );
+  // One tree for both widths, so that turning a tablet closes no sheet with typed text in it.
+  return (
+    <Screen
+      wide
+      scroll={false}
+      {...(!wide && header)}
+      footer={footer && <View style={wide && styles.footer}>{footer}</View>}
+    >
+      {wide && bar}
+      <ScrollView keyboardShouldPersistTaps="handled">
+        <SafeAreaView edges={footer ? [] : ['bottom']} style={wide ? styles.roomy : styles.content}>
+          {children}
+        </SafeAreaView>
       </ScrollView>
     </Screen>
   );
@@ -123,6 +126,7 @@ const useStyles = makeStyles((colors) => ({
     backgroundColor: colors.surface,
   },
   patient: { flexGrow: 1, flexShrink: 1, flexBasis: 280, gap: space.xs },
-  content: { gap: space.lg, padding: space.xl },
+  content: { gap: space.md, paddingHorizontal: space.lg, paddingBottom: space.lg },
+  roomy: { gap: space.lg, padding: space.xl },
   footer: { paddingHorizontal: space.sm },
 }));

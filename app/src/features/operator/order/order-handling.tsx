@@ -1,27 +1,29 @@
 import type { Order } from '@lab/core/api/orders';
+import { getReportPdf } from '@lab/core/api/results';
 import { BEFORE_SAMPLE } from '@lab/core/rules/order-status';
 import House from 'lucide-react-native/icons/house';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Phone from 'lucide-react-native/icons/phone';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useFormat } from '../../../i18n/use-format';
 import { dial } from '../../../infra/open-link';
 import { Banner } from '../../../ui/banner';
 import { Button } from '../../../ui/button';
 import { Card, RowsCard } from '../../../ui/card';
-import { Column, Row } from '../../../ui/layout';
+import { Column } from '../../../ui/layout';
 import { ListRow } from '../../../ui/list-row';
 import { slotText } from '../../orders/slot-text';
 import { Timeline } from '../../orders/timeline';
 import { spacedPhone } from '../../sign-in/spaced-phone';
 import { useDeskWidth } from '../desk-width';
+import { SaveFileButton } from '../save-file-button';
 import { CancelSheet } from './cancel-sheet';
 import { NextStep } from './next-step';
 import { OrderFrame } from './order-frame';
 import { OrderTests } from './order-tests';
 import { PatientActions } from './patient-actions';
-import { PdfButton } from './pdf-button';
 
 function Contacts({ order }: { order: Order }): ReactNode {
   const { t } = useTranslation('operator');
@@ -54,22 +56,20 @@ function Contacts({ order }: { order: Order }): ReactNode {
 interface Props {
   order: Order;
   onShowResults: () => void;
-  /** Shown above the order. */
-  children: ReactNode;
+  banner: ReactNode;
 }
 
-export function OrderHandling({ order, onShowResults, children }: Props): ReactNode {
-  const { t } = useTranslation(['operator', 'orders']);
+export function OrderHandling({ order, onShowResults, banner }: Props): ReactNode {
+  const { t } = useTranslation(['operator', 'orders', 'results']);
   const { table } = useDeskWidth();
   const [cancelling, setCancelling] = useState(false);
   const { status } = order;
-  const Columns = table ? Row : Column;
   return (
     <OrderFrame
       order={order}
       footer={status !== 'cancelled' && <NextStep {...{ order, status, onShowResults }} />}
     >
-      {children}
+      {banner}
       {status === 'cancelled' && (
         <Banner
           tone="neutral"
@@ -77,7 +77,7 @@ export function OrderHandling({ order, onShowResults, children }: Props): ReactN
           message={order.cancelReason ?? undefined}
         />
       )}
-      <Columns gap="md" align="stretch">
+      <Column gap="md" style={table && styles.beside}>
         <Column grow={table} gap="md">
           <Contacts order={order} />
           <OrderTests order={order} />
@@ -91,7 +91,12 @@ export function OrderHandling({ order, onShowResults, children }: Props): ReactN
               <PatientActions order={order} />
             </Card>
           )}
-          {!!order.takenAt && <PdfButton order={order} />}
+          {!!order.takenAt && (
+            <SaveFileButton
+              label={t('results:report.savePdf')}
+              download={(api) => api.download(getReportPdf, { params: { id: order.id } })}
+            />
+          )}
           {BEFORE_SAMPLE.includes(status) && (
             <Button
               needsNetwork
@@ -101,8 +106,10 @@ export function OrderHandling({ order, onShowResults, children }: Props): ReactN
             />
           )}
         </Column>
-      </Columns>
+      </Column>
       {cancelling && <CancelSheet order={order} onClose={() => setCancelling(false)} />}
     </OrderFrame>
   );
 }
+
+const styles = StyleSheet.create({ beside: { flexDirection: 'row' } });

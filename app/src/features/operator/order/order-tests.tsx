@@ -4,6 +4,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { useFormat } from '../../../i18n/use-format';
 import { useApi } from '../../../infra/services';
 import { Button } from '../../../ui/button';
@@ -12,6 +13,7 @@ import { confirm } from '../../../ui/confirm';
 import { IconButton } from '../../../ui/icon-button';
 import { Column, Row } from '../../../ui/layout';
 import { Text } from '../../../ui/text';
+import { space } from '../../../ui/theme';
 import { useErrorToast } from '../../../ui/use-error-toast';
 import { Bill, PricedRow } from '../../orders/bill';
 import { useDeskChange } from '../desk-queries';
@@ -41,7 +43,7 @@ export function OrderTests({ order }: { order: Order }): ReactNode {
   return (
     <Card gap="md">
       {order.lines.map((line) => (
-        <Row key={line.testId}>
+        <Row key={line.testId} gap="md" align="flex-start">
           <Column grow>
             <PricedRow line={line} currency={order.currency}>
               <Text>{format.name(line)}</Text>
@@ -51,13 +53,15 @@ export function OrderTests({ order }: { order: Order }): ReactNode {
             </PricedRow>
           </Column>
           {changeable && order.lines.length > 1 && (
-            <IconButton
-              icon={X}
-              color="muted"
-              label={t('tests.drop', { name: format.name(line) })}
-              disabled={drop.isPending}
-              onPress={() => askToDrop(line)}
-            />
+            <View style={styles.remove}>
+              <IconButton
+                icon={X}
+                color="muted"
+                label={t('tests.drop', { name: format.name(line) })}
+                disabled={drop.isPending}
+                onPress={() => askToDrop(line)}
+              />
+            </View>
           )}
         </Row>
       ))}
@@ -77,3 +81,5 @@ export function OrderTests({ order }: { order: Order }): ReactNode {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ remove: { margin: -space.md } });

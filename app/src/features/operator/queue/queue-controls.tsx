@@ -1,13 +1,13 @@
 import { ORDER_STATUSES } from '@lab/core/rules/order-status';
 import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type TextInput } from 'react-native';
+import { View, type TextInput } from 'react-native';
 import { useSnapshot } from 'valtio';
 import { Column, Row } from '../../../ui/layout';
 import { SearchField } from '../../../ui/search-field';
 import { Select } from '../../../ui/select';
 import { deskFilters, setFilters } from '../desk-filters';
-import { useDeskWidth } from '../desk-width';
+import { useDeskWidth, useFilterRoom } from '../desk-width';
 import { KeyHint } from '../key-hint';
 import { enterField, useShortcuts } from '../keyboard';
 import { OfficeFilter } from '../office-filter';
@@ -21,6 +21,7 @@ export function QueueControls(): ReactNode {
   const { wide } = useDeskWidth();
   const { q, status } = useSnapshot(deskFilters, { sync: true });
   const search = useRef<TextInput>(null);
+  const filterRoom = useFilterRoom(!!status);
   const openMatch = useOpenMatch();
 
   useShortcuts({
@@ -45,7 +46,7 @@ export function QueueControls(): ReactNode {
         onSubmitEditing={() => openMatch(deskFilters.q)}
       />
       <Row wrap>
-        <View style={styles.status}>
+        <View style={filterRoom}>
           <Select
             hideLabel
             compact
@@ -61,5 +62,3 @@ export function QueueControls(): ReactNode {
     </Column>
   );
 }
-
-const styles = StyleSheet.create({ status: { flexGrow: 1, flexBasis: 140 } });

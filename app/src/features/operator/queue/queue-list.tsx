@@ -6,6 +6,7 @@ import type { ReactNode, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSnapshot } from 'valtio';
 import { EmptyState } from '../../../ui/empty-state';
+import { space } from '../../../ui/theme';
 import { deskFilters, setFilters } from '../desk-filters';
 import type { OrderPages } from '../desk-queries';
 import { OrderPagesList } from '../order-pages-list';
@@ -30,16 +31,18 @@ function NoOrders(): ReactNode {
 
 interface Props {
   queue: OrderPages;
+  header?: ReactNode;
   selectedId?: string;
   onOpen: (orderId: string) => void;
   ref?: Ref<FlashListRef<Order>>;
 }
 
-export function QueueList({ queue, selectedId, onOpen, ref }: Props): ReactNode {
+export function QueueList({ queue, selectedId, onOpen, ...list }: Props): ReactNode {
   return (
     <OrderPagesList
       flush
-      ref={ref}
+      {...list}
+      ListHeaderComponentStyle={{ paddingHorizontal: space.lg }}
       pages={queue}
       ListEmptyComponent={NoOrders}
       renderItem={({ item }) => (

@@ -30,14 +30,9 @@ function PhoneQueue(): ReactNode {
         />
       }
       scroll={false}
-      pinned={
-        <>
-          <QueueControls />
-          <OfflineBanner query={queue} />
-        </>
-      }
+      pinned={<QueueControls />}
     >
-      <QueueList queue={queue} onOpen={open} />
+      <QueueList header={<OfflineBanner query={queue} />} queue={queue} onOpen={open} />
       {showsAccount && <AccountSheet onClose={() => setShowsAccount(false)} />}
     </Screen>
   );

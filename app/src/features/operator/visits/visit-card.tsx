@@ -11,6 +11,7 @@ import { Icon } from '../../../ui/icon';
 import { Column, Row } from '../../../ui/layout';
 import { Text } from '../../../ui/text';
 import { Touchable } from '../../../ui/touchable';
+import { useRoom } from '../../../ui/use-room';
 import { StatusBadge } from '../../orders/status-badge';
 import { spacedPhone } from '../../sign-in/spaced-phone';
 import { useMoveOrder } from '../order/use-move-order';
@@ -18,6 +19,7 @@ import { useMoveOrder } from '../order/use-move-order';
 export function VisitCard({ order }: { order: Order }): ReactNode {
   const { t } = useTranslation(['operator', 'orders']);
   const router = useRouter();
+  const { tight } = useRoom();
   const confirmation = useMoveOrder('confirmed');
   const { phone, number, patient, lines } = order;
   return (
@@ -43,8 +45,9 @@ export function VisitCard({ order }: { order: Order }): ReactNode {
             grow
             compact
             variant="tinted"
-            icon={Phone}
-            label={spacedPhone(phone)}
+            icon={tight ? undefined : Phone}
+            // In large text it wraps between its groups, not inside one.
+            label={spacedPhone(phone).replace(/\s/g, ' ')}
             onPress={() => dial(phone)}
           />
         )}

@@ -14,6 +14,7 @@ import { Column, Row } from '../../../ui/layout';
 import { OfflineBanner } from '../../../ui/offline-banner';
 import { Screen } from '../../../ui/screen';
 import { SectionHeader } from '../../../ui/section-header';
+import { useRoom } from '../../../ui/use-room';
 import { slotText } from '../../orders/slot-text';
 import { deskFilters } from '../desk-filters';
 import { useDeskPages } from '../desk-queries';
@@ -26,6 +27,7 @@ export function VisitsScreen(): ReactNode {
   const { t } = useTranslation('operator');
   const api = useApi();
   const format = useFormat();
+  const { tight } = useRoom();
   const today = useDeskToday();
   const [date = today, setDate] = useState<string>();
   const { officeId } = useSnapshot(deskFilters);
@@ -38,29 +40,27 @@ export function VisitsScreen(): ReactNode {
 
   return (
     <Screen
-      title={t('visits.title')}
+      title={t(tight ? 'sections.visits' : 'visits.title')}
       subtitle={`${format.date(date, 'weekdayLong')}, ${format.date(date)}`}
       scroll={false}
       pinned={
-        <>
-          <Row wrap>
-            {day(t('visits.today'), today)}
-            {day(t('visits.tomorrow'), addDays(today, 1))}
-            <DateInput
-              iconOnly
-              label={t('visits.otherDay')}
-              value={date}
-              onChange={(chosen) => setDate(calendarDate.safeParse(chosen).data)}
-            />
-            <OfficeFilter />
-          </Row>
-          <OfflineBanner query={visits} />
-        </>
+        <Row wrap>
+          {day(t('visits.today'), today)}
+          {day(t('visits.tomorrow'), addDays(today, 1))}
+          <DateInput
+            iconOnly
+            label={t('visits.otherDay')}
+            value={date}
+            onChange={(chosen) => setDate(calendarDate.safeParse(chosen).data)}
+          />
+          <OfficeFilter />
+        </Row>
       }
     >
       <OrderPagesList
         spaced
         pages={visits}
+        header={<OfflineBanner query={visits} />}
         ListEmptyComponent={
           <EmptyState
             icon={House}

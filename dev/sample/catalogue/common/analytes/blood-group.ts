@@ -4,13 +4,22 @@ import { answeredAs } from '../answers';
 export const aboGroup: SampleAnalyte = {
   code: 'ABO',
   name: ['Группа крови (AB0)', 'ABO blood group'],
-  answers: ['0 (I)', 'A (II)', 'B (III)', 'AB (IV)'],
+  answers: [
+    ['0 (I)', 'O (I)'],
+    ['A (II)', 'A (II)'],
+    ['B (III)', 'B (III)'],
+    ['AB (IV)', 'AB (IV)'],
+  ],
 };
 
 export const rhFactor: SampleAnalyte = {
   code: 'RHD',
   name: ['Резус-фактор', 'Rh factor'],
-  answers: ['положительный', 'отрицательный', 'слабый D'],
+  answers: [
+    ['положительный', 'positive'],
+    ['отрицательный', 'negative'],
+    ['слабый D', 'weak D'],
+  ],
 };
 
 export const redCellAntibodies: SampleAnalyte = {

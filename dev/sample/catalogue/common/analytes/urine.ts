@@ -6,7 +6,14 @@ export const urineColour: SampleAnalyte = {
   code: 'UCOL',
   name: ['Цвет мочи', 'Urine colour'],
   expected: ['оттенки жёлтого', 'shades of yellow'],
-  answers: ['светло-жёлтый', 'жёлтый', 'тёмно-жёлтый', 'бесцветный', 'красный', 'коричневый'],
+  answers: [
+    ['светло-жёлтый', 'pale yellow'],
+    ['жёлтый', 'yellow'],
+    ['тёмно-жёлтый', 'dark yellow'],
+    ['бесцветный', 'colourless'],
+    ['красный', 'red'],
+    ['коричневый', 'brown'],
+  ],
   deviationCauses: [
     'Цвет меняют количество питья, свёкла, лекарства, кровь и билирубин.',
     'Fluid intake, beetroot, medicines, blood and bilirubin change the colour.',
@@ -17,7 +24,11 @@ export const urineClarity: SampleAnalyte = {
   code: 'UCLAR',
   name: ['Прозрачность мочи', 'Urine clarity'],
   expected: ['прозрачная', 'clear'],
-  answers: ['прозрачная', 'слегка мутная', 'мутная'],
+  answers: [
+    ['прозрачная', 'clear'],
+    ['слегка мутная', 'slightly cloudy'],
+    ['мутная', 'cloudy'],
+  ],
   deviationCauses: [
     'Мутность дают соли, слизь, клетки и бактерии.',
     'Salts, mucus, cells and bacteria make urine cloudy.',

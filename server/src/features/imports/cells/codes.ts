@@ -20,6 +20,14 @@ export const code: Cell<string> = {
   write: (value) => value,
 };
 
+export const ucum: Cell<string> = {
+  read: (cell) =>
+    /^[!-~]{1,100}$/.test(cell)
+      ? cell
+      : refuse(cell, 'is not a UCUM code, such as umol/L or 10*9/L'),
+  write: (value) => value,
+};
+
 /** A code in the file, an id in the database. */
 export const codeOf = (table: CodedTable): Cell<string> => ({
   holds: 'code',

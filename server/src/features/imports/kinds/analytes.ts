@@ -2,11 +2,12 @@ import { groupBy } from '@lab/core/group-by';
 import { isUnitOf } from '@lab/core/rules/unit';
 import type { Database, Transaction } from '../../../infra/database';
 import { listOf, quoted } from '../cells/cell';
-import { code, codeOf } from '../cells/codes';
+import { code, codeOf, ucum } from '../cells/codes';
 import { text } from '../cells/texts';
-import { listColumns, optional, required, type RowOf } from '../columns';
+import { listColumns, optional, required, restating, type RowOf } from '../columns';
 import { describePlace, type Findings } from '../findings';
 import type { FileRow } from '../read-rows';
+import { wrongTwins } from './answer-twins';
 import type { Kind } from './kind';
 import { refuseMangledCodes } from './mangled-codes';
 import { byCode, countOutcomes, distinctRows, merge, rowsToSave } from './merge';
@@ -20,10 +21,12 @@ const ownColumns = {
   unit: optional('unit', text, ''),
   unitEn: optional('unit_en', text),
   unitAliases: optional('unit_aliases', listOf(text), []),
+  ucum: optional('ucum', ucum),
   loinc: optional('loinc', code),
   expectedText: optional('expected_text', text),
-  expectedTextEn: optional('expected_text_en', text),
+  expectedTextEn: restating('expectedText', optional('expected_text_en', text)),
   answers: optional('answers', listOf(text), []),
+  answersEn: restating('answers', optional('answers_en', listOf(text), [])),
 };
 const columns = { testId: required('test', codeOf('tests')), ...ownColumns };
 type Analyte = RowOf<typeof ownColumns>;
@@ -58,21 +61,22 @@ function foldShared(links: FileRow<Link>[], findings: Findings): FileRow<Analyte
   });
 }
 
+const otherSpellings = ({ unitEn, ucum, unitAliases }: Analyte) => [unitEn, ucum, ...unitAliases];
+
 function wrongUnit(
   given: Partial<Analyte>,
   before: Analyte,
   hasRanges: boolean,
 ): string | undefined {
-  const { unit = before.unit, unitAliases, unitEn } = given;
+  const { unit = before.unit, unitAliases } = given;
   if (isUnitOf(before, unit) || unitAliases?.includes(before.unit)) return undefined;
   const change = `the unit of ${quoted(before.code)} would change from ${quoted(before.unit)} to ${quoted(unit)}`;
   if (hasRanges) {
     return `${change} under its ranges; give it a new code or, for another spelling of the same unit, list the old one in unit_aliases`;
   }
-  const keepsOldSpellings =
-    (!unitAliases && before.unitAliases.length > 0) || (unitEn === undefined && before.unitEn);
-  return keepsOldSpellings
-    ? `${change} but keep its old spellings; add the columns unit_aliases and unit_en`
+  const kept = otherSpellings({ ...before, ...given });
+  return otherSpellings(before).some((old) => old && kept.includes(old))
+    ? `${change} but keep its old spellings; give unit_en, unit_aliases and ucum anew, or empty`
     : undefined;
 }
 
@@ -126,8 +130,12 @@ export const analytes: Kind<Link> = {
       const before = storedAnalytes.get(given.row.code);
       const cause = before && wrongUnit(given.row, before, ranged.has(before.code));
       if (cause) findings.wrong(given, 'unit', cause);
-      return merge<Analyte>({ columns: ownColumns, context }, given, before);
+      return merge<Analyte>({ columns: ownColumns, context, findings }, given, before);
     });
+    for (const analyte of merged) {
+      const cause = wrongTwins(analyte.row, analyte.before);
+      if (cause) findings.wrong(analyte, 'answers_en', cause);
+    }
     refuseMangledCodes(importing, 'analytes', merged);
     const toSave = rowsToSave(merged);
     const changed = byCode(toSave);

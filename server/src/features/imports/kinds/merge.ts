@@ -1,4 +1,4 @@
-import { emptyRow, writeCell, type Column } from '../columns';
+import { emptyRow, listColumns, writeCell } from '../columns';
 import { counted, describePlace, type Findings } from '../findings';
 import type { CodedTable } from '../known-codes';
 import type { FileRow } from '../read-rows';
@@ -11,17 +11,14 @@ export interface Merged<Row> extends FileRow<Row> {
   outcome: keyof Counts;
 }
 
-type Spelling<Row> = Pick<Importing<Row>, 'columns' | 'context'>;
+type Merging<Row> = Pick<Importing<Row>, 'columns' | 'context' | 'findings'>;
 
-/** The header of the first column in which an export of the two rows would differ. */
-function difference<Row>({ columns, context }: Spelling<Row>, a: Row, b: Row): string | undefined {
-  for (const field in columns) {
-    if (a[field] === b[field]) continue;
-    const column = columns[field] as Column;
-    const written = (row: Row) => writeCell(column, row[field], context);
-    if (written(a) !== written(b)) return column.header;
-  }
-  return undefined;
+/** The fields in which an export of the two rows would differ. */
+function differences<Row>({ columns, context }: Merging<Row>, a: Row, b: Row): (keyof Row)[] {
+  return (Object.keys(columns) as (keyof Row)[]).filter((field) => {
+    const written = (row: Row) => writeCell(columns[field], row[field], context);
+    return a[field] !== b[field] && written(a) !== written(b);
+  });
 }
 
 export function noteRepeats(findings: Findings, repeats: number): void {
@@ -33,37 +30,42 @@ export async function distinctRows<Row>(
   importing: Importing<Row>,
   keyOf: (row: Row) => string,
 ): Promise<FileRow<Row>[]> {
-  const { batches, findings } = importing;
+  const { batches, columns, findings } = importing;
   const rows = new Map<string, FileRow<Row>>();
   let repeats = 0;
   for await (const batch of batches) {
     for (const given of batch) {
       const key = keyOf(given.row);
       const first = rows.get(key);
-      const column = first && difference(importing, first.row, given.row);
+      const [field] = first ? differences(importing, first.row, given.row) : [];
       if (!first) rows.set(key, given);
-      else if (!column) repeats++;
-      else
-        findings.wrong(
-          given,
-          column,
-          `${key} is also on ${describePlace(first)}, with another value`,
-        );
+      else if (!field) repeats++;
+      else {
+        const cause = `${key} is also on ${describePlace(first)}, with another value`;
+        findings.wrong(given, columns[field].header, cause);
+      }
     }
   }
   noteRepeats(findings, repeats);
   return [...rows.values()];
 }
 
-export function merge<Row>(
-  spelling: Spelling<Row>,
-  given: FileRow<Row>,
-  before?: Row,
-): Merged<Row> {
-  const row = { ...(before ?? emptyRow(spelling.columns)), ...given.row };
+export function merge<Row>(merging: Merging<Row>, given: FileRow<Row>, before?: Row): Merged<Row> {
+  const row = { ...(before ?? emptyRow(merging.columns)), ...given.row };
   if (!before) return { ...given, row, outcome: 'added' };
-  const outcome = difference(spelling, before, row) ? 'changed' : 'unchanged';
-  return { ...given, row, before, outcome };
+  const changed = differences(merging, before, row);
+  if (changed.length === 0) return { ...given, row, before, outcome: 'unchanged' };
+
+  for (const column of listColumns(merging.columns)) {
+    const { field, header, restates, empty } = column;
+    const isStale = changed.includes(restates as keyof Row) && given.row[field] === undefined;
+    if (!isStale || !writeCell(column, row[field], merging.context)) continue;
+    Object.assign(row as object, { [field]: empty });
+    merging.findings.notes.push(
+      `Cleared ${header} for ${describePlace(given)}, which changes its original. Add that column to keep one.`,
+    );
+  }
+  return { ...given, row, before, outcome: 'changed' };
 }
 
 export const byCode = <Row extends { code: string }>(rows: Row[]): Map<string, Row> =>

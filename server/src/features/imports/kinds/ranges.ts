@@ -5,7 +5,7 @@ import type { Database } from '../../../infra/database';
 import { codeOf } from '../cells/codes';
 import { bound, years } from '../cells/numbers';
 import { sex, text } from '../cells/texts';
-import { optional, required, type RowOf } from '../columns';
+import { optional, required, restating, type RowOf } from '../columns';
 import { describePlace, type Findings } from '../findings';
 import type { FileRow } from '../read-rows';
 import type { Importing, Kind } from './kind';
@@ -19,7 +19,7 @@ const columns = {
   low: optional('low', bound),
   high: optional('high', bound),
   condition: optional('condition', text),
-  conditionEn: optional('condition_en', text),
+  conditionEn: restating('condition', optional('condition_en', text)),
   deviationCauses: optional('deviation_causes', text),
   deviationCausesEn: optional('deviation_causes_en', text),
 };

@@ -1,6 +1,25 @@
 import { randomBytes } from 'node:crypto';
+import type { MessageFault } from '@lab/core/api/lab-feed';
 import { readHeader } from './read-message';
-import { ERROR_CODES, Unreadable } from './unreadable';
+import { Unreadable } from './unreadable';
+
+const OUT_OF_SEQUENCE = [100, 'Segment sequence error'] as const;
+const WRONG_TYPE = [102, 'Data type error'] as const;
+
+/** HL7's table 0357. From 200 on, the kind of message is refused rather than its content. */
+const ERRORS: Record<MessageFault, readonly [number, string]> = {
+  no_header: OUT_OF_SEQUENCE,
+  broken_segment: OUT_OF_SEQUENCE,
+  no_request: OUT_OF_SEQUENCE,
+  no_code: [101, 'Required field missing'],
+  wrong_charset: WRONG_TYPE,
+  bad_time: WRONG_TYPE,
+  bad_number: WRONG_TYPE,
+  unknown_charset: [103, 'Table value not found'],
+  message_type: [200, 'Unsupported message type'],
+  version: [203, 'Unsupported version id'],
+  too_large: [207, 'Application internal error'],
+};
 
 const ESCAPES: Record<string, string> = { '|': 'F', '^': 'S', '~': 'R', '\\': 'E', '&': 'T' };
 const ECHOED_FIELDS = [3, 4, 5, 6, 10, 11, 12, 18];
@@ -40,12 +59,12 @@ export function acknowledge(message: Buffer, at: Date, refusal?: Unreadable): Bu
   ];
   if (!refusal) return toBytes([header, ['MSA', 'AA', msh[10]]]);
 
-  const [code, cause] = [ERROR_CODES[refusal.kind], escaped(refusal.message)];
+  const [[code, name], cause] = [ERRORS[refusal.fault], escaped(refusal.message)];
   return toBytes([
     header,
     // Before version 2.5 the cause is read from MSA-3.
     ['MSA', code < 200 ? 'AE' : 'AR', msh[10], cause],
-    ['ERR', '', '', `${code}^${refusal.kind}^HL70357`, 'E', '', '', '', cause],
+    ['ERR', '', '', `${code}^${name}^HL70357`, 'E', '', '', '', cause],
   ]);
 }
 

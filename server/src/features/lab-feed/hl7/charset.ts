@@ -33,7 +33,7 @@ export function decode(bytes: Buffer, charset: Charset): string {
   const text = new TextDecoder(charset).decode(bytes);
   if (!fits(bytes, charset) || GARBLED.test(text)) {
     const cause = `The bytes do not fit the character set ${charset}. Name the right one in MSH-18`;
-    throw new Unreadable('Data type error', cause);
+    throw new Unreadable('wrong_charset', cause);
   }
   return text.replaceAll('\0', '').replace(/[^\P{Cc}\t\r\n]/gu, ' ');
 }

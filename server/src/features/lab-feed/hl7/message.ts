@@ -19,11 +19,14 @@ export interface Row extends Coded {
   value: Value | null;
   /** False for an attachment, and any other shape that a report has no place for. */
   showable: boolean;
+  /** Tells one attached file from another. The file itself stays in the stored message. */
+  fileDigest?: string;
   unit: string;
   range: (Bounds & { text: string }) | null;
   flags: string[];
   status: string;
   observedAt: string;
+  analysedAt: string;
   method: string;
   notes: string[];
 }
@@ -31,7 +34,7 @@ export interface Row extends Coded {
 /** A row for what an OBR says with no OBX. */
 export const blankRow = ({ code, name, codes }: Coded, status: string): Row => ({
   ...{ code, name, codes, status, position: 0, type: '', subId: '', value: null, showable: true },
-  ...{ unit: '', range: null, flags: [], observedAt: '', method: '', notes: [] },
+  ...{ unit: '', range: null, flags: [], observedAt: '', analysedAt: '', method: '', notes: [] },
 });
 
 /** An OBR with its ORC. Times are as sent. */

@@ -26,10 +26,10 @@ export function readHeader(bytes: Buffer): Segment {
 
 function checkKind(msh: Segment): void {
   if (msh.get(9) !== 'ORU' || !['R01', ''].includes(msh.get(9, 2))) {
-    throw new Unreadable('Unsupported message type', 'MSH-9: only ORU R01 is accepted');
+    throw new Unreadable('message_type', 'MSH-9: only ORU R01 is accepted');
   }
   if (!/^2\.[3-6](\.\d)?$/.test(msh.get(12))) {
-    throw new Unreadable('Unsupported version id', 'MSH-12: the version must be 2.3 to 2.6');
+    throw new Unreadable('version', 'MSH-12: the version must be 2.3 to 2.6');
   }
 }
 
@@ -37,14 +37,18 @@ function charsetOf(msh: Segment, fallback: Charset): Charset {
   const charset = msh.get(18) ? charsetNamed(msh.get(18)) : fallback;
   if (charset) return charset;
   const cause = `MSH-18: the character set must be one of ${CHARSET_NAMES.join(', ')}`;
-  throw new Unreadable('Table value not found', cause);
+  throw new Unreadable('unknown_charset', cause);
 }
 
 function checkLength(length: number): void {
   if (length > MAX_SEGMENT_LENGTH) throw overLimit(`${MAX_SEGMENT_LENGTH} characters in a segment`);
 }
 
-function readSegments(bytes: Buffer, charset: Charset): Segment[] {
+/** The lines of one message of `splitBatch`. `fallback` applies if MSH-18 is empty. */
+export function readSegments(bytes: Buffer, fallback: Charset): Segment[] {
+  const msh = readHeader(bytes);
+  checkKind(msh);
+  const charset = charsetOf(msh, fallback);
   const text = decode(bytes, charset);
   const lines = text.split('\r', MAX_SEGMENTS + 1);
   if (lines.length > MAX_SEGMENTS) throw overLimit(`${MAX_SEGMENTS} segments in a message`);
@@ -55,8 +59,8 @@ function readSegments(bytes: Buffer, charset: Charset): Segment[] {
     const segment = read(line);
     // Skipping either would cut a value short.
     if (!/^[A-Z][A-Z\d]{2}$/.test(segment.name) || ['ADD', 'DSC'].includes(segment.name)) {
-      const cause = `Line ${index + 1} is not a whole segment. Escape line breaks inside a field`;
-      throw new Unreadable('Segment sequence error', cause);
+      const cause = 'not a whole segment. Escape line breaks inside a field';
+      throw new Unreadable('broken_segment', cause, index + 1);
     }
     return segment;
   });
@@ -68,10 +72,10 @@ const readPatient = (pid: Segment): LabPatient => ({
   birthDate: readTime(pid.get(7), 'utc')?.toISODate() ?? null,
 });
 
-function readRequest(obr: Segment, orc: Segment | undefined, where: string): Request {
+function readRequest(obr: Segment, orc: Segment | undefined, line: number): Request {
   const sampledAt = obr.get(7);
   if (sampledAt && !readTime(sampledAt, 'utc')) {
-    throw new Unreadable('Data type error', `${where}: OBR-7 is not a time such as 202703050815`);
+    throw new Unreadable('bad_time', 'OBR-7 is not a time such as 202703050815', line);
   }
   const parent = {
     filler: obr.subcomponents(29, 2)[0] ?? '',
@@ -93,13 +97,13 @@ function readRequest(obr: Segment, orc: Segment | undefined, where: string): Req
   };
 }
 
-function readCheckedRow(obx: Segment, position: number, where: string): Row {
+function readCheckedRow(obx: Segment, position: number, line: number): Row {
   if (position > MAX_ROWS) throw overLimit(`${MAX_ROWS} OBX in a message`);
   const { fault, ...row } = readRow(obx, position);
-  if (!row.code) throw new Unreadable('Required field missing', `${where}: OBX-3 is empty`);
+  if (!row.code) throw new Unreadable('no_code', 'OBX-3 is empty', line);
   if (fault && releasesValue(row)) {
     const named = /^[\w.-]{1,30}$/.test(row.code) ? ` of ${row.code}` : '';
-    throw new Unreadable('Data type error', `${where}: OBX-5${named} can't be read. ${fault}`);
+    throw new Unreadable('bad_number', `OBX-5${named} can't be read. ${fault}`, line);
   }
   return row;
 }
@@ -115,7 +119,9 @@ function checkRepeatedLength(parts: Part[]): void {
   }
 }
 
-function readParts(segments: Segment[]): Part[] {
+/** Reads one message of `splitBatch`, whole or not at all: it throws `Unreadable`. */
+export function readMessage(bytes: Buffer, fallback: Charset): Part[] {
+  const segments = readSegments(bytes, fallback);
   const sender = [3, 4].map((field) => segments[0]?.text(field)).join('|');
   const parts: Part[] = [];
   let patient: LabPatient = { name: '', sex: null, birthDate: null };
@@ -126,7 +132,7 @@ function readParts(segments: Segment[]): Part[] {
   const count = { requests: 0, rows: 0 };
 
   for (const [index, segment] of segments.entries()) {
-    const where = `Line ${index + 1}`;
+    const line = index + 1;
     if (segment.name === 'PID') {
       [patient, orc, request, notes] = [readPatient(segment), undefined, undefined, []];
     } else if (segment.name === 'ORC') {
@@ -134,12 +140,12 @@ function readParts(segments: Segment[]): Part[] {
     } else if (segment.name === 'OBR') {
       if (++count.requests > MAX_REQUESTS) throw overLimit(`${MAX_REQUESTS} OBR in a message`);
       if (!orc) notes = [];
-      [request, orc] = [{ ...readRequest(segment, orc, where), notes }, undefined];
+      [request, orc] = [{ ...readRequest(segment, orc, line), notes }, undefined];
       if (parts.at(-1)?.patient !== patient) parts.push({ sender, patient, requests: [] });
       parts.at(-1)?.requests.push(request);
     } else if (segment.name === 'OBX') {
-      if (!request) throw new Unreadable('Segment sequence error', `${where}: OBX has no OBR`);
-      const row = readCheckedRow(segment, ++count.rows, where);
+      if (!request) throw new Unreadable('no_request', 'OBX has no OBR', line);
+      const row = readCheckedRow(segment, ++count.rows, line);
       request.rows.push(row);
       notes = row.notes;
     } else if (segment.name === 'NTE') {
@@ -147,15 +153,8 @@ function readParts(segments: Segment[]): Part[] {
       checkLength(notes.reduce((length, note) => length + note.length, 0));
     }
   }
-  if (parts.length === 0) throw new Unreadable('Segment sequence error', 'The message has no OBR');
+  if (parts.length === 0) throw new Unreadable('no_request', 'The message has no OBR');
   parts.forEach(nameIsolates);
   checkRepeatedLength(parts);
   return parts;
-}
-
-/** Reads one message of `splitBatch`, whole or not at all: it throws `Unreadable`. */
-export function readMessage(bytes: Buffer, fallback: Charset): Part[] {
-  const msh = readHeader(bytes);
-  checkKind(msh);
-  return readParts(readSegments(bytes, charsetOf(msh, fallback)));
 }

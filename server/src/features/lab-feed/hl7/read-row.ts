@@ -1,6 +1,7 @@
 import { isInverted, type Bounds } from '@lab/core/rules/flag';
 import { isSameUnit } from '@lab/core/rules/unit';
 import { parseBound, parseValue } from '@lab/core/rules/value';
+import { digestOf } from '../digest';
 import type { Coded, Row } from './message';
 import type { Segment } from './segment';
 
@@ -28,7 +29,7 @@ function boundsOf(text: string, units: string[]): Bounds {
 }
 
 /** `fault` says why a number can't be read. */
-type Reading = Pick<Row, 'value' | 'showable'> & { fault?: string };
+type Reading = Pick<Row, 'value' | 'showable' | 'fileDigest'> & { fault?: string };
 
 const asText = (text: string, showable = true): Reading => ({
   value: text ? { kind: 'text', text } : null,
@@ -77,8 +78,7 @@ function readValue(obx: Segment, type: string): Reading {
     case '':
       return asText(obx.text(5));
     case 'ED':
-    case 'RP':
-      return { value: null, showable: false };
+      return { value: null, showable: false, fileDigest: obx.get(5, 5) && digestOf(obx.text(5)) };
     default:
       return asText(obx.text(5), false);
   }
@@ -110,6 +110,7 @@ export function readRow(obx: Segment, position: number): Row & Reading {
     flags: obx.repetitions(8).flatMap(([flag]) => (flag ? flag.toUpperCase() : [])),
     status: obx.get(11).toUpperCase(),
     observedAt: obx.get(14),
+    analysedAt: obx.get(19),
     method: obx.get(17, 2),
     notes: [],
   };

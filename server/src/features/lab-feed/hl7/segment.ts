@@ -22,7 +22,7 @@ function delimitersOf(header: string): [string, string, string, string, string] 
   const others = declared === '^~&' ? '^~\\&' : declared;
   const all = [...new Set([field, ...others.slice(0, 4)])];
   if (all.length < 5) {
-    throw new Unreadable('Segment sequence error', 'A message begins with MSH and its delimiters');
+    throw new Unreadable('no_header', 'A message begins with MSH and its delimiters');
   }
   return all as ReturnType<typeof delimitersOf>;
 }

@@ -1,22 +1,32 @@
 import { isDeepStrictEqual } from 'node:util';
-import type { Intent } from '@lab/core/api/lab-feed';
+import type { Replacement } from '@lab/core/api/lab-feed';
 import type { Arrival } from '../arrival';
 import type { Row } from '../hl7/message';
-import { readTime } from '../hl7/read-time';
 import { intentOf, releasesValue } from '../hl7/row-status';
 import type { Statement } from './memory';
 import type { PlacedRow } from './place-rows';
-import { statementDigest } from './statement';
+import {
+  isLater,
+  isOvertaken,
+  isRevisedAfter,
+  isRevision,
+  statementDigest,
+  timesOf,
+} from './statement';
 
 /** `row` is what to publish. Unless it `revises`, it may not change what is published. */
-export type Release = PlacedRow & { verdict: 'publish'; statement: Statement; revises: boolean };
+export type Release = PlacedRow & {
+  verdict: 'publish';
+  statement: Statement;
+  revises: boolean;
+  replacement?: Replacement;
+};
 
 export type Judged =
   | Release
   | (PlacedRow & { verdict: 'remember'; statement: Statement })
-  | (PlacedRow & { verdict: 'old news' | 'nothing' | 'ambiguous' | 'unshowable' | 'conflict' });
-
-const isRevision = (intent: Intent): boolean => intent === 'correction' || intent === 'withdrawal';
+  | (PlacedRow & { verdict: 'unshowable'; statement?: Statement })
+  | (PlacedRow & { verdict: 'old news' | 'nothing' | 'ambiguous' | 'conflict'; statement?: never });
 
 /** Status U makes the last preliminary value final, and need not repeat it. */
 function madeFinal(row: Row, said: Statement[]): Row | undefined {
@@ -52,31 +62,39 @@ export function judgeRow(
   const all = statements.filter((each) => each.key === key);
   const row = placed.row.status === 'U' ? madeFinal(placed.row, all) : placed.row;
   if (!key || !row) return { ...placed, verdict: 'ambiguous' };
+
+  const times = timesOf(row, request, arrival);
+  const digest = statementDigest(row, request);
+  const statement = { key, intent, digest, messageId: arrival.id, times };
   if (intent === 'unknown' || (releasesValue(row) && !(row.showable && row.value))) {
-    return { ...placed, verdict: 'unshowable' };
+    // A corrected file waits too, and puts the one before it out of date.
+    const isNewerFile = row.fileDigest && isRevision(intent) && !isOvertaken(all, statement);
+    const firstSaid = { ...statement, messageId: arrival.firstId };
+    return { ...placed, verdict: 'unshowable', statement: isNewerFile ? firstSaid : undefined };
   }
 
-  const revisedAt = readTime(isRevision(intent) ? request.reportedAt : '', 'utc')?.toMillis();
-  const digest = statementDigest(row, request);
-  const statement = { key, intent, digest, messageId: arrival.id, revisedAt };
   const said = all.filter((each) => (each.intent === 'pending') === (intent === 'pending'));
   const last = said.at(-1);
-  const revisedAfter = (messageId: number): boolean =>
-    all.some((each) => isRevision(each.intent) && each.messageId > messageId);
   const stillStands =
     last?.digest === digest || (intent === 'withdrawal' && last?.intent === intent);
-  if (stillStands || revisedAfter(arrival.id)) return { ...placed, verdict: 'old news' };
+  // Said again later, it overtakes whatever the lab said in between that is still on its way.
+  if (stillStands && isRevision(intent) && isLater(statement, last)) {
+    return { ...placed, verdict: 'remember', statement: { ...last, times } };
+  }
+  if (stillStands || isRevisedAfter(all, statement)) return { ...placed, verdict: 'old news' };
 
   // A late repeat, or the lab going back to what it once said: nothing in a message tells which.
-  const saidBefore = said.some((each) => each.digest === digest) || revisedAfter(arrival.firstId);
+  const saidBefore =
+    said.some((each) => each.digest === digest) ||
+    isRevisedAfter(all, { key, messageId: arrival.firstId });
+  const wasOvertaken = isOvertaken(said, statement);
   if (intent === 'pending') {
-    const isDoubtful = saidBefore || (!!last && last.messageId > arrival.id);
+    const isDoubtful = saidBefore || wasOvertaken || (!!last && last.messageId > arrival.id);
     const preliminary = isDoubtful ? undefined : row;
     return { ...placed, verdict: 'remember', statement: { ...statement, preliminary } };
   }
   const isRepeat = arrival.firstId < arrival.id;
   if (saidBefore && isRepeat && !isRevision(intent)) return { ...placed, verdict: 'old news' };
-  const wasOvertaken = said.some((each) => (each.revisedAt ?? 0) > (revisedAt ?? Infinity));
   const revises = overruled || (isRevision(intent) && !saidBefore && !wasOvertaken);
   // If the withdrawal came before any value, the report holds no trace of it to stop this one.
   if (!revises && last?.intent === 'withdrawal') return { ...placed, verdict: 'conflict' };

@@ -22,8 +22,8 @@ export interface Statement {
   intent: Intent;
   digest: string;
   messageId: number;
-  /** Of a correction or a withdrawal: OBR-22, in milliseconds. */
-  revisedAt?: number;
+  /** When the lab said it, in milliseconds, by each of its stamps. See `timesOf`. */
+  times: (number | null)[];
   /** Of a preliminary row: what a later status U makes final. */
   preliminary?: Row;
 }

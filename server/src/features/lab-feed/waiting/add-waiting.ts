@@ -1,14 +1,15 @@
-import type { WaitingReason } from '@lab/core/api/lab-feed';
+import type { WaitingItem, WaitingReason } from '@lab/core/api/lab-feed';
 import { preparedQuery, type Transaction } from '../../../infra/database';
 import type { Arrival } from '../arrival';
 import { digestOf } from '../digest';
 import type { Part, Row } from '../hl7/message';
+import type { Statement } from '../matching/memory';
 
-export type HeldRow = Row & { key?: string };
+export type HeldRow = Row & Partial<Pick<Statement, 'key' | 'times'>>;
 
 interface Waiting {
   reason: WaitingReason;
-  cause?: string;
+  cause?: WaitingItem['cause'];
   orderId?: string;
   part?: Part;
   /** Left out, the whole part waits. */
@@ -27,13 +28,14 @@ export async function addWaiting(
   { id: messageId }: Arrival,
   { reason, cause, orderId, part, rows }: Waiting,
 ): Promise<void> {
+  const unstamped = rows?.map((row) => ({ ...row, times: undefined }));
   await insert(trx, {
     messageId,
     reason,
     orderId: orderId ?? null,
-    cause: cause ?? null,
+    cause: cause ? JSON.stringify(cause) : null,
     part: part ? JSON.stringify(part) : null,
     rows: rows ? JSON.stringify(rows) : null,
-    digest: digestOf([reason, orderId, part ?? messageId, rows]),
+    digest: digestOf([reason, orderId, part ?? messageId, unstamped]),
   });
 }

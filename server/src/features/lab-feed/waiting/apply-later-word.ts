@@ -41,7 +41,7 @@ export async function applyLaterWord(
 
   for (const message of await findLater(deps.db, { refs: referencesOf([released]), messageId })) {
     const items = await deps
-      .db<Item & { outcome: string | null }>('labWaiting')
+      .db<Item>('labWaiting')
       .where('messageId', message.id)
       .whereNull('heldRows')
       .whereNotNull('part');

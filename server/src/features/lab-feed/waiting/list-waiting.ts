@@ -9,15 +9,31 @@ import { auditLabMessages, visibleOrders } from '../../access/order-access';
 import { patientOf, type OrderRow } from '../../orders/order-row';
 import { readLedgers } from '../../results/read-ledger';
 import { marksOf } from '../hl7/marks';
-import { intentOf, isAttachment } from '../hl7/row-status';
+import { intentOf } from '../hl7/row-status';
+import type { Statement } from '../matching/memory';
+import { isOlderThanApplied, isOvertaken, isRevisedAfter } from '../matching/statement';
+import { joinNotes } from '../to-observations';
 import type { HeldRow } from './add-waiting';
-import { visibleWaiting, type WaitingRow } from './visible-waiting';
+import { rowsOf, visibleWaiting, type WaitingRow } from './visible-waiting';
 
-type Listed = WaitingRow & { receivedAt: Date };
+type Listed = WaitingRow & { receivedAt: Date; statements: Statement[] | null };
+
+const LISTED = `(select received_at from lab_messages where id = message_id),
+  (select memory->'statements' from lab_order_memory
+   where order_id = lab_waiting.order_id and held_rows is not null) as statements`;
+
+/** A value that came late is the operator's to accept or dismiss. A file that did is out of date. */
+function ageOf(row: HeldRow, item: Listed): { superseded: boolean; older: boolean } {
+  const statements = item.statements ?? [];
+  const said = { ...row, intent: intentOf(row), messageId: Number(item.messageId) };
+  const isFile = item.reason === 'unshowable' && !!row.fileDigest;
+  const superseded = isRevisedAfter(statements, said) || (isFile && isOvertaken(statements, said));
+  const older = item.reason === 'conflict' && !superseded && isOlderThanApplied(statements, said);
+  return { superseded, older };
+}
 
 function toItem(item: Listed, order?: OrderRow, results: readonly ResultRow[] = []): WaitingItem {
   const requests = item.part?.requests ?? [];
-  const rows: HeldRow[] = item.heldRows ?? requests.flatMap((request) => request.rows);
   const numbers = requests.flatMap(({ placers, filler }) => [...placers, filler]);
   const published = latestByKey(results);
   return {
@@ -29,18 +45,29 @@ function toItem(item: Listed, order?: OrderRow, results: readonly ResultRow[] = 
     numbers: [...new Set(numbers)].filter(Boolean),
     tests: [...new Set(requests.map(({ name, code }) => name || code))].filter(Boolean),
     patient: item.part?.patient ?? null,
-    order: order ? { id: order.id, number: order.number, patient: patientOf(order) } : null,
-    rows: rows.map((row) => {
+    order: order
+      ? {
+          id: order.id,
+          number: order.number,
+          patient: patientOf(order),
+          reportVersion: order.reportVersion,
+        }
+      : null,
+    rows: rowsOf(item).map((row) => {
       const standing = published.get(row.key ?? '');
       return {
+        position: row.position,
         name: row.name || row.code,
         display: row.value && displayOf(row.value),
         unit: row.unit,
+        range: row.range?.text ?? null,
+        comment: joinNotes(row.notes),
         intent: intentOf(row),
-        attachment: isAttachment(row),
+        attachment: !!row.fileDigest,
         critical: marksOf(row).includes('critical'),
+        ...ageOf(row, item),
         published: standing?.value
-          ? { display: displayOf(standing.value), unit: standing.unit }
+          ? { display: displayOf(standing.value), unit: standing.unit, range: standing.range }
           : null,
       };
     }),
@@ -54,7 +81,7 @@ export async function listWaiting(
 ): Promise<Page<WaitingItem>> {
   const { db } = deps;
   const found = (await visibleWaiting(db, actor)
-    .select(db.raw('(select received_at from lab_messages where id = message_id)'))
+    .select(db.raw(LISTED))
     .whereNull('outcome')
     .where('id', '>', cursor ? readCursor(cursor, waitingId) : 0)
     .orderBy('id')

@@ -23,7 +23,11 @@ export function releaseWaiting(
   { db, now }: DbAndClock,
   actor: Actor,
   id: string,
-  { orderId: chosenId, replacement }: InputOf<typeof api.releaseWaiting>['body'],
+  {
+    orderId: chosenId,
+    replacements = [],
+    expectedVersion,
+  }: InputOf<typeof api.releaseWaiting>['body'],
 ): Promise<void> {
   return db.transaction(async (trx) => {
     const deps = { db: trx, now };
@@ -36,9 +40,6 @@ export function releaseWaiting(
     if (!part || !orderId || !ways.includes(way)) {
       throw new ApiError(409, 'not_releasable', "This item can't be published in that way");
     }
-    if (way === 'replace' && !replacement) {
-      throw new ApiError(409, 'reason_required', 'Say why the published value changes');
-    }
 
     const order = await lockOrder(deps, actor, orderId, `${way} lab message ${messageId}`);
     if (order.status === 'cancelled') throw notPublishable(order);
@@ -48,9 +49,12 @@ export function releaseWaiting(
     }
 
     await closeWaiting(deps, actor, id, { outcome: 'released' });
+    if ((expectedVersion ?? order.reportVersion) !== order.reportVersion) {
+      throw new ApiError(409, 'value_changed', 'The report has changed since it was listed');
+    }
     if (way === 'assign') await noteAssignment(trx, part, orderId);
     const [arrival] = (await findArrival(trx, { id: messageId })) as [Arrival];
-    const overrule = replacement && heldRows ? { ...replacement, rows: heldRows } : undefined;
+    const overrule = heldRows?.map((row, place) => ({ row, replacement: replacements[place] }));
     await applyPart(deps, orderId, { arrival, part, vouched: true, overrule });
     if (way !== 'replace') await applyLaterWord(deps, actor, { ...item, part }, orderId);
   });

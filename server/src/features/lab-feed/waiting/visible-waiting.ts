@@ -1,4 +1,4 @@
-import type { WaitingReason } from '@lab/core/api/lab-feed';
+import type { WaitingItem, WaitingReason } from '@lab/core/api/lab-feed';
 import type { Knex } from 'knex';
 import { ApiError, notFound } from '../../../http/api-error';
 import type { Database } from '../../../infra/database';
@@ -13,10 +13,14 @@ export interface WaitingRow {
   messageId: string;
   orderId: string | null;
   reason: WaitingReason;
-  cause: string | null;
+  cause: WaitingItem['cause'];
   part: Part | null;
   heldRows: HeldRow[] | null;
+  outcome: 'released' | 'dismissed' | null;
 }
+
+export const rowsOf = ({ heldRows, part }: WaitingRow): HeldRow[] =>
+  heldRows ?? part?.requests.flatMap(({ rows }) => rows) ?? [];
 
 export function visibleWaiting(db: Database, actor: Actor): Knex.QueryBuilder {
   const items = db('labWaiting').select('labWaiting.*');

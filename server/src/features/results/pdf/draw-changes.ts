@@ -1,9 +1,9 @@
 import type { Locale } from '@lab/core/api/fields';
 import type { NotPerformed, Reading, Result } from '@lab/core/api/results';
 import { shownFlag } from '@lab/core/rules/flag';
-import { formatDecimal } from '@lab/core/rules/format';
 import { inLanguage } from '@lab/core/rules/language';
 import { rangeText } from '@lab/core/rules/range-text';
+import { resultText } from '@lab/core/rules/result-text';
 import { REPORT_WORDS } from '../report-words';
 import { BODY, localDate, localTime, STRONG, type PrintedReport } from './printed-report';
 import { heightOf, LEFT, WIDTH, type Paragraph, type Sheet } from './sheet';
@@ -12,13 +12,13 @@ const PADDING = 10;
 
 function readingText(locale: Locale, reading: Reading): string {
   const { columns, flags } = REPORT_WORDS[locale];
-  const { display, unit, unitEn, range } = reading;
+  const { unit, unitEn, range } = reading;
   const flag = shownFlag(reading);
   const details = [
     range && `${columns.range.toLowerCase()} ${rangeText(locale, range)}`,
     flag !== 'none' && flags[flag].toLowerCase(),
   ].filter(Boolean);
-  const value = `${formatDecimal(locale, display)} ${inLanguage(locale, unit, unitEn)}`.trim();
+  const value = `${resultText(locale, reading)} ${inLanguage(locale, unit, unitEn)}`.trim();
   return details.length > 0 ? `${value} (${details.join(', ')})` : value;
 }
 

@@ -1,11 +1,10 @@
-import { revisionOf, REVISIONS, type Change } from '@lab/core/rules/draft-entry';
+import { REVISIONS } from '@lab/core/rules/draft-entry';
 import { useStore } from '@tanstack/react-form';
 import { useTranslation } from 'react-i18next';
-import { useFormat } from '../../../i18n/use-format';
-import { Card } from '../../../ui/card';
-import { withFieldGroup } from '../../../ui/form';
-import { Text } from '../../../ui/text';
-import { NO_REASONS, revisionsIn, unanswered } from './revisions';
+import { Card } from '../../ui/card';
+import { withFieldGroup } from '../../ui/form';
+import { Text } from '../../ui/text';
+import { NO_REASONS, revisionsIn, unanswered, type Revised } from './revisions';
 
 export const EXPLANATION_FIELDS = {
   answer: 'answer',
@@ -16,13 +15,12 @@ export const EXPLANATION_FIELDS = {
 /** Asks which of the published values are corrected and which withdrawn, and why. */
 export const ExplanationCard = withFieldGroup({
   defaultValues: unanswered([], NO_REASONS),
-  props: { changes: [] as Change[] },
-  render: function Render({ group, changes }) {
+  props: { revised: [] as Revised[] },
+  render: function Render({ group, revised }) {
     const { t } = useTranslation('operator');
-    const format = useFormat();
     const explanation = useStore(group.store, ({ values }) => values);
-    const revisions = revisionsIn(changes, explanation);
-    const replaced = changes.filter((change) => revisionOf(change) === 'either');
+    const revisions = revisionsIn(revised, explanation);
+    const replaced = [...revised.entries()].filter(([, { revision }]) => revision === 'either');
     const answers = replaced.length > 1 ? ([...REVISIONS, 'mixed'] as const) : REVISIONS;
     const onlyWithdraws = replaced.length === 0 && !revisions.includes('correction');
     return (
@@ -40,14 +38,11 @@ export const ExplanationCard = withFieldGroup({
           </group.AppField>
         )}
         {explanation.answer === 'mixed' &&
-          replaced.map((change) => (
-            <group.AppField key={change.row.key} name={`answers[${changes.indexOf(change)}]`}>
+          replaced.map(([place, { name, published }]) => (
+            <group.AppField key={place} name={`answers[${place}]`}>
               {(field) => (
                 <field.Choice
-                  label={t('review.replaced', {
-                    name: format.name(change.row),
-                    value: format.decimal(change.row.current?.display ?? ''),
-                  })}
+                  label={t('review.replaced', { name, value: published })}
                   options={REVISIONS.map((value) => ({ value, label: t(`review.${value}.short`) }))}
                 />
               )}
