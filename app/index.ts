@@ -4,11 +4,17 @@ import { loadMonitor } from './src/infra/load-monitor';
 import { serverRoutes } from './src/infra/route-provider';
 import { start } from './src/start';
 
-// The web build is served by the API's own server.
-const server = Platform.OS === 'web' ? location.origin : process.env.EXPO_PUBLIC_API_URL;
-if (!server) throw new Error("Set EXPO_PUBLIC_API_URL to the server's address and build again");
+function launch(server: string | undefined): void {
+  if (!server) throw new Error("Set EXPO_PUBLIC_API_URL to the server's address and build again");
+  const monitor = loadMonitor(process.env.EXPO_PUBLIC_SENTRY_DSN);
+  const api = createApi(server.replace(/\/$/, ''), monitor);
+  start({ api, monitor, routeProvider: serverRoutes(api) });
+}
 
-const monitor = loadMonitor(process.env.EXPO_PUBLIC_SENTRY_DSN);
-const api = createApi(server.replace(/\/$/, ''), monitor);
-
-start({ api, monitor, routeProvider: serverRoutes(api) });
+if (Platform.OS === 'web') {
+  // react-dom makes a few errors when it is first used. If their stacks reach the script's top
+  // level, V8 parses the whole script a second time.
+  queueMicrotask(() => launch(location.origin));
+} else {
+  launch(process.env.EXPO_PUBLIC_API_URL);
+}

@@ -7,4 +7,9 @@ config.cacheVersion += [process.env.EXPO_PUBLIC_API_URL, process.env.EXPO_PUBLIC
   '',
 );
 
+// A module runs when it is first used, not at launch. One that must run first needs a bare import.
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: true, inlineRequires: true },
+});
+
 module.exports = config;

@@ -49,7 +49,8 @@ export function watchConnection(url: string): () => void {
   };
 }
 
-export const noteAnswer = (): void => conclude(true);
+/** An answer may have come just before the network went, so only a probe ends being offline. */
+export const noteAnswer = (): void => (onlineManager.isOnline() ? conclude(true) : probe());
 
 /** One lost request proves little, so a probe decides. */
 export function noteSilence(): void {

@@ -1,3 +1,5 @@
+// `import()` needs the loader that this installs.
+import 'expo';
 import type { Monitor } from './monitor';
 
 /** Sentry's SDK is nearly as large as the rest of the app, so it loads apart, and only with a DSN. */

@@ -1,5 +1,6 @@
-import { QueryClient, type Query } from '@tanstack/react-query';
+import { focusManager, onlineManager, QueryClient, type Query } from '@tanstack/react-query';
 import { stores } from './storage/stores';
+import { takeTurns } from './storage/take-turns';
 
 declare module '@tanstack/react-query' {
   interface Register {
@@ -13,10 +14,25 @@ export interface QueryCache {
   close: () => void;
 }
 
+const LONGEST_FRAME_MS = 100;
+
+/** A screen is drawn from the device's copy before anything else is read or asked for. */
+async function afterRendering(): Promise<void> {
+  // An app that is not in front draws no frames, and it may leave while this waits.
+  if (!focusManager.isFocused()) return;
+  await new Promise((resume) => setTimeout(resume));
+  await new Promise((resume) => {
+    requestAnimationFrame(() => setTimeout(resume));
+    setTimeout(resume, LONGEST_FRAME_MS);
+  });
+}
+
 /** One account's queries. Each kept one is stored by itself, and read when a screen first asks. */
 export function openQueryCache({ mayStore }: { mayStore: boolean }): QueryCache {
   const lastWrites = new WeakMap<Query, { data: unknown; kept?: Promise<boolean> | boolean }>();
   const storeOf = ({ meta }: Query) => (mayStore && meta?.keep ? stores[meta.keep] : undefined);
+  // The open screen asks first, so a long history that it doesn't show can't hold it up.
+  const inTurn = takeTurns();
 
   async function restore(query: Query): Promise<void> {
     const store = storeOf(query);
@@ -26,6 +42,7 @@ export function openQueryCache({ mayStore }: { mayStore: boolean }): QueryCache 
     if (data === undefined || query.state.data !== undefined) return;
     lastWrites.set(query, { data, kept: true });
     client.setQueryData(query.queryKey, data, { updatedAt });
+    await afterRendering();
   }
 
   async function save(query: Query): Promise<void> {
@@ -48,7 +65,8 @@ export function openQueryCache({ mayStore }: { mayStore: boolean }): QueryCache 
         gcTime: mayStore ? Infinity : undefined,
         retry: false,
         async persister(fetchData, context, query) {
-          if (query.state.data === undefined) await restore(query);
+          if (query.state.data !== undefined) await afterRendering();
+          else if (storeOf(query)) await inTurn(() => restore(query), undefined);
           return fetchData(context);
         },
       },
@@ -62,11 +80,17 @@ export function openQueryCache({ mayStore }: { mayStore: boolean }): QueryCache 
       void save(event.query as Query);
   });
 
+  // The refresh on reconnecting would only join a request from before the outage, and fail with it.
+  const stopRestarting = onlineManager.subscribe((online) => {
+    if (online) void client.refetchQueries({ fetchStatus: 'fetching' });
+  });
+
   return {
     client,
     close() {
       // Answers that are still on their way must not be stored.
       mayStore = false;
+      stopRestarting();
       client.clear();
     },
   };

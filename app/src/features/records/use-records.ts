@@ -2,8 +2,8 @@ import type { Order } from '@lab/core/api/orders';
 import type { OrderRecord } from '@lab/core/api/records';
 import { isUnderWay } from '@lab/core/rules/order-status';
 import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
-import { useFocusEffect } from 'expo-router';
-import { useCallback } from 'react';
+import { useNavigation } from 'expo-router';
+import { useEffect } from 'react';
 import type { Api } from '../../infra/api';
 import { useApi } from '../../infra/services';
 import { syncedQuery } from '../../infra/synced-query';
@@ -19,12 +19,26 @@ const recordsQuery = (api: Api) =>
     fetch: (known) => syncRecords(api, known),
   });
 
-/** Every order of the account with its report, newest first. Refreshes when its screen is shown. */
+/** Every order of the account with its report, newest first. */
+export const useKeptRecords = (): UseQueryResult<OrderRecord[]> => useQuery(recordsQuery(useApi()));
+
+/** The records for a screen, refreshed whenever it is shown. */
 export function useRecords(): UseQueryResult<OrderRecord[]> {
-  const query = useQuery(recordsQuery(useApi()));
+  const query = useKeptRecords();
   const { refetch } = query;
-  useFocusEffect(useCallback(() => void refetch({ cancelRefetch: false }), [refetch]));
+  const navigation = useNavigation();
+  // Not `useFocusEffect`, which renders a screen twice before its first frame.
+  useEffect(() => {
+    const refresh = (): void => void refetch({ cancelRefetch: false });
+    if (navigation.isFocused()) refresh();
+    return navigation.addListener('focus', refresh);
+  }, [navigation, refetch]);
   return query;
+}
+
+export function useRefreshRecords(): () => Promise<void> {
+  const queries = useQueryClient();
+  return () => queries.invalidateQueries({ queryKey });
 }
 
 /** Keeps the device's copy current while the app is in front, for those who get no pushes. */
