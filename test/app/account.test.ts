@@ -1,3 +1,4 @@
+import { dateIn } from '@lab/core/rules/calendar';
 import { ok } from '../support/client';
 import { usePhone } from '../support/phone';
 import { orderInProgress, publishValues } from '../support/results';
@@ -33,6 +34,83 @@ test('a sheet takes a date picker and a question over it, and a session ended el
   await phone.until(() =>
     expect([...phone.device.keychain.keys(), ...phone.filesWith('/personal/')]).toEqual([]),
   );
+});
+
+test("an empty date opens its picker at the phone's own today, whatever the hour", async () => {
+  await openProfile(await lab.patient({ name: NAME }));
+  await phone.tap(/^Add a person/);
+  const noonToday = () => `${dateIn('system', new Date())}T12:00:00.000Z`;
+  const beforeTap = noonToday();
+  await phone.tap('Birth date');
+  const { value } =
+    phone.device.datePicker ?? phone.screen.UNSAFE_getByType('DateTimePicker').props;
+  expect([beforeTap, noonToday()]).toContain(value.toISOString());
+});
+
+if (process.env.EXPO_OS === 'android') {
+  test('the back button leaves the code for the number, and the search for the catalogue', async () => {
+    const pressBack = () =>
+      jest.requireActual('react-native').DeviceEventEmitter.emit('hardwareBackPress');
+    phone.launch();
+    await phone.type('Phone number', lab.newPhone());
+    await phone.tap('Get code');
+    await phone.see('Enter the code');
+    pressBack();
+    await phone.signIn((await lab.patient()).user.phone);
+    await phone.type('Test name or code', 'zzz');
+    await phone.see('No tests found');
+    pressBack();
+    await phone.seeNo('No tests found');
+  });
+}
+
+test('a link to a report is followed after signing in', async () => {
+  const [patient, operator] = [await lab.patient(), await lab.operator()];
+  const ferritin = await lab.add.test(lab.city);
+  const order = await orderInProgress(lab, { patient, operator, tests: [ferritin] });
+  await ok(publishValues(operator, order, [[ferritin.analytes[0], '41.7']]));
+  phone.launch(`/report/${order.id}`);
+  await phone.signIn(patient.user.phone);
+  await phone.see('41.7');
+  await phone.tap('Back');
+  await phone.see('Categories');
+});
+
+test('a link that arrives at sign-in is followed once, and by one account', async () => {
+  const [patient, next, operator] = [
+    await lab.patient(),
+    await lab.patient(),
+    await lab.operator(),
+  ];
+  const tests = [await lab.add.test(lab.city)];
+  const order = await orderInProgress(lab, { patient, operator, tests });
+  const link = `labresults://orders/${order.id}`;
+  phone.launch();
+  await phone.see('Get code');
+  await phone.openLink(link);
+  await phone.signIn(patient.user.phone);
+  await phone.see('Call office');
+  await phone.tap('Back');
+  await phone.seeNo('Call office');
+  await phone.see(order.number);
+
+  async function nextStartsAfresh() {
+    await phone.signIn(next.user.phone);
+    await phone.see('Categories');
+    await phone.tap('Profile', 'tab');
+  }
+  await phone.openLink(link);
+  await phone.see('Call office');
+  await phone.tap('Profile', 'tab');
+  await phone.signOut();
+  await nextStartsAfresh();
+
+  await phone.signOut();
+  await phone.signIn(lab.newPhone());
+  await phone.see('Sign out');
+  await phone.openLink(link);
+  await phone.tap('Sign out');
+  await nextStartsAfresh();
 });
 
 test("leaving veils a sensitive result, and the app lock hides all until the phone's own unlock", async () => {

@@ -31,6 +31,9 @@ test('location is asked for on a tap; then the map shows an office, which is cal
   await phone.tap('Map', 'radio');
   const pins = (await shownMap()).findAllByType('Marker');
   expect(pins.map(({ props }) => props.coordinate)).toEqual([me, office]);
+  (await shownMap()).props.onMapReady();
+  await phone.tap('Show where I am');
+  await phone.until(() => expect(phone.device.mapRegion).toMatchObject(me));
   await phone.tap('ул. Садовая, 12');
   await phone.tap(/^Call/);
   await phone.tap(/^Route/);
@@ -42,6 +45,13 @@ test('location is asked for on a tap; then the map shows an office, which is cal
   expect(latitude).toBeCloseTo(55.745, 4);
   expect(latitudeDelta).toBeGreaterThan(0.01);
   expect(latitudeDelta).toBeLessThan(0.02);
+
+  // Android's map takes a new child only at the end, and none while it is covered.
+  await phone.tap('Driving', 'radio');
+  await phone.see('1.1 km by car');
+  expect(map.children.map(({ type }) => type)).toEqual(['Marker', 'Marker', 'Polyline']);
+  const maps = phone.screen.UNSAFE_getAllByType('MapView');
+  expect(maps.length).toBe(process.env.EXPO_OS === 'ios' ? 2 : 1);
 
   await phone.tap('Open in the maps app');
   expect(phone.device.openedLinks).toEqual([

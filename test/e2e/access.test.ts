@@ -78,12 +78,86 @@ test('orders, offices and the profile are accessible', async () => {
   await check(page, 'от центра');
   await tap(page, /Мой офис/);
   await check(page, 'Часы работы');
+  await tap(page, 'Назад');
   await tap(page, 'Профиль', 'tab');
   await check(page, 'Семья');
   // A button that is merely covered by another tab could still be pressed from the keyboard.
   expect(await page.getByText('Отменить заказ').isVisible()).toBe(false);
   await tap(page, 'Удалить аккаунт');
   await check(page, 'Удалить аккаунт?');
+});
+
+test('no pin of the map lies under a button or another pin, at any zoom', async () => {
+  const page = await browser.open('/offices', {
+    as: await lab.signIn(SAMPLE_PATIENT),
+    geolocation: { latitude: 55.757, longitude: 37.617 },
+    permissions: ['geolocation'],
+  });
+  await tap(page, 'Map', 'radio');
+  await tap(page, 'Show where I am');
+  for (let zoom = 14; zoom > 2; zoom--) {
+    await tap(page, 'Zoom out');
+    const boxes = await page
+      .locator('.leaflet-marker-icon[role=button]')
+      .evaluateAll((pins) => pins.map((pin) => pin.getBoundingClientRect()));
+    const covered = boxes.filter((a) =>
+      boxes.some((b) => a !== b && Math.hypot(a.x - b.x, a.y - b.y) < 44),
+    );
+    expect([zoom, ...covered, ...(await accessProblems(page))]).toEqual([zoom]);
+  }
+});
+
+test('a word too long for its line breaks between syllables', async () => {
+  const page = await openAsPatient('/catalogue');
+  await page.getByRole('searchbox').fill('АЛТ');
+  const name = await page.getByText('Аланинаминотрансфераза').first().textContent();
+  expect(name.replaceAll('\u00ad', '|')).toContain('Ала|ни|на|ми');
+});
+
+test('on a phone held sideways, a failed list scrolls to its "Try again"', async () => {
+  const page = await browser.open('/nowhere', {
+    as: await lab.signIn(SAMPLE_PATIENT),
+    width: 640,
+    height: 320,
+  });
+  await page.route('**/offices/all', (route) => route.fulfill({ status: 500, json: {} }));
+  await page.goto('offices');
+  await see(page, 'Try again');
+  const failure = page.getByRole('button', { name: 'Try again' }).locator('..');
+  await page.unrouteAll();
+  await page.mouse.move(320, (await failure.boundingBox()).y + 10);
+  await page.mouse.wheel(0, 1000);
+  await page.waitForFunction(
+    (box) => box.getBoundingClientRect().bottom < innerHeight,
+    await failure.elementHandle(),
+  );
+  await tap(page, 'Try again');
+  await see(page, 'My office');
+});
+
+test("the browser's Back stays in the app after the sidebar has closed a test", async () => {
+  const page = await browser.open('/catalogue/all', {
+    as: await lab.signIn(SAMPLE_PATIENT),
+    width: 1440,
+  });
+  await tap(page, /Code 1045/, 'link');
+  await see(page, 'Add to order');
+  await tap(page, 'Profile', 'tab');
+  await page.waitForURL('**/profile');
+  await page.goBack();
+  await see(page, /^3,\d{3} tests/);
+});
+
+test("in a wide window, a short message leaves the title's action in sight", async () => {
+  const as = await lab.signIn(SAMPLE_PATIENT);
+  const page = await browser.open('/catalogue', { as, width: 1440 });
+  const city = page.getByRole('button', { name: /^City:/ });
+  const { x, width } = await city.boundingBox();
+  await see(page, 'Categories');
+  await page.context().setOffline(true);
+  await see(page, 'No connection');
+  await city.click();
+  expect((await page.getByRole('alert').last().boundingBox()).x).toBeGreaterThan(x + width);
 });
 
 test('a wide window keeps the tabs beside a report, and a double click opens one screen', async () => {

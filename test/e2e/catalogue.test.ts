@@ -1,5 +1,6 @@
+import { downloadTestDetails } from '@lab/core/api/catalogue-download';
 import { addDays, dateIn } from '@lab/core/rules/calendar';
-import { accessProblems, see, tap, useBrowser, webApp } from '../support/browser';
+import { accessProblems, downloaded, see, tap, useBrowser, webApp } from '../support/browser';
 import { ok } from '../support/client';
 import { useLab } from '../support/lab';
 
@@ -87,6 +88,15 @@ test('a pasted list is reviewed and added to the cart together', async () => {
   await see(page, /^2 tests · 1,190/);
 });
 
+test('all tests can be browsed together, whatever their categories', async () => {
+  const page = await open('/catalogue');
+  await tap(page, /^All tests/);
+  await see(page, '3 tests');
+  await see(page, 'Тиреотропный гормон');
+  await tap(page, /Code 1045/, 'link');
+  await see(page, 'Не есть 8 часов.');
+});
+
 test('a promotion leads to its test, at the lower price', async () => {
   const page = await open('/catalogue');
   await tap(page, /Месяц щитовидной железы/);
@@ -99,9 +109,7 @@ test('a promotion leads to its test, at the lower price', async () => {
 test('offline, a test that was never opened can be found and read', async () => {
   const page = await open('/catalogue');
   await see(page, 'Categories');
-  await page.waitForFunction(() =>
-    performance.getEntriesByType('resource').some(({ name }) => name.includes('catalogue/details')),
-  );
+  await downloaded(page, downloadTestDetails);
   await page.context().setOffline(true);
 
   await search(page, 'athhbnby');

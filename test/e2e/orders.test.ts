@@ -120,6 +120,35 @@ test('an order is repeated in three taps, at the price of today', async () => {
   expect((await placed()).map(({ total }) => total)).toEqual(['400.00', '500.00']);
 });
 
+test("the browser's Back leads from a new order to the orders, and from its office to the order", async () => {
+  const page = await cartWith([blood]);
+  await tap(page, 'Place order');
+  await orderOpens(page);
+  await page.waitForURL(`**/orders/${(await placed())[0].id}`);
+  await tap(page, new RegExp(lab.office.address));
+  await see(page, 'Opening hours');
+  await tap(page, 'Back');
+  await orderOpens(page);
+  await page.waitForURL('**/orders/*');
+  await page.goBack();
+  await page.getByRole('heading', { name: 'Orders' }).waitFor();
+});
+
+test('an order refused from the foot of a long cart shows the field at fault', async () => {
+  patient = await lab.patient();
+  const page = await cartWith([blood, ferritin]);
+  await page.setViewportSize({ width: 320, height: 480 });
+  await see(page, 'Skip iron tablets');
+  await see(page, 'Place order for');
+  await page.getByText('Total for tests').scrollIntoViewIfNeeded();
+  await tap(page, /^Place order/);
+  const fault = page.getByRole('alert').getByText('Choose an office');
+  await page.waitForFunction(
+    (text) => text.getBoundingClientRect().top > 56,
+    await fault.elementHandle(),
+  );
+});
+
 test('the whole cart is emptied after one question', async () => {
   const page = await cartWith([ferritin, blood]);
   await tap(page, 'Empty the cart');

@@ -1,4 +1,5 @@
-import { accessProblems, see, tap, useBrowser, webApp } from '../support/browser';
+import { getMe } from '@lab/core/api/account';
+import { accessProblems, downloaded, see, tap, useBrowser, webApp } from '../support/browser';
 import { ok } from '../support/client';
 import { eventually } from '../support/eventually';
 import { useLab } from '../support/lab';
@@ -10,6 +11,7 @@ async function openProfile() {
   const patient = await lab.patient();
   const page = await browser.open('/profile', { as: patient });
   await see(page, 'Call support');
+  await downloaded(page, getMe);
   return { patient, page, me: () => ok(patient.get('/me')) };
 }
 

@@ -1,7 +1,7 @@
 import { DAY_MS } from '@lab/core/rules/durations';
 import { parseValue } from '@lab/core/rules/value';
 import { publish } from '@lab/server/features/results/publish';
-import { accessProblems, see, tap, useBrowser, webApp } from '../support/browser';
+import { accessProblems, refreshed, see, tap, useBrowser, webApp } from '../support/browser';
 import { ok } from '../support/client';
 import { eventually } from '../support/eventually';
 import { useLab } from '../support/lab';
@@ -131,6 +131,23 @@ test('a trend keeps to one person and period, and shows each range where it appl
   await see(page, 'Need two or more results to chart');
 });
 
+test('a long report holds every value in order, and keeps its place behind a trend', async () => {
+  const analytes = Array.from({ length: 25 }, (_, index) => ({ name: `Analyte ${index + 1}` }));
+  const panel = await lab.add.test(lab.city, { name: 'Long panel', analytes });
+  const order = await visit([[panel, ...analytes.map((_, index) => 101 + index)]]);
+  const page = await open(`/report/${order.id}`);
+  await see(page, 'Open the order');
+  expect(await page.getByText(/^Analyte/).allInnerTexts()).toEqual(
+    analytes.map(({ name }) => name),
+  );
+
+  await tap(page, /^Analyte 24/);
+  await see(page, 'Need two or more results to chart');
+  await tap(page, 'Back');
+  const { y } = await page.getByRole('button', { name: /^Analyte 24/ }).boundingBox();
+  expect(y).toBeLessThan(page.viewportSize().height);
+});
+
 test('a sensitive test shows in no list, count, earlier value or trend until asked for', async () => {
   await visit([[glucose, 4.1]], { daysAgo: 20 });
   const order = await visit([[hepatitis, 77.707, 19.191]], { daysAgo: 10 });
@@ -181,6 +198,7 @@ test('a partial report says what is awaited, and is new until it is opened', asy
   await eventually(async () => expect((await reportOf(patient, order)).isNew).toBe(false));
   await tap(page, 'Back');
   await page.getByRole('tab', { name: 'Results', exact: true }).waitFor();
+  await refreshed(page);
 
   await change(order, ferritin, { notPerformed: 'The sample clotted' });
   await change(order, glucose, { value: 5.4, comment: 'Measured twice' });

@@ -1,5 +1,5 @@
 import { readFile } from 'node:fs/promises';
-import { see, tap, useBrowser, webApp } from '../support/browser';
+import { refreshed, see, tap, useBrowser, webApp } from '../support/browser';
 import { ok } from '../support/client';
 import { useLab } from '../support/lab';
 import { pdfText } from '../support/pdf-text';
@@ -83,6 +83,7 @@ test('a report that changed after it was sent offers to go again, and its PDF is
   await tap(page, 'Send to doctor');
   await see(page, /^Sent on/);
   await tap(page, 'Back');
+  await refreshed(page);
   await ok(publishValues(operator, order, [[analytes[0], 6.222]], { reason: 'Typing error' }));
 
   await tap(page, /Results/, 'tab');

@@ -25,6 +25,7 @@ test('acceptance check 1: a new user signs in, completes the profile, and has no
   await codeField(page).fill(await askForCode(page, '8 916 555-44-33'));
 
   await tap(page, 'Continue');
+  await see(page, 'Check what you entered');
   await see(page, 'Choose a sex');
   await see(page, 'Enter a date');
   expect(await accessProblems(page)).toEqual([]);
@@ -36,6 +37,7 @@ test('acceptance check 1: a new user signs in, completes the profile, and has no
   await tap(page, /Калужская/, 'radio');
   await tap(page, 'Continue');
   await see(page, 'This date is in the future');
+  await see(page, '14.06.2992');
   await page.getByLabel('Birth date').fill('1992-06-14');
   await tap(page, 'Continue');
 
@@ -69,6 +71,23 @@ test('five wrong codes lock the number for a minute, and then a new code works',
   await see(page, 'About you');
 });
 
+test('a link is followed after signing in, and the next account starts at its own first screen', async () => {
+  const [owner, next] = [await lab.patient(), await lab.patient()];
+  const order = await ok(
+    owner.post('/orders', atOffice(lab.office, [await lab.add.test(lab.city)])),
+  );
+  const page = await browser.open(`/orders/${order.id}`);
+  await codeField(page).fill(await askForCode(page, owner.user.phone));
+  await page.getByRole('img', { name: 'QR code' }).waitFor();
+
+  await ok(owner.post('/auth/sign-out-others'));
+  await tap(page, 'Cancel');
+  await tap(page, 'Cancel order');
+  await codeField(page).fill(await askForCode(page, next.user.phone));
+  await see(page, 'Categories');
+  expect(page.url()).toMatch(/\/catalogue$/);
+});
+
 describe('an idle account with orders', () => {
   async function reachBirthDateStep() {
     const patient = await lab.patient();
@@ -88,6 +107,13 @@ describe('an idle account with orders', () => {
     await tap(page, 'Sign in');
     await tap(page, 'Profile', 'tab');
     await see(page, 'Соколова Анна Игоревна');
+  });
+
+  test('can be left without an answer', async () => {
+    const page = await reachBirthDateStep();
+    await see(page, 'This is not my account');
+    await tap(page, /^Change/);
+    await see(page, 'Get code');
   });
 
   test("gives the number's new owner an empty account", async () => {

@@ -95,7 +95,7 @@ function createFormat(locale: Locale): Format {
   };
 }
 
-const formats = { ru: createFormat('ru'), en: createFormat('en') };
+export const formats = { ru: createFormat('ru'), en: createFormat('en') };
 
 /** Money, numbers, dates, ages and distances in the reader's language. */
 export const useFormat = (): Format => formats[useLocale()];

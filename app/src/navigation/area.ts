@@ -8,7 +8,9 @@ export const AREAS = {
   'sign-in': '/sign-in',
 } as const;
 
-export function areaOf(user: User | undefined): keyof typeof AREAS {
+export type Area = keyof typeof AREAS;
+
+export function areaOf(user: User | undefined): Area {
   if (!user) return 'sign-in';
   if (user.role === 'operator') return 'desk';
   return user.name && user.sex && user.birthDate && user.cityId ? '(patient)' : 'profile-setup';

@@ -1,4 +1,4 @@
-import { router, useSegments } from 'expo-router';
+import { router, useSegments, type Href } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SafeAreaView } from 'react-native-safe-area-context';
@@ -12,6 +12,7 @@ import { Logo } from '../ui/logo';
 import { Text } from '../ui/text';
 import { makeStyles, radius, size, space } from '../ui/theme';
 import { Touchable } from '../ui/touchable';
+import { useTwoMoves } from '../ui/use-two-moves';
 import { SECTIONS } from './sections';
 
 /** The tabs of a wide window. They stay beside every screen. */
@@ -22,6 +23,15 @@ export function Sidebar(): ReactNode {
   const lab = useLab();
   const newReports = useNewReportCount();
   const segments: string[] = useSegments();
+  const inTwoMoves = useTwoMoves();
+
+  function open(tab: Href, selected: boolean): void {
+    const show = (): void => router.navigate(tab);
+    if (selected && router.canDismiss()) router.dismissTo(tab);
+    else if (segments.includes('(tabs)') || !router.canDismiss()) show();
+    else inTwoMoves(() => router.dismissAll(), show);
+  }
+
   return (
     <SafeAreaView edges={['top', 'bottom']} role="navigation" style={styles.sidebar}>
       <Row gap="md">
@@ -34,17 +44,12 @@ export function Sidebar(): ReactNode {
         {SECTIONS.map(({ name, icon, above }) => {
           const selected = [name, ...above].some((screen) => segments.includes(screen));
           const ink = selected ? 'accent' : 'muted';
-          const goesBack = selected || !segments.includes('(tabs)');
           return (
             <Touchable
               key={name}
               role="tab"
               aria-selected={selected}
-              onPress={() =>
-                goesBack && router.canDismiss()
-                  ? router.dismissTo(`/${name}`)
-                  : router.navigate(`/${name}`)
-              }
+              onPress={() => open(`/${name}`, selected)}
               style={[styles.tab, selected && styles.selected]}
             >
               <Icon icon={icon} color={ink} size={22} />

@@ -1,9 +1,9 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Icon } from './icon';
+import { Icon, labelIconSize } from './icon';
 import { Text } from './text';
-import { radius, space, tones, useColors, type Tone } from './theme';
+import { makeStyles, radius, space, tones, type Tone } from './theme';
 
 interface Props {
   label: string;
@@ -12,12 +12,12 @@ interface Props {
 }
 
 export function Badge({ label, tone = 'accent', icon }: Props): ReactNode {
-  const { ink, ground } = tones[tone];
-  const colors = useColors();
+  const { ink } = tones[tone];
+  const grounds = useGrounds();
   return (
     <View style={styles.hug}>
-      <View style={[styles.badge, { backgroundColor: colors[ground] }]}>
-        {icon && <Icon icon={icon} color={ink} size={14} />}
+      <View style={[styles.badge, grounds[tone]]}>
+        {icon && <Icon icon={icon} color={ink} size={labelIconSize()} />}
         <Text variant="label" strong color={ink} style={styles.words}>
           {label}
         </Text>
@@ -25,6 +25,12 @@ export function Badge({ label, tone = 'accent', icon }: Props): ReactNode {
     </View>
   );
 }
+
+const useGrounds = makeStyles((colors) =>
+  Object.fromEntries(
+    Object.entries(tones).map(([tone, { ground }]) => [tone, { backgroundColor: colors[ground] }]),
+  ),
+);
 
 const styles = StyleSheet.create({
   // As wide as its words, in a row and in a column alike.

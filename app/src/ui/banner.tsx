@@ -9,6 +9,7 @@ import { Column, Row } from './layout';
 import { Text } from './text';
 import { radius, size, space, tones, useColors, type Tone } from './theme';
 import { Touchable } from './touchable';
+import { useRoom } from './use-room';
 
 interface Props {
   title?: string;
@@ -27,13 +28,14 @@ export function Banner({
 }: Props): ReactNode {
   const { ink, ground } = tones[tone];
   const colors = useColors();
+  const { cramped } = useRoom();
   return (
     <Row
       gap="md"
       align={action ? 'flex-start' : 'center'}
       style={[styles.banner, { backgroundColor: colors[ground] }]}
     >
-      <Icon icon={icon} color={ink} />
+      {!cramped && <Icon icon={icon} color={ink} />}
       <Column grow>
         {!!title && (
           <Text variant="secondary" strong color={ink}>
@@ -74,6 +76,7 @@ const styles = StyleSheet.create({
   action: {
     minHeight: size.touch,
     marginBottom: -space.md,
+    paddingVertical: space.md,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.xs,

@@ -7,6 +7,7 @@ import { DialogLayer } from './layer';
 import { Row } from './layout';
 import { Text } from './text';
 import { makeStyles, radius, size, space } from './theme';
+import { useRoom } from './use-room';
 
 interface Question {
   title: string;
@@ -37,11 +38,12 @@ export function ConfirmDialog(): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const { open } = useSnapshot(dialog);
+  const padding = useRoom().tight ? space.lg : space.xl;
   if (!open) return null;
   return (
     <DialogLayer label={open.title} onBack={dismissQuestion}>
-      <ScrollView style={styles.scrim} contentContainerStyle={styles.centred}>
-        <View style={styles.dialog}>
+      <ScrollView style={styles.scrim} contentContainerStyle={[styles.centred, { padding }]}>
+        <View style={[styles.dialog, { padding }]}>
           <Text role="heading" aria-level={2} variant="heading">
             {open.title}
           </Text>
@@ -68,12 +70,11 @@ export function ConfirmDialog(): ReactNode {
 
 const useStyles = makeStyles((colors) => ({
   scrim: { backgroundColor: colors.scrim },
-  centred: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: space.xl },
+  centred: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
   dialog: {
     width: '100%',
     maxWidth: size.dialog,
     gap: space.sm,
-    padding: space.xl,
     borderRadius: radius.sheet,
     backgroundColor: colors.surface,
   },

@@ -1,3 +1,4 @@
+import { dateIn } from '@lab/core/rules/calendar';
 import { formatNumericDate } from '@lab/core/rules/format';
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
@@ -29,8 +30,7 @@ export function DateInput({
   const [draft, setDraft] = useState<Date>();
 
   function open(): void {
-    const date = value || startAt;
-    const first = date ? toInstant(date) : new Date();
+    const first = toInstant(value || (startAt ?? dateIn('system', new Date())));
     if (Platform.OS === 'ios') return setDraft(first);
     DateTimePickerAndroid.open({
       value: first,

@@ -1,9 +1,12 @@
+import { formatNumericDate } from '@lab/core/rules/format';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { useState, type CSSProperties, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { DateInputProps } from './date-input-props';
 import { Field, useControlStyles } from './field';
 import { Icon } from './icon';
+import { Text } from './text';
 import { makeStyles, size, typography, useColors, useScheme } from './theme';
 
 const TYPED: CSSProperties = {
@@ -26,10 +29,13 @@ const OVER_ICON: CSSProperties = {
 };
 
 export function DateInput({ value, onChange, iconOnly, ...field }: DateInputProps): ReactNode {
+  const { t } = useTranslation();
   const control = useControlStyles();
   const styles = useStyles();
-  const ink = { color: useColors().text, colorScheme: useScheme() };
+  const colors = useColors();
   const [focused, setFocused] = useState(false);
+  // A browser writes the date in its own language, so that shows only while it is being typed.
+  const ink = { color: focused ? colors.text : 'transparent', colorScheme: useScheme() };
   const box = (
     <View
       style={[
@@ -40,6 +46,11 @@ export function DateInput({ value, onChange, iconOnly, ...field }: DateInputProp
       ]}
     >
       {iconOnly && <Icon icon={CalendarDays} color="accent" size={22} />}
+      {!iconOnly && !focused && (
+        <Text aria-hidden color={value ? 'text' : 'muted'} style={styles.shown}>
+          {value ? formatNumericDate(value) : t('chooseDate')}
+        </Text>
+      )}
       <input
         type="date"
         aria-label={field.label}
@@ -59,5 +70,6 @@ export function DateInput({ value, onChange, iconOnly, ...field }: DateInputProp
 }
 
 const useStyles = makeStyles((colors) => ({
+  shown: { position: 'absolute', pointerEvents: 'none' },
   button: { width: size.touch, borderColor: colors.hairline },
 }));

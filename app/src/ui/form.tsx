@@ -1,4 +1,4 @@
-import { createFormHook, createFormHookContexts } from '@tanstack/react-form';
+import { createFormHook, createFormHookContexts, useStore } from '@tanstack/react-form';
 import type { ComponentProps, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useValidationText } from '../i18n/use-error-text';
@@ -6,7 +6,7 @@ import { Button } from './button';
 import { Chip } from './chip';
 import { DateInput } from './date-input';
 import type { DateInputProps } from './date-input-props';
-import { Field, type FieldProps } from './field';
+import { Field, FieldError, type FieldProps } from './field';
 import { Row } from './layout';
 import type { Option } from './option';
 import { Sheet } from './sheet';
@@ -80,6 +80,16 @@ function Submit(props: Omit<ComponentProps<typeof Button>, 'onPress'>): ReactNod
   );
 }
 
+/** Stands by a pinned button: of several fields, the one at fault may be scrolled out of sight. */
+function Refusal(): ReactNode {
+  const { t } = useTranslation();
+  const refused = useStore(
+    useFormContext().store,
+    ({ isValid, fieldMeta }) => !isValid && Object.keys(fieldMeta).length > 1,
+  );
+  return refused && <FieldError message={t('errors.invalid_input')} />;
+}
+
 interface FormSheetProps {
   title: string;
   saving: boolean;
@@ -100,6 +110,7 @@ function FormSheet({ saving, local, action, failure, ...sheet }: FormSheetProps)
   const footer = (
     <>
       {failure}
+      <Refusal />
       <Submit label={action ?? t('save')} loading={saving} needsNetwork={!local} />
     </>
   );
@@ -114,5 +125,5 @@ export const { useAppForm, withFieldGroup } = createFormHook({
   fieldContext,
   formContext,
   fieldComponents: { Text: BoundText, Date: BoundDate, Choice: BoundChoice },
-  formComponents: { Submit, Sheet: FormSheet },
+  formComponents: { Submit, Refusal, Sheet: FormSheet },
 });

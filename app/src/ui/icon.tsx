@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { memo, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { textScale } from './text';
 import { useColors, type ColorName } from './theme';
 
 interface Props {
@@ -8,6 +9,9 @@ interface Props {
   color?: ColorName;
   size?: number;
 }
+
+/** Beside a label. It grows less than large text does, to leave the words their room. */
+export const labelIconSize = (): number => Math.round(14 * Math.sqrt(textScale()));
 
 /** Always decoration: the words beside it, or its button's label, carry the meaning. */
 export const Icon = memo(function Icon({
@@ -17,8 +21,14 @@ export const Icon = memo(function Icon({
 }: Props): ReactNode {
   const colors = useColors();
   return (
-    <View aria-hidden>
-      <Glyph color={colors[color]} size={size} strokeWidth={size < 18 ? 2.25 : 1.75} />
-    </View>
+    <Glyph
+      aria-hidden
+      color={colors[color]}
+      size={size}
+      strokeWidth={size < 18 ? 2.25 : 1.75}
+      style={styles.icon}
+    />
   );
 });
+
+const styles = StyleSheet.create({ icon: { flexShrink: 0, pointerEvents: 'none' } });

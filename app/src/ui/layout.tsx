@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
 import { space } from './theme';
 
-interface Props extends ViewProps {
+interface Flow {
   gap?: keyof typeof space;
   align?: ViewStyle['alignItems'];
   justify?: ViewStyle['justifyContent'];
@@ -10,17 +10,32 @@ interface Props extends ViewProps {
   grow?: boolean;
 }
 
-export function Column({ gap, align, justify, wrap, grow, style, ...rest }: Props): ReactNode {
-  const flow = { gap: gap && space[gap], alignItems: align, justifyContent: justify };
-  return <View {...rest} style={[flow, wrap && styles.wrap, grow && styles.grow, style]} />;
+const flows: Record<string, ViewStyle> = {};
+
+/** Each kind is built once: a new object on every render would have to be converted every time. */
+function flowOf(flexDirection: 'row' | 'column', flow: Flow): ViewStyle {
+  const { gap, align, justify, wrap, grow } = flow;
+  return (flows[[flexDirection, gap, align, justify, wrap, grow].join()] ??= StyleSheet.create({
+    flow: {
+      flexDirection,
+      ...(gap && { rowGap: space[gap], columnGap: space[gap] }),
+      ...(align && { alignItems: align }),
+      ...(justify && { justifyContent: justify }),
+      ...(wrap && { flexWrap: 'wrap' }),
+      ...(grow && { flex: 1 }),
+    },
+  }).flow);
 }
 
-export function Row({ gap = 'sm', align = 'center', style, ...rest }: Props): ReactNode {
-  return <Column {...rest} gap={gap} align={align} style={[styles.row, style]} />;
+function box(direction: 'row' | 'column', props: Flow & ViewProps): ReactNode {
+  const { gap, align, justify, wrap, grow, style, ...rest } = props;
+  return <View {...rest} style={[flowOf(direction, { gap, align, justify, wrap, grow }), style]} />;
 }
 
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row' },
-  wrap: { flexWrap: 'wrap' },
-  grow: { flex: 1 },
-});
+export function Column(props: Flow & ViewProps): ReactNode {
+  return box('column', props);
+}
+
+export function Row({ gap = 'sm', align = 'center', ...rest }: Flow & ViewProps): ReactNode {
+  return box('row', { ...rest, gap, align });
+}

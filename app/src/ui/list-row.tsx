@@ -9,6 +9,7 @@ import { Text } from './text';
 import { space } from './theme';
 import { Touchable } from './touchable';
 import { useNetworkAction } from './use-network-action';
+import { useRoom } from './use-room';
 
 interface Props {
   title: string;
@@ -26,7 +27,10 @@ interface Props {
 }
 
 export function ListRow(props: Props): ReactNode {
-  const { title, subtitle, value, icon, trailing, selected, danger, onPress } = props;
+  const { title, trailing, selected, danger, onPress } = props;
+  const { icon, subtitle, value }: Partial<Props> = useRoom().cramped
+    ? { subtitle: [props.subtitle, props.value].filter(Boolean).join('\n') }
+    : props;
   const { blocked, press } = useNetworkAction(onPress, props.needsNetwork);
   const isChoice = selected !== undefined;
   const ink = blocked ? 'muted' : danger ? 'high' : undefined;

@@ -1,6 +1,6 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { useIsFocused } from 'expo-router';
-import { Activity, Fragment, useEffect, useState, type ReactNode, type Ref } from 'react';
+import { Activity, useEffect, useState, type ReactNode, type Ref } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { GutterContext, useGutter } from './gutter';
 import { ListCell } from './list-cell';
@@ -20,12 +20,26 @@ interface Props<Item> extends Omit<FlashListProps<Item>, 'onRefresh'> {
 
 const Gap = (): ReactNode => <View style={styles.gap} />;
 
-/** A browser gives a covered screen no size, and its list would mount every row to fill that. */
-function PausedWhenCovered({ children }: { children: ReactNode }): ReactNode {
-  return <Activity mode={useIsFocused() ? 'visible' : 'hidden'}>{children}</Activity>;
+interface FrameProps {
+  rows: number;
+  children: ReactNode;
 }
 
-const Frame = Platform.OS === 'web' ? PausedWhenCovered : Fragment;
+/** A browser gives a covered screen no size, and its list would mount every row to fill that. */
+function PausedWhenCovered({ rows, children }: FrameProps): ReactNode {
+  const paused = !useIsFocused();
+  const [last, setLast] = useState({ rows, paused, key: 0 });
+  // A paused FlashList goes on asking for rows that have gone, and throws. A new one replaces it.
+  const key = last.key + Number((paused || last.paused) && rows < last.rows);
+  if (rows !== last.rows || paused !== last.paused) setLast({ rows, paused, key });
+  return (
+    <Activity key={key} mode={paused ? 'hidden' : 'visible'}>
+      {children}
+    </Activity>
+  );
+}
+
+const Frame = Platform.OS === 'web' ? PausedWhenCovered : ({ children }: FrameProps) => children;
 
 const DRAW_DISTANCE = 250;
 const OPENING_MS = 300;
@@ -46,7 +60,7 @@ export function List<Item>({ header, spaced, flush, onRefresh, ...list }: Props<
   return (
     <View style={[styles.list, column]}>
       <GutterContext value="applied">
-        <Frame>
+        <Frame rows={list.data?.length ?? 0}>
           <FlashList
             CellRendererComponent={ListCell}
             drawDistance={useDrawDistance()}

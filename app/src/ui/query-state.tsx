@@ -1,6 +1,7 @@
-import type { ReactNode } from 'react';
+import { use, type ReactNode } from 'react';
+import { ScrollView } from 'react-native';
 import { ErrorState } from './empty-state';
-import { Gutter } from './gutter';
+import { Gutter, GutterContext } from './gutter';
 import { SkeletonCards } from './skeleton';
 
 interface Props<Data> {
@@ -15,10 +16,13 @@ export function QueryState<Data>({
   skeleton = <SkeletonCards />,
   children,
 }: Props<Data>): ReactNode {
+  const standsForList = use(GutterContext) !== 'applied';
   if (query.data !== undefined) return children(query.data);
-  return (
-    <Gutter>
-      {query.error ? <ErrorState error={query.error} onRetry={query.refetch} /> : skeleton}
-    </Gutter>
+  if (!query.error) return <Gutter>{skeleton}</Gutter>;
+  const failure = <ErrorState error={query.error} onRetry={query.refetch} />;
+  return standsForList ? (
+    <ScrollView keyboardShouldPersistTaps="handled">{failure}</ScrollView>
+  ) : (
+    failure
   );
 }

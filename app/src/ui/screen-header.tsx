@@ -7,6 +7,7 @@ import { IconButton } from './icon-button';
 import { Column, Row } from './layout';
 import { Text } from './text';
 import { size, space } from './theme';
+import { useRoom } from './use-room';
 
 export interface HeaderProps {
   title: string;
@@ -28,6 +29,7 @@ export function ScreenHeader({
 }: HeaderProps): ReactNode {
   const { t } = useTranslation();
   const router = useRouter();
+  const { cramped } = useRoom();
   const align = back && !alignStart ? 'center' : undefined;
   const titles = (
     <>
@@ -56,7 +58,7 @@ export function ScreenHeader({
   );
   if (!back) {
     return (
-      <Row justify="space-between" style={styles.large}>
+      <Row wrap={cramped} justify="space-between" style={styles.large}>
         <View style={styles.title}>{titles}</View>
         {action}
       </Row>
@@ -69,7 +71,9 @@ export function ScreenHeader({
         label={t('back')}
         onPress={() => (router.canGoBack() ? router.back() : router.replace(back))}
       />
-      <Column grow>{titles}</Column>
+      <Column grow style={styles.lines}>
+        {titles}
+      </Column>
       <View style={[styles.action, !alignStart && styles.edge]}>{action}</View>
     </Row>
   );
@@ -79,6 +83,7 @@ const styles = StyleSheet.create({
   large: { minHeight: size.touch + space.lg, paddingVertical: space.sm },
   title: { maxWidth: '100%' },
   small: { marginLeft: -space.md, paddingVertical: space.xs },
+  lines: { paddingVertical: space.xs - 1 },
   action: { minWidth: size.touch, maxWidth: '45%', alignItems: 'flex-end' },
   edge: { marginRight: -space.md },
 });

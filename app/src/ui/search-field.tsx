@@ -6,13 +6,14 @@ import { StyleSheet, View } from 'react-native';
 import { IconButton } from './icon-button';
 import { TextField, type TextFieldProps } from './text-field';
 import { space } from './theme';
+import { useRoom } from './use-room';
 
 interface Props extends TextFieldProps {
   value: string;
   onChangeText: (text: string) => void;
 }
 
-/** Its label doubles as the placeholder. `trailing` shows while it is empty. */
+/** Where it fits, its label doubles as the placeholder. `trailing` shows while it is empty. */
 export function SearchField({ trailing, ...props }: Props): ReactNode {
   const { t } = useTranslation();
   const clear = (
@@ -30,7 +31,7 @@ export function SearchField({ trailing, ...props }: Props): ReactNode {
       hideLabel
       role="searchbox"
       icon={Search}
-      placeholder={props.label}
+      placeholder={useRoom().tight ? t('search') : props.label}
       enterKeyHint="search"
       autoCapitalize="none"
       autoComplete="off"

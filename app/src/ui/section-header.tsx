@@ -13,8 +13,8 @@ interface Props {
 
 export function SectionHeader({ title, small, action }: Props): ReactNode {
   return (
-    <Row style={styles.header}>
-      <Text role="heading" aria-level={2} variant={small ? 'body' : 'heading'} strong grow>
+    <Row wrap justify="space-between" style={styles.header}>
+      <Text role="heading" aria-level={2} variant={small ? 'body' : 'heading'} strong>
         {title}
       </Text>
       {action && <Button {...action} variant="text" compact style={styles.action} />}
@@ -23,7 +23,7 @@ export function SectionHeader({ title, small, action }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  header: { paddingTop: space.sm },
+  header: { paddingTop: space.sm, columnGap: space.xl },
   // Keeps its full touch target without making the heading taller.
-  action: { margin: -space.md, marginLeft: 0 },
+  action: { margin: -space.md },
 });

@@ -17,6 +17,7 @@ import { Column, Row } from './layout';
 import { Overlays } from './overlays';
 import { Text } from './text';
 import { makeStyles, radius, size, space } from './theme';
+import { useRoom } from './use-room';
 
 interface Props {
   title: string;
@@ -34,6 +35,7 @@ export function Sheet({ title, onClose, children, footer, tall, dirty }: Props):
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const { cramped } = useRoom();
   const wide = useWindowDimensions().width >= size.column;
 
   async function close(): Promise<void> {
@@ -66,7 +68,7 @@ export function Sheet({ title, onClose, children, footer, tall, dirty }: Props):
           ]}
         >
           <Row style={styles.header}>
-            <Text role="heading" aria-level={2} variant="heading" grow>
+            <Text role="heading" aria-level={2} variant={cramped ? 'body' : 'heading'} strong grow>
               {title}
             </Text>
             <IconButton icon={X} color="muted" label={t('close')} onPress={close} />
@@ -76,6 +78,7 @@ export function Sheet({ title, onClose, children, footer, tall, dirty }: Props):
               <Column grow>{children}</Column>
             ) : (
               <ScrollView
+                tabIndex={0}
                 keyboardShouldPersistTaps="handled"
                 contentContainerStyle={styles.content}
               >
@@ -83,7 +86,7 @@ export function Sheet({ title, onClose, children, footer, tall, dirty }: Props):
               </ScrollView>
             )}
           </GutterContext>
-          {!!footer && <View style={styles.content}>{footer}</View>}
+          {!!footer && <View style={[styles.content, styles.footer]}>{footer}</View>}
         </View>
       </KeyboardAvoidingView>
       <Overlays />
@@ -110,5 +113,6 @@ const useStyles = makeStyles((colors) => ({
   },
   tall: { flex: 1 },
   header: { padding: space.sm, paddingLeft: space.lg },
+  footer: { paddingTop: space.md, borderTopWidth: 1, borderTopColor: colors.hairline },
   content: { gap: space.md, paddingHorizontal: space.lg, paddingBottom: space.lg },
 }));

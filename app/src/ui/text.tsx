@@ -1,9 +1,14 @@
 import type { ReactNode } from 'react';
-import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
+import { Dimensions, Text as NativeText, StyleSheet, type TextProps } from 'react-native';
+import { hyphenated } from './hyphenated';
 import { fonts, makeStyles, typography, type ColorName } from './theme';
 
+const MAX_TEXT_SCALE = 2;
 /** As in the phones' own apps, large text grows less than small text. */
 const LARGEST_SIZE = 40;
+
+/** How much small text has grown, for what must grow beside it. */
+export const textScale = (): number => Math.min(Dimensions.get('window').fontScale, MAX_TEXT_SCALE);
 
 interface Props extends TextProps {
   variant?: keyof typeof typography;
@@ -26,8 +31,9 @@ export function Text({
   const inks = useInks();
   return (
     <NativeText
-      maxFontSizeMultiplier={Math.min(2, LARGEST_SIZE / typography[variant].fontSize)}
+      maxFontSizeMultiplier={Math.min(MAX_TEXT_SCALE, LARGEST_SIZE / typography[variant].fontSize)}
       {...rest}
+      {...hyphenated(rest.children)}
       style={[
         styles.base,
         // Inter's tabular figures come with a hyphen as wide as a digit, which tears words apart.

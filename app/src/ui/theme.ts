@@ -90,8 +90,9 @@ export const useColors = (): Colors => palettes[useScheme()];
 export function makeStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
   define: (colors: Colors) => Styles,
 ): () => Styles {
-  const sheets = { light: StyleSheet.create(define(light)), dark: StyleSheet.create(define(dark)) };
+  const sheets: Partial<Record<keyof typeof palettes, Styles>> = {};
   return function useStyles() {
-    return sheets[useScheme()];
+    const scheme = useScheme();
+    return (sheets[scheme] ??= StyleSheet.create(define(palettes[scheme])));
   };
 }

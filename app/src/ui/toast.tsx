@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { proxy, useSnapshot } from 'valtio';
 import { Text } from './text';
 import { makeStyles, radius, size, space } from './theme';
+import { useRoom } from './use-room';
 
 const SHOWN_MS = 4000;
 
@@ -23,10 +24,11 @@ export function ToastView(): ReactNode {
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
   const { message } = useSnapshot(shown);
+  const { wide } = useRoom();
   if (!message) return null;
   return (
     <View style={[styles.place, { top: top + space.sm }]}>
-      <View role="alert" style={styles.toast}>
+      <View role="alert" style={[styles.toast, wide && styles.inCorner]}>
         <Text variant="secondary" strong color="canvas" align="center">
           {message}
         </Text>
@@ -53,4 +55,5 @@ const useStyles = makeStyles((colors) => ({
     borderRadius: radius.card,
     backgroundColor: colors.text,
   },
+  inCorner: { width: 'auto', paddingHorizontal: space.xl },
 }));

@@ -19,7 +19,7 @@ export function CartBar(): ReactNode {
   const styles = useStyles();
   const format = useFormat();
   const router = useRouter();
-  const { tight } = useRoom();
+  const { cramped, tight } = useRoom();
   const { testIds } = useCart();
   const { data: catalogue } = useCatalogue();
   const priced = usePricedCart(catalogue);
@@ -36,7 +36,7 @@ export function CartBar(): ReactNode {
       <Icon icon={ShoppingBasket} color="onAccent" />
       <Row grow wrap justify="space-between" style={styles.words}>
         <Text strong color="onAccent">
-          {summary}
+          {cramped ? (total ?? count) : summary}
         </Text>
         {!tight && (
           <Text strong color="onAccent">

@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import List from 'lucide-react-native/icons/list';
 import TestTubes from 'lucide-react-native/icons/test-tubes';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -20,12 +21,18 @@ const Categories = memo(function Categories({ tests }: Pick<Catalogue, 'tests'>)
   const { tight } = useRoom();
   return (
     <RowsCard>
+      <ListRow
+        icon={List}
+        title={t('allTests')}
+        value={tight ? undefined : t('number', { value: tests.length })}
+        onPress={() => router.navigate('/catalogue/all')}
+      />
       {categoriesOf(tests).map(({ name, nameEn, count }) => (
         <ListRow
           key={name}
           icon={categoryIcon(name)}
           title={name === UNCATEGORISED ? t('uncategorised') : format.pick(name, nameEn)}
-          value={tight ? undefined : String(count)}
+          value={tight ? undefined : t('number', { value: count })}
           onPress={() =>
             router.navigate({ pathname: '/catalogue/category/[name]', params: { name } })
           }

@@ -17,13 +17,17 @@ import { useSearchIndex } from './use-search-index';
 
 const WORTH_SEARCHING = 15;
 
+/** The tests of one category, or all of them if the address names none. */
 export function CategoryScreen(): ReactNode {
   const { t } = useTranslation('catalogue');
   const format = useFormat();
-  const { name } = useLocalSearchParams<{ name: string }>();
+  const { name } = useLocalSearchParams<{ name?: string }>();
   const catalogue = useCatalogue();
   const all = catalogue.data?.tests;
-  const tests = useMemo(() => all?.filter((test) => categoryOf(test) === name) ?? [], [all, name]);
+  const tests = useMemo(
+    () => (name ? all?.filter((test) => categoryOf(test) === name) : all) ?? [],
+    [all, name],
+  );
 
   const index = useSearchIndex(tests);
   const [query, setQuery] = useState('');
@@ -34,15 +38,21 @@ export function CategoryScreen(): ReactNode {
 
   const banner = <OfflineBanner query={catalogue} />;
   const englishName = tests.find((test) => test.categoryEn)?.categoryEn;
+  const category =
+    name === UNCATEGORISED ? t('uncategorised') : name && format.pick(name, englishName);
   return (
     <ShoppingScreen
-      title={name === UNCATEGORISED ? t('uncategorised') : format.pick(name, englishName)}
+      title={category ?? t('allTests')}
       subtitle={all && t('tests', { count: tests.length })}
       back="/catalogue"
       scroll={false}
       pinned={
         tests.length >= WORTH_SEARCHING && (
-          <SearchField label={t('search.inCategory')} value={query} onChangeText={setQuery} />
+          <SearchField
+            label={t(name ? 'search.inCategory' : 'search.label')}
+            value={query}
+            onChangeText={setQuery}
+          />
         )
       }
     >

@@ -76,8 +76,8 @@ export function ListItemCard({ item, catalogue, choice, onChange }: Props): Reac
   return (
     <>
       <RowsCard>
-        <Row style={styles.written}>
-          <Text variant="secondary" color="muted" grow>
+        <Row wrap justify="space-between" style={styles.written}>
+          <Text variant="secondary" color="muted" style={styles.words}>
             {written}
             {item.correction && ` → ${t('quoted', { text: item.correction.query })}`}
           </Text>
@@ -107,8 +107,9 @@ export function ListItemCard({ item, catalogue, choice, onChange }: Props): Reac
 }
 
 const styles = StyleSheet.create({
-  written: { minHeight: size.touch },
-  change: { marginRight: -space.md },
+  written: { minHeight: size.touch, alignContent: 'center', rowGap: 0, columnGap: space.lg },
+  words: { paddingVertical: space.sm },
+  change: { marginHorizontal: -space.md },
   tickBox: {
     width: size.touch,
     height: size.touch,

@@ -12,6 +12,7 @@ import { Column } from '../../ui/layout';
 import { List } from '../../ui/list';
 import { Text } from '../../ui/text';
 import { space } from '../../ui/theme';
+import { useRoom } from '../../ui/use-room';
 import { useCart } from '../cart/use-cart';
 import { ListItemCard, type Choice } from './list-item-card';
 import { TestSection } from './test-section';
@@ -32,6 +33,7 @@ export function ListReview({ catalogue, items, leftOut, panels }: Props): ReactN
   const { t } = useTranslation('catalogue');
   const format = useFormat();
   const cart = useCart();
+  const { cramped } = useRoom();
   const [changed, setChanged] = useState(new Map<string, Choice>());
 
   // A doubtful match waits for the patient to tick it.
@@ -48,6 +50,7 @@ export function ListReview({ catalogue, items, leftOut, panels }: Props): ReactN
     toAdd.forEach((amount, testId) => cart.add(testId, amount));
   }
 
+  const aboveCartBar = cart.testIds.length > 0;
   const found = items.filter(({ tests }) => tests.length > 0).length;
   const total = format.money(sumOf([...toAdd.values()]), catalogue.currency);
   return (
@@ -86,8 +89,13 @@ export function ListReview({ catalogue, items, leftOut, panels }: Props): ReactN
         }
       />
       {toAdd.size > 0 && (
-        <Gutter style={[styles.action, cart.testIds.length === 0 && styles.lowest]}>
-          <Button label={`${t('list.add', { count: toAdd.size })} · ${total}`} onPress={addAll} />
+        <Gutter style={[styles.action, !aboveCartBar && styles.lowest]}>
+          <Button
+            compact={cramped}
+            variant={aboveCartBar ? 'tinted' : 'primary'}
+            label={`${t('list.add', { count: toAdd.size })} · ${total}`}
+            onPress={addAll}
+          />
         </Gutter>
       )}
     </>

@@ -2,7 +2,7 @@ import type { IndexedTest } from '@lab/core/api/catalogue-download';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { memo, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { FlatList, Platform, StyleSheet, View } from 'react-native';
 import { EmptyState } from '../../ui/empty-state';
 import { useGutter } from '../../ui/gutter';
 import { space } from '../../ui/theme';
@@ -52,6 +52,8 @@ export function MatchList({ catalogue, query, tests, words, header, footer }: Pr
       maxToRenderPerBatch={ROWS_WHILE_TYPING}
       windowSize={3}
       keyboardShouldPersistTaps="handled"
+      // A browser would take the focus from the field at any scroll.
+      keyboardDismissMode={Platform.select({ native: 'on-drag' })}
       onScroll={({ nativeEvent }) => (hasScrolled.current = nativeEvent.contentOffset.y > 0)}
       contentContainerStyle={[useGutter(), styles.content]}
       ListHeaderComponent={

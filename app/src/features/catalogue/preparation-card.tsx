@@ -5,10 +5,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../i18n/use-format';
 import { Card } from '../../ui/card';
-import { Icon } from '../../ui/icon';
-import { Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { instructionIcon } from './icons';
+import { Instruction } from './instruction';
 
 export function PreparationCard({ texts }: { texts: TestTexts }): ReactNode {
   const { t } = useTranslation('catalogue');
@@ -27,13 +26,8 @@ export function PreparationCard({ texts }: { texts: TestTexts }): ReactNode {
       <Text role="heading" aria-level={3} strong>
         {t('test.preparation')}
       </Text>
-      {lines.map(({ text, icon }, at) => (
-        <Row key={at} align="flex-start">
-          <Icon icon={icon} color="accent" />
-          <Text variant="secondary" grow>
-            {text}
-          </Text>
-        </Row>
+      {lines.map((line, at) => (
+        <Instruction key={at} {...line} />
       ))}
     </Card>
   );

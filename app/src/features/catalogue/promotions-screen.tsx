@@ -13,8 +13,8 @@ import { OfflineBanner } from '../../ui/offline-banner';
 import { QueryState } from '../../ui/query-state';
 import { space } from '../../ui/theme';
 import { ShoppingScreen } from '../cart/shopping-screen';
+import { ListedTest } from './listed-test';
 import { PromotionCard } from './promotion-card';
-import { TestRow } from './test-row';
 import { useCatalogue, type Catalogue } from './use-catalogue';
 
 const TESTS_AT_FIRST = 4;
@@ -68,11 +68,7 @@ function PromotionList(props: { catalogue: Catalogue; banner: ReactNode }): Reac
               </View>
             );
           case 'test':
-            return (
-              <CardSlice first={line.first} last={line.last}>
-                <TestRow test={line.test} price={catalogue.priceOf(line.test.id)} />
-              </CardSlice>
-            );
+            return <ListedTest {...line} catalogue={catalogue} />;
           case 'more':
             return (
               <CardSlice first={false} last>

@@ -10,6 +10,7 @@ import { Button } from '../../ui/button';
 import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { makeStyles, radius, space } from '../../ui/theme';
+import { useRoom } from '../../ui/use-room';
 import { ADULT_AGE, ageGroup, bandLabel } from './band-label';
 
 const ROWS_UNFOLDED = 6;
@@ -34,11 +35,12 @@ function BandRow({ range, mark }: { range: CatalogueRange; mark: string | null }
   const { t } = useTranslation('catalogue');
   const styles = useStyles();
   const format = useFormat();
+  const { cramped } = useRoom();
   const ink = { variant: 'secondary', strong: !!mark, color: mark ? 'accent' : 'text' } as const;
   const condition = format.pick(range.condition, range.conditionEn);
   return (
-    <Row role="row" accessible style={[styles.row, !!mark && styles.marked]}>
-      <Column role="cell" grow>
+    <Row role="row" accessible wrap={cramped} style={[styles.row, !!mark && styles.marked]}>
+      <Column role="cell" grow={!cramped} style={cramped && styles.ownLine}>
         <Row wrap style={styles.label}>
           <Text {...ink}>{bandLabel(t, range)}</Text>
           {!!mark && <Badge tone="solid" label={mark} />}
@@ -67,6 +69,7 @@ export function RangeTable({ analyte, reader, standsAlone }: Props): ReactNode {
   const { t } = useTranslation('catalogue');
   const styles = useStyles();
   const format = useFormat();
+  const { cramped } = useRoom();
   const [showsAll, setShowsAll] = useState(false);
 
   const bands = analyte.ranges.filter(hasBounds).sort(childrenWomenMen);
@@ -88,8 +91,8 @@ export function RangeTable({ analyte, reader, standsAlone }: Props): ReactNode {
   const footnote = note();
   return (
     <Column gap="xs">
-      <Row>
-        <Text grow strong={standsAlone} {...(!standsAlone && { variant: 'label', color: 'muted' })}>
+      <Row wrap={cramped} justify="space-between">
+        <Text strong={standsAlone} {...(!standsAlone && { variant: 'label', color: 'muted' })}>
           {t(bands.length === 0 && expected ? 'ranges.expected' : 'ranges.title')}
         </Text>
         <Text variant="label" color="muted">
@@ -128,6 +131,7 @@ export function RangeTable({ analyte, reader, standsAlone }: Props): ReactNode {
 
 const useStyles = makeStyles((colors) => ({
   row: { marginHorizontal: -space.sm, paddingHorizontal: space.sm, paddingVertical: 6 },
+  ownLine: { width: '100%' },
   label: { rowGap: 2 },
   marked: { borderRadius: radius.chip, backgroundColor: colors.accentTint },
   unfold: { alignSelf: 'flex-start', margin: -space.md, marginTop: -space.sm },

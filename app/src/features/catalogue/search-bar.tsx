@@ -1,13 +1,13 @@
 import { MAX_QUERY_LENGTH } from '@lab/core/api/catalogue';
-import { useFocusEffect } from 'expo-router';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import { useCallback, useEffect, useRef, type ReactNode, type Ref } from 'react';
+import { useEffect, useRef, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Platform, StyleSheet, type TextInput } from 'react-native';
+import { StyleSheet, type TextInput } from 'react-native';
 import { IconButton } from '../../ui/icon-button';
 import { Column, Row } from '../../ui/layout';
 import { SearchField } from '../../ui/search-field';
 import { space } from '../../ui/theme';
+import { useAndroidBack } from '../../ui/use-android-back';
 import { setSearchQuery, useSearchQuery } from './search-query';
 
 function QueryField(props: { ref: Ref<TextInput>; onFocus: () => void }): ReactNode {
@@ -32,19 +32,12 @@ export function SearchBar({ isOpen, setOpen }: Props): ReactNode {
   const { t } = useTranslation('catalogue');
   const field = useRef<TextInput>(null);
 
-  const close = useCallback(() => {
+  function close(): void {
     field.current?.blur();
     setSearchQuery('');
     setOpen(false);
-    return true;
-  }, [setOpen]);
-  useFocusEffect(
-    useCallback(() => {
-      if (!isOpen || Platform.OS !== 'android') return;
-      const back = BackHandler.addEventListener('hardwareBackPress', close);
-      return () => back.remove();
-    }, [isOpen, close]),
-  );
+  }
+  useAndroidBack(isOpen, close);
   // The next account on this phone must not see what this one looked for.
   useEffect(() => () => setSearchQuery(''), []);
 

@@ -1,5 +1,6 @@
 import type { CatalogueAnalyte, TestTexts } from '@lab/core/api/catalogue';
 import type { IndexedTest } from '@lab/core/api/catalogue-download';
+import { addTo } from '@lab/core/group-by';
 import { causesFor } from '@lab/core/rules/deviation-causes';
 import { subjectOn, type Subject } from '@lab/core/rules/range-choice';
 import type { ReactNode } from 'react';
@@ -32,7 +33,7 @@ function Topics({ texts, analytes, subject }: TopicsProps): ReactNode {
   for (const analyte of analytes) {
     for (const { deviationCauses, deviationCausesEn } of causesFor(analyte.ranges, subject)) {
       const cause = format.pick(deviationCauses, deviationCausesEn) ?? '';
-      namesByCause.set(cause, [...(namesByCause.get(cause) ?? []), format.name(analyte)]);
+      addTo(namesByCause, cause, format.name(analyte));
     }
   }
   return (

@@ -27,7 +27,7 @@ function OrderButton({ test, price }: { test: IndexedTest; price: Price | undefi
   const { t } = useTranslation('catalogue');
   const format = useFormat();
   const cart = useCart();
-  const { tight } = useRoom();
+  const { cramped, tight } = useRoom();
   if (cart.has(test.id)) {
     return (
       <Row>
@@ -47,10 +47,10 @@ function OrderButton({ test, price }: { test: IndexedTest; price: Price | undefi
       </Row>
     );
   }
-  const label = price && `${t('test.add')} · ${format.money(price.amount, price.currency)}`;
+  const cost = price && !cramped ? ` · ${format.money(price.amount, price.currency)}` : '';
   return (
     <Button
-      label={label ?? t('notAvailable')}
+      label={price ? t('test.add') + cost : t('notAvailable')}
       disabled={!price}
       onPress={() => price && cart.add(test.id, price.amount)}
     />

@@ -9,6 +9,7 @@ import { Text } from '../../ui/text';
 import { size, space } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 import { useNetworkAction } from '../../ui/use-network-action';
+import { useRoom } from '../../ui/use-room';
 import { OwnCityPicker } from './own-city-picker';
 import { useCity } from './use-cities';
 
@@ -17,6 +18,7 @@ export function CityButton(): ReactNode {
   const { t } = useTranslation('account');
   const format = useFormat();
   const city = useCity();
+  const { cramped } = useRoom();
   const [open, setOpen] = useState(false);
   const { blocked, press } = useNetworkAction(() => setOpen(true), true);
   const ink = blocked ? 'muted' : 'accent';
@@ -28,7 +30,7 @@ export function CityButton(): ReactNode {
         onPress={press}
         style={styles.button}
       >
-        <Icon icon={MapPin} color={ink} size={18} />
+        {!cramped && <Icon icon={MapPin} color={ink} size={18} />}
         <Text strong color={ink} numberOfLines={1} maxFontSizeMultiplier={1.4}>
           {name ?? t('city.label')}
         </Text>

@@ -10,6 +10,7 @@ import { useFormat } from '../../i18n/use-format';
 import { dial } from '../../infra/open-link';
 import { Button } from '../../ui/button';
 import { Row } from '../../ui/layout';
+import { useRoom } from '../../ui/use-room';
 
 interface Props {
   office: Office;
@@ -21,10 +22,11 @@ interface Props {
 export function OfficeActions({ office, canRoute, inCard }: Props): ReactNode {
   const { t } = useTranslation('offices');
   const address = useFormat().address(office);
+  const { tight } = useRoom();
   const named = (label: string) => ({
     label,
     'aria-label': inCard ? `${label}: ${address}` : undefined,
-    compact: inCard,
+    compact: tight || inCard,
     style: styles.half,
   });
   return (

@@ -8,14 +8,16 @@ import { useFormat } from '../../i18n/use-format';
 import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import type { ColorName } from '../../ui/theme';
+import { useRoom } from '../../ui/use-room';
 
 type Price = Pick<OrderLine, 'price' | 'amount'>;
 type FeeProps = Pick<Order, 'currency' | 'collectionFee' | 'homeVisitFee'>;
 
 function Entry({ label, sum, color = 'muted' }: { label: string; sum: string; color?: ColorName }) {
+  const { cramped } = useRoom();
   return (
-    <Row align="flex-start">
-      <Text variant="secondary" color={color} grow>
+    <Row align="flex-start" justify="space-between" wrap={cramped}>
+      <Text variant="secondary" color={color} grow={!cramped}>
         {label}
       </Text>
       <Text variant="secondary" color={color}>

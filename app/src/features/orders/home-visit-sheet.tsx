@@ -7,7 +7,6 @@ import { useTranslation } from 'react-i18next';
 import { useApi } from '../../infra/services';
 import { ErrorBanner } from '../../ui/banner';
 import { useAppForm } from '../../ui/form';
-import { Sheet } from '../../ui/sheet';
 import { cart, rememberAddress } from '../cart/cart-state';
 import { Fees } from './bill';
 import { useOrderChange } from './use-order-change';
@@ -35,22 +34,21 @@ export function HomeVisitSheet({ order, city, onClose }: Props): ReactNode {
     onSubmit: ({ value }) => change.mutate(value, { onSuccess: onClose }),
   });
   return (
-    <Sheet
-      title={t('visit.title')}
-      onClose={onClose}
-      footer={
-        <form.AppForm>
-          <ErrorBanner error={change.error} />
-          <form.Submit label={t('visit.book')} loading={change.isPending} />
-        </form.AppForm>
-      }
-    >
-      <VisitFields form={form} fields={VISIT_FIELDS} city={city} />
-      <Fees
-        currency={city.currency}
-        collectionFee={order.collectionFee}
-        homeVisitFee={city.homeVisitFee}
-      />
-    </Sheet>
+    <form.AppForm>
+      <form.Sheet
+        title={t('visit.title')}
+        action={t('visit.book')}
+        saving={change.isPending}
+        failure={<ErrorBanner error={change.error} />}
+        onClose={onClose}
+      >
+        <VisitFields form={form} fields={VISIT_FIELDS} city={city} />
+        <Fees
+          currency={city.currency}
+          collectionFee={order.collectionFee}
+          homeVisitFee={city.homeVisitFee}
+        />
+      </form.Sheet>
+    </form.AppForm>
   );
 }

@@ -15,6 +15,7 @@ import { Icon } from '../../ui/icon';
 import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { space } from '../../ui/theme';
+import { useRoom } from '../../ui/use-room';
 import { RepeatOrderButton } from './repeat-order-button';
 import { slotText } from './slot-text';
 import { StatusBadge } from './status-badge';
@@ -37,12 +38,13 @@ export function OrderCard({ order }: { order: Order }): ReactNode {
   const namesOf = useTestNames();
   const router = useRouter();
   const hasFamily = useMe().dependants.length > 0;
+  const { tight } = useRoom();
   const { office, slotDate, slotWindow } = order;
   return (
     <Card style={styles.card}>
       <Card onPress={() => router.navigate(`/orders/${order.id}`)}>
         <Row wrap justify="space-between" align="flex-start">
-          <Column>
+          <Column style={tight && styles.ownLine}>
             <Text strong>{t('number', { number: order.number })}</Text>
             <Text variant="label" color="muted">
               {format.day(order.createdAt, order.timezone)}
@@ -58,7 +60,7 @@ export function OrderCard({ order }: { order: Order }): ReactNode {
           {slotDate && slotWindow ? (
             <Fact
               icon={House}
-              text={`${t('mode.home')} · ${format.date(slotDate)}, ${slotText(slotWindow)}`}
+              text={`${t('mode.home')}${tight ? '\n' : ' · '}${format.date(slotDate)}, ${slotText(slotWindow)}`}
             />
           ) : (
             <Fact icon={MapPin} text={format.address(office)} />
@@ -72,5 +74,12 @@ export function OrderCard({ order }: { order: Order }): ReactNode {
 
 const styles = StyleSheet.create({
   card: { padding: 0, gap: 0 },
+  ownLine: {
+    width: '100%',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+  },
   repeat: { margin: space.lg, marginTop: 0 },
 });

@@ -18,7 +18,8 @@ const { text: ink, surface: paper } = palettes.light;
 export function OrderCode({ order: { number, status, mode } }: { order: Order }): ReactNode {
   const { t } = useTranslation('orders');
   const scannable = BEFORE_SAMPLE.includes(status);
-  const stacked = useRoom().tight && scannable;
+  const { cramped, tight } = useRoom();
+  const stacked = tight && scannable;
   return (
     <Card>
       <Row gap="lg" wrap={!stacked} style={stacked && styles.stacked}>
@@ -29,7 +30,7 @@ export function OrderCode({ order: { number, status, mode } }: { order: Order })
         )}
         <Column gap="sm" style={stacked ? styles.centred : styles.words}>
           <StatusBadge status={status} />
-          <Text variant="value" selectable>
+          <Text variant={cramped ? 'body' : 'value'} strong selectable>
             {t('number', { number })}
           </Text>
           {scannable && (

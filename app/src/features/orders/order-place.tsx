@@ -37,9 +37,7 @@ export function OrderPlace({ order }: { order: Order }): ReactNode {
             icon={MapPin}
             title={format.address(office)}
             subtitle={format.name(office)}
-            onPress={
-              hasPage ? () => router.push(`/offices/${officeId}`, { withAnchor: true }) : undefined
-            }
+            onPress={hasPage ? () => router.push(`/offices/${officeId}`) : undefined}
           />
         )}
         {city && canBecomeHomeVisit(order) && (

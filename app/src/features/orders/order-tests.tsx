@@ -77,9 +77,9 @@ export function OrderChanges({ order, onReveal }: Props): ReactNode {
             <TestName test={change} onReveal={onReveal} />
             <Text variant="label" color="notice">
               {t(`changes.${change.kind}`, { when: format.dateTime(change.at, order.timezone) })}
+              {`\u00a0· ${format.money(change.amount, order.currency)}`}
             </Text>
           </Column>
-          <Text variant="secondary">{format.money(change.amount, order.currency)}</Text>
         </Row>
       ))}
     </Card>

@@ -6,10 +6,10 @@ import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../i18n/use-format';
 import { Banner } from '../../ui/banner';
 import { Card } from '../../ui/card';
-import { Icon } from '../../ui/icon';
-import { Column, Row } from '../../ui/layout';
+import { Column } from '../../ui/layout';
 import { SkeletonCards } from '../../ui/skeleton';
 import { Text } from '../../ui/text';
+import { Instruction } from '../catalogue/instruction';
 import { useTestDetails } from '../catalogue/use-test-details';
 import { useTestNames } from './use-test-names';
 
@@ -52,13 +52,8 @@ export function Preparation({ tests, veiled }: Props): ReactNode {
                 : namesOf(group.tests, { veiled })}
             </Text>
           )}
-          {group.instructions.map((instruction) => (
-            <Row key={instruction} align="flex-start">
-              <Icon icon={Check} color="accent" />
-              <Text variant="secondary" grow>
-                {instruction}
-              </Text>
-            </Row>
+          {group.instructions.map((text) => (
+            <Instruction key={text} icon={Check} text={text} />
           ))}
         </Column>
       ))}

@@ -10,11 +10,13 @@ import { Icon } from '../../ui/icon';
 import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { makeStyles, space } from '../../ui/theme';
+import { useRoom } from '../../ui/use-room';
 
 export function Timeline({ order }: { order: Order }): ReactNode {
   const { t } = useTranslation('orders');
   const styles = useStyles();
   const format = useFormat();
+  const { tight } = useRoom();
   const reachedAt = new Map(order.timeline.map(({ status, at }) => [status, at]));
   const steps = order.status === 'cancelled' ? [...reachedAt.keys()] : ORDER_STEPS;
   const current = steps.findIndex((step) => step === order.status);
@@ -67,7 +69,7 @@ export function Timeline({ order }: { order: Order }): ReactNode {
                 {name}
               </Text>
               {!!when && (
-                <Text variant="label" color="muted">
+                <Text variant="label" color="muted" style={tight && styles.ownLine}>
                   {when}
                 </Text>
               )}
@@ -96,5 +98,6 @@ const useStyles = makeStyles((colors) => ({
   },
   current: { borderWidth: 6, borderColor: colors.accent },
   ahead: { width: 12, height: 12, borderRadius: 6, borderWidth: 1, borderColor: colors.border },
+  ownLine: { width: '100%' },
   words: { paddingVertical: space.xs + 1, rowGap: 0 },
 }));

@@ -15,6 +15,9 @@ import { Skeleton } from '../../ui/skeleton';
 import { size } from '../../ui/theme';
 import { slotText } from './slot-text';
 
+/** With more left, their number is of no use to the patient. */
+const FEW_PLACES = 3;
+
 export function VisitTimeField({ cityId, date }: { cityId: string; date: string }): ReactNode {
   const { t } = useTranslation(['orders', 'common']);
   const api = useApi();
@@ -38,14 +41,15 @@ export function VisitTimeField({ cityId, date }: { cityId: string; date: string 
   }
   return (
     <Field label={t('visit.time')} hideLabel error={error}>
-      <Row role="radiogroup" aria-label={t('visit.time')} wrap>
+      <Row role="radiogroup" aria-label={t('visit.time')} wrap align="stretch">
         {items.map(({ slotWindow, available }) => {
           const places = available > 0 ? t('visit.places', { count: available }) : t('visit.full');
           return (
             <View key={slotWindow} style={styles.slot}>
               <Chip
                 label={slotText(slotWindow)}
-                caption={places}
+                grow
+                caption={available <= FEW_PLACES ? places : undefined}
                 aria-label={`${slotText(slotWindow)}, ${places}`}
                 disabled={available === 0}
                 selected={slotWindow === value && available > 0}

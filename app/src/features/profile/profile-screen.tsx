@@ -7,7 +7,7 @@ import { useLab } from '../../infra/use-lab';
 import { useMe, useRefreshedMe } from '../../infra/use-me';
 import { Card } from '../../ui/card';
 import { Icon } from '../../ui/icon';
-import { Column, Row } from '../../ui/layout';
+import { Row } from '../../ui/layout';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { usePeople } from '../people/use-people';
@@ -32,16 +32,16 @@ function PersonalCard(): ReactNode {
   ];
   return (
     <>
-      <Card onPress={() => setEditing(true)}>
+      <Card gap="xs" onPress={() => setEditing(true)}>
         <Row>
-          <Column grow gap="xs">
-            <Text variant="heading">{name}</Text>
-            <Text variant="secondary" color="muted">
-              {details.filter(Boolean).join('\n')}
-            </Text>
-          </Column>
+          <Text variant="heading" grow>
+            {name}
+          </Text>
           <Icon icon={ChevronRight} size={18} />
         </Row>
+        <Text variant="secondary" color="muted">
+          {details.filter(Boolean).join('\n')}
+        </Text>
       </Card>
       {editing && <PersonalDataSheet onClose={() => setEditing(false)} />}
     </>

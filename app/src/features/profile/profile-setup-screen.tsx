@@ -8,6 +8,7 @@ import { useMe, useRefreshedMe, useUpdateMe } from '../../infra/use-me';
 import { Button } from '../../ui/button';
 import { useAppForm } from '../../ui/form';
 import { Screen } from '../../ui/screen';
+import { space } from '../../ui/theme';
 import { CityField } from '../cities/city-field';
 import {
   IDENTITY_FIELDS,
@@ -41,10 +42,19 @@ export function ProfileSetupScreen(): ReactNode {
   return (
     <Screen
       title={t('setup.title')}
-      action={<Button compact variant="text" label={t('common:signOut')} onPress={signOut} />}
+      action={
+        <Button
+          compact
+          variant="text"
+          label={t('common:signOut')}
+          onPress={signOut}
+          style={{ marginHorizontal: -space.md }}
+        />
+      }
       footer={
         <form.AppForm>
           <IdentitySaveError error={save.error} />
+          <form.Refusal />
           <form.Submit label={t('setup.submit')} loading={save.isPending} />
         </form.AppForm>
       }

@@ -5,9 +5,9 @@ import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Check from 'lucide-react-native/icons/check';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Badge } from '../../ui/badge';
 import type { ColorName } from '../../ui/theme';
+import { useReadingText } from './use-reading-text';
 
 export type Judged = Pick<Reading, 'flag'> & { marks?: Readonly<Reading['marks']> };
 
@@ -25,7 +25,7 @@ export function flagColor({ flag, marks = [] }: Judged): ColorName {
 
 /** A flag as word, icon and colour. Draws nothing for a value that was not judged. */
 export function FlagBadge({ flag, marks = [] }: Judged): ReactNode {
-  const { t } = useTranslation('results');
+  const text = useReadingText();
   const shown = shownFlag({ flag, marks });
-  return shown === 'none' ? null : <Badge label={t(`flags.${shown}`)} {...LOOKS[shown]} />;
+  return shown === 'none' ? null : <Badge label={text.flag(shown)} {...LOOKS[shown]} />;
 }

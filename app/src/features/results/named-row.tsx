@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '../../ui/text';
 import { space } from '../../ui/theme';
+import { useRoom } from '../../ui/use-room';
 
 interface Props {
   name: string;
@@ -11,8 +12,9 @@ interface Props {
 
 /** A name with its state at the right, or beneath where there is no room. */
 export function NamedRow({ name, small, children }: Props): ReactNode {
+  const { cramped } = useRoom();
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, !cramped && styles.atRight]}>
       <Text variant={small ? 'secondary' : 'body'} style={styles.name}>
         {name}
       </Text>
@@ -27,9 +29,9 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'flex-end',
     columnGap: space.sm,
     rowGap: space.xs,
   },
+  atRight: { justifyContent: 'flex-end' },
   name: { flexGrow: 1 },
 });

@@ -1,9 +1,9 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Icon } from '../../ui/icon';
-import { Text } from '../../ui/text';
-import { space, type ColorName } from '../../ui/theme';
+import { Icon, labelIconSize } from '../../ui/icon';
+import { Text, textScale } from '../../ui/text';
+import { space, typography, type ColorName } from '../../ui/theme';
 
 interface Props {
   icon: LucideIcon;
@@ -15,8 +15,8 @@ interface Props {
 export function Note({ icon, color = 'muted', children }: Props): ReactNode {
   return (
     <View style={styles.note}>
-      <View style={styles.icon}>
-        <Icon icon={icon} color={color} size={14} />
+      <View style={[styles.icon, { height: typography.label.lineHeight * textScale() }]}>
+        <Icon icon={icon} color={color} size={labelIconSize()} />
       </View>
       <Text variant="label" color={color}>
         {children}
@@ -27,5 +27,5 @@ export function Note({ icon, color = 'muted', children }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   note: { flexDirection: 'row', flexShrink: 1, gap: space.xs },
-  icon: { paddingTop: 2 },
+  icon: { justifyContent: 'center' },
 });

@@ -11,7 +11,7 @@ interface Props {
 }
 
 const BAR = 6;
-const MARKER = 18;
+const MARKER = 14;
 
 /** Where a value lies against its range. Draws nothing for a text, or with no numeric range. */
 export function RangeBar({ result }: Props): ReactNode {
@@ -23,34 +23,43 @@ export function RangeBar({ result }: Props): ReactNode {
   const { bandStart, bandEnd, marker } = geometry;
   const ink = colors[flagColor(result)];
   return (
-    <View aria-hidden style={styles.frame}>
-      <View style={styles.track}>
-        <View style={[styles.band, { left: `${bandStart}%`, right: `${100 - bandEnd}%` }]} />
-      </View>
-      <View style={[styles.halo, { left: `${marker}%` }]}>
-        <View style={[styles.dot, { borderColor: ink }, !comparator && { backgroundColor: ink }]} />
+    <View aria-hidden style={styles.track}>
+      <View
+        style={[
+          styles.band,
+          { left: `${bandStart}%`, right: `${100 - bandEnd}%` },
+          bandStart === 0 && styles.openBelow,
+          bandEnd === 100 && styles.openAbove,
+        ]}
+      />
+      <View style={[styles.marker, { left: `${marker}%`, backgroundColor: ink }]}>
+        {!!comparator && <View style={styles.hollow} />}
       </View>
     </View>
   );
 }
 
 const useStyles = makeStyles((colors) => ({
-  frame: { height: MARKER, justifyContent: 'center' },
   track: {
     height: BAR,
+    marginVertical: BAR,
     borderRadius: BAR / 2,
-    overflow: 'hidden',
     backgroundColor: colors.hairline,
   },
   band: { position: 'absolute', top: 0, bottom: 0, backgroundColor: colors.rangeBand },
-  halo: {
+  openBelow: { borderTopLeftRadius: BAR / 2, borderBottomLeftRadius: BAR / 2 },
+  openAbove: { borderTopRightRadius: BAR / 2, borderBottomRightRadius: BAR / 2 },
+  marker: {
     position: 'absolute',
+    top: (BAR - MARKER) / 2,
     width: MARKER,
     height: MARKER,
     marginLeft: -MARKER / 2,
-    padding: 2,
+    padding: 2.5,
     borderRadius: MARKER / 2,
-    backgroundColor: colors.surface,
+    outlineWidth: 2,
+    outlineStyle: 'solid',
+    outlineColor: colors.surface,
   },
-  dot: { flex: 1, borderWidth: 2.5, borderRadius: MARKER / 2 },
+  hollow: { flex: 1, borderRadius: MARKER / 2, backgroundColor: colors.surface },
 }));

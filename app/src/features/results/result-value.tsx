@@ -1,7 +1,6 @@
 import type { Result } from '@lab/core/api/results';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Badge } from '../../ui/badge';
 import { Row } from '../../ui/layout';
@@ -14,7 +13,7 @@ const SHORT_ANSWER = 60;
 
 /** The flag, then whatever else the lab says of the value. */
 export function ResultBadges({ result: { flag, marks } }: { result: Result }): ReactNode {
-  const { t } = useTranslation('results');
+  const text = useReadingText();
   return (
     <>
       <FlagBadge flag={flag} marks={marks} />
@@ -22,9 +21,9 @@ export function ResultBadges({ result: { flag, marks } }: { result: Result }): R
         .filter((mark) => mark !== 'abnormal')
         .map((mark) =>
           mark === 'critical' ? (
-            <Badge key={mark} label={t('marks.critical')} tone="high" icon={TriangleAlert} />
+            <Badge key={mark} label={text.mark(mark)} tone="high" icon={TriangleAlert} />
           ) : (
-            <Badge key={mark} label={t(`marks.${mark}`)} tone="neutral" />
+            <Badge key={mark} label={text.mark(mark)} tone="neutral" />
           ),
         )}
     </>

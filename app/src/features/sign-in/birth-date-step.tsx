@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../ui/button';
 import { confirm } from '../../ui/confirm';
 import { useAppForm } from '../../ui/form';
+import { Column } from '../../ui/layout';
 import { Obstacle, useFieldRefusal } from './refusals';
 import { SignInFrame } from './sign-in-frame';
 
@@ -17,12 +18,13 @@ interface Props {
   error: unknown;
   checking: boolean;
   onAnswer: (proof: Proof) => void;
+  onBack: () => void;
 }
 
 const proofForm = identity.pick({ birthDate: true });
 
 /** Carriers give idle numbers to new people, so an idle account asks for more than a code. */
-export function BirthDateStep({ error, checking, onAnswer }: Props): ReactNode {
+export function BirthDateStep({ error, checking, onAnswer, onBack }: Props): ReactNode {
   const { t } = useTranslation('account');
   const refusal = useFieldRefusal('birthDate', error);
   const form = useAppForm({
@@ -50,7 +52,10 @@ export function BirthDateStep({ error, checking, onAnswer }: Props): ReactNode {
       <form.AppForm>
         <form.Submit label={t('signIn.submit')} needsNetwork={false} loading={checking} />
       </form.AppForm>
-      <Button variant="text" label={t('signIn.notMine')} disabled={checking} onPress={disown} />
+      <Column>
+        <Button variant="text" label={t('signIn.notMine')} disabled={checking} onPress={disown} />
+        <Button variant="text" label={t('signIn.changePhone')} onPress={onBack} />
+      </Column>
     </SignInFrame>
   );
 }

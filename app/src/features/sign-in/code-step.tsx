@@ -65,6 +65,7 @@ export function CodeStep({ phone, onBack }: { phone: string; onBack: () => void 
         error={verify.error}
         checking={verify.isPending}
         onAnswer={(proof) => verify.mutate({ code, ...proof })}
+        onBack={onBack}
       />
     );
   }

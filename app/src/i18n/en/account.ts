@@ -10,7 +10,7 @@ export const account = {
     phone: 'Phone number',
     getCode: 'Get code',
     codeTitle: 'Enter the code',
-    codeSent: 'We sent a 6-digit code to {{phone}}. It works for 5 minutes.',
+    codeSent: 'We sent a 6-digit code to {{phone}}. It works for 5\u00a0minutes.',
     code: 'Code',
     submit: 'Sign in',
     resend: 'Send a new code',
@@ -129,7 +129,8 @@ export const account = {
     offerCancel: 'Not now',
   },
   errors: {
-    invalid_phone: "Enter a mobile number with its country's code, such as +7 916 123-45-67",
+    invalid_phone:
+      "Enter a mobile number with its country's code, such as +7\u00a0916\u00a0123\u00a045\u00a067",
     unsupported_country: 'Codes go only to Russia, Kazakhstan, Belarus, Armenia and Kyrgyzstan',
     too_many_codes: 'Too many codes were requested. Try again later',
     code_incorrect: 'Code incorrect',

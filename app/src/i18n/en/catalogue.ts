@@ -1,13 +1,15 @@
 export const catalogue = {
   categories: 'Categories',
+  allTests: 'All tests',
   uncategorised: 'Other tests',
   toCatalogue: 'Go to the catalogue',
   empty: {
     title: 'No tests yet',
     message: 'The lab has not published its catalogue. Look again later.',
   },
-  tests_one: '{{count}} test',
-  tests_other: '{{count}} tests',
+  number: '{{value, number}}',
+  tests_one: '{{count, number}} test',
+  tests_other: '{{count, number}} tests',
   code: 'Code {{code}}',
   panel: 'panel',
   days_one: '{{count}}\u00a0day',

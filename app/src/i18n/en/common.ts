@@ -9,6 +9,7 @@ export const common = {
   back: 'Back',
   cancel: 'Cancel',
   close: 'Close',
+  search: 'Search',
   clear: 'Clear',
   done: 'Done',
   save: 'Save',

@@ -3,7 +3,7 @@ import type { Translation } from '../translation';
 
 export const account: Translation<typeof english> = {
   signIn: {
-    title: 'Анализы и результаты',
+    title: 'Анализы и\u00a0результаты',
     intro: 'Введите номер телефона, и мы пришлём код в СМС. Пароль не нужен.',
     offers: {
       order: 'Сдавайте анализы в офисе или дома',
@@ -13,7 +13,7 @@ export const account: Translation<typeof english> = {
     phone: 'Номер телефона',
     getCode: 'Получить код',
     codeTitle: 'Введите код',
-    codeSent: 'Отправили код из 6 цифр на {{phone}}. Он действует 5 минут.',
+    codeSent: 'Отправили код из 6 цифр на {{phone}}. Он действует 5\u00a0минут.',
     code: 'Код',
     submit: 'Войти',
     resend: 'Отправить новый код',
@@ -133,7 +133,8 @@ export const account: Translation<typeof english> = {
     offerCancel: 'Не сейчас',
   },
   errors: {
-    invalid_phone: 'Введите мобильный номер с кодом страны, например +7 916 123-45-67',
+    invalid_phone:
+      'Введите мобильный номер с кодом страны, например +7\u00a0916\u00a0123\u00a045\u00a067',
     unsupported_country: 'Коды приходят только в Россию, Казахстан, Беларусь, Армению и Кыргызстан',
     too_many_codes: 'Запрошено слишком много кодов. Повторите позже',
     code_incorrect: 'Неверный код',

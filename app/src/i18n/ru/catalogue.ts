@@ -3,16 +3,18 @@ import type { Translation } from '../translation';
 
 export const catalogue: Translation<typeof english> = {
   categories: 'Категории',
+  allTests: 'Все анализы',
   uncategorised: 'Другие анализы',
   toCatalogue: 'Перейти в каталог',
   empty: {
     title: 'Анализов пока нет',
     message: 'Лаборатория ещё не опубликовала каталог. Загляните позже.',
   },
-  tests_one: '{{count}} анализ',
-  tests_few: '{{count}} анализа',
-  tests_many: '{{count}} анализов',
-  tests_other: '{{count}} анализа',
+  number: '{{value, number}}',
+  tests_one: '{{count, number}} анализ',
+  tests_few: '{{count, number}} анализа',
+  tests_many: '{{count, number}} анализов',
+  tests_other: '{{count, number}} анализа',
   code: 'Код {{code}}',
   panel: 'комплекс',
   days_one: '{{count}}\u00a0день',

@@ -12,6 +12,7 @@ export const common: Translation<typeof english> = {
   back: 'Назад',
   cancel: 'Отмена',
   close: 'Закрыть',
+  search: 'Поиск',
   clear: 'Очистить',
   done: 'Готово',
   save: 'Сохранить',

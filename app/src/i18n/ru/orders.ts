@@ -19,8 +19,8 @@ export const orders: Translation<typeof english> = {
   hiddenTests_one: '{{count}} конфиденциальный анализ',
   hiddenTests_few: '{{count}} конфиденциальных анализа',
   hiddenTests_many: '{{count}} конфиденциальных анализов',
-  hiddenTests_other: '{{count}} скрытых анализа',
-  reveal: 'Конфиденциальный анализ · Показать',
+  hiddenTests_other: '{{count}} конфиденциальных анализа',
+  reveal: 'Конфиденциальный анализ\u00a0· Показать',
   status: {
     preliminary: 'Предварительный',
     confirmed: 'Подтверждён',

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { Banner } from '../../../ui/banner';
 import { useErrorToast } from '../../../ui/use-error-toast';
+import { useRoom } from '../../../ui/use-room';
 import { openLocationSettings } from './device-location';
 import type { UserLocation } from './use-location';
 
@@ -13,7 +14,8 @@ export function LocationBanner({ location }: { location: UserLocation }): ReactN
   const { t } = useTranslation(['offices', 'common']);
   const showError = useErrorToast();
   const { state } = location;
-  const usual = { icon: LocateOff, title: t('location.enable'), message: t('location.meanwhile') };
+  const message = useRoom().tight ? '' : t('location.meanwhile');
+  const usual = { icon: LocateOff, title: t('location.enable'), message };
   const retry = { label: t('common:tryAgain'), onPress: location.retry };
 
   switch (state) {
@@ -30,13 +32,11 @@ export function LocationBanner({ location }: { location: UserLocation }): ReactN
     case 'off':
       // A page can't open its browser's settings.
       if (Platform.OS === 'web')
-        return (
-          <Banner {...usual} message={`${t('location.blocked')} ${usual.message}`} action={retry} />
-        );
+        return <Banner {...usual} message={`${t('location.blocked')} ${message}`} action={retry} />;
       return (
         <Banner
           {...usual}
-          message={state === 'off' ? `${t('location.off')} ${usual.message}` : usual.message}
+          message={state === 'off' ? `${t('location.off')} ${message}` : message}
           action={{
             label: t('location.settings'),
             onPress: () => openLocationSettings(state).catch(showError),

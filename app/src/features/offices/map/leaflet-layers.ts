@@ -1,5 +1,5 @@
 import type { Position } from '@lab/core/rules/distance';
-import { divIcon, marker, polyline, tileLayer, type Map as Leaflet } from 'leaflet';
+import { bounds, divIcon, marker, polyline, tileLayer, type Map as Leaflet } from 'leaflet';
 import { useEffect, useEffectEvent } from 'react';
 import { fonts, size, typography, useColors, useScheme, type Colors } from '../../../ui/theme';
 import type { Pin } from './map-props';
@@ -70,9 +70,21 @@ export function PinMarker({ map, pin }: { map: Leaflet; pin: Pin }): null {
         if (['Enter', ' '].includes(originalEvent.key)) press();
       })
       .addTo(map);
-    layer.getElement()?.setAttribute('role', interactive ? 'button' : 'img');
-    layer.getElement()?.setAttribute('aria-label', label);
-    return () => void layer.remove();
+    const element = layer.getElement()!;
+    element.setAttribute('role', interactive ? 'button' : 'img');
+    element.setAttribute('aria-label', label);
+    // Past the edge, a pin is at most a sliver: no target for a thumb, and no stop for the keyboard.
+    function restPastEdge(): void {
+      element.inert = !bounds([0, 0], map.getSize()).contains(
+        map.latLngToContainerPoint([lat, lng]),
+      );
+    }
+    restPastEdge();
+    map.on('moveend', restPastEdge);
+    return () => {
+      map.off('moveend', restPastEdge);
+      layer.remove();
+    };
   }, [map, kind, label, count, lat, lng, interactive, colors]);
   return null;
 }

@@ -1,9 +1,11 @@
 import 'leaflet/dist/leaflet.css';
 import { Map as Leaflet } from 'leaflet';
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { useLab } from '../../../infra/use-lab';
 import { IconButton } from '../../../ui/icon-button';
 import { Column } from '../../../ui/layout';
@@ -18,7 +20,8 @@ const CANVAS = { position: 'absolute', inset: 0, zIndex: 0, background: 'none' }
 const show = (map: Leaflet, { centre, zoom }: Camera): Leaflet =>
   map.setView([centre.lat, centre.lng], Math.floor(zoom), { animate: false });
 
-export function LeafletMap({ size, camera, onMoved, pins, line, still }: MapProps): ReactNode {
+export function LeafletMap(props: MapProps): ReactNode {
+  const { size, camera, onMoved, onLocate, pins, line, still } = props;
   const { t } = useTranslation('offices');
   const styles = useStyles();
   const lab = useLab();
@@ -52,45 +55,40 @@ export function LeafletMap({ size, camera, onMoved, pins, line, still }: MapProp
   useEffect(() => void (map && show(map, camera)), [map, camera]);
 
   return (
-    <>
-      <div
-        ref={canvas}
-        role="group"
-        aria-label={t('map.label')}
-        style={{ ...CANVAS, pointerEvents: still ? 'none' : 'auto' }}
-      />
-      {map && line && <Line map={map} points={line} />}
-      {map && pins.map((pin) => <PinMarker key={pin.key} map={map} pin={pin} />)}
-      {map && !!lab?.mapTileUrl && (
-        <>
-          <Tiles map={map} url={lab.mapTileUrl} />
-          <Text variant="label" color="muted" style={styles.credit}>
-            {lab.mapCredit}
-          </Text>
-        </>
+    <View style={styles.frame}>
+      <Column grow>
+        <div
+          ref={canvas}
+          role="group"
+          aria-label={t('map.label')}
+          style={{ ...CANVAS, pointerEvents: still ? 'none' : 'auto' }}
+        />
+        {map && line && <Line map={map} points={line} />}
+        {map && pins.map((pin) => <PinMarker key={pin.key} map={map} pin={pin} />)}
+        {map && !!lab?.mapTileUrl && (
+          <>
+            <Tiles map={map} url={lab.mapTileUrl} />
+            <Text variant="label" color="muted" style={styles.credit}>
+              {lab.mapCredit}
+            </Text>
+          </>
+        )}
+      </Column>
+      {!still && (
+        <View style={styles.controls}>
+          {onLocate && <IconButton icon={LocateFixed} label={t('map.toMe')} onPress={onLocate} />}
+          <IconButton icon={Plus} label={t('map.zoomIn')} onPress={() => map?.zoomIn()} />
+          <IconButton icon={Minus} label={t('map.zoomOut')} onPress={() => map?.zoomOut()} />
+        </View>
       )}
-      {map && !still && (
-        <Column gap="sm" style={styles.zoom}>
-          <IconButton
-            variant="outline"
-            icon={Plus}
-            label={t('map.zoomIn')}
-            onPress={() => map.zoomIn()}
-          />
-          <IconButton
-            variant="outline"
-            icon={Minus}
-            label={t('map.zoomOut')}
-            onPress={() => map.zoomOut()}
-          />
-        </Column>
-      )}
-    </>
+    </View>
   );
 }
 
 const useStyles = makeStyles((colors) => ({
-  zoom: { position: 'absolute', top: space.md, left: space.lg },
+  frame: { flex: 1, flexDirection: 'row' },
+  // Beside the map and not over it, where they would leave only a sliver of a pin to press.
+  controls: { backgroundColor: colors.surface },
   credit: {
     position: 'absolute',
     right: 0,

@@ -31,6 +31,8 @@ export interface MapProps {
   onMoved?: (camera: Camera) => void;
   pins: readonly Pin[];
   line?: readonly Position[];
+  /** Gives the map a button that goes to the user's position. */
+  onLocate?: () => void;
   /** A picture, which leaves gestures to the screen around it. */
   still?: boolean;
 }

@@ -1,15 +1,26 @@
 import type { Position } from '@lab/core/rules/distance';
 import Constants from 'expo-constants';
-import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
+import { useIsFocused } from 'expo-router';
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import {
+  useEffect,
+  useEffectEvent,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, StyleSheet } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import MapView, { Marker, Polyline, type LatLng, type Region } from 'react-native-maps';
+import { IconButton } from '../../../ui/icon-button';
 import { Column } from '../../../ui/layout';
 import { Text } from '../../../ui/text';
-import { useColors, useScheme } from '../../../ui/theme';
+import { space, useColors, useScheme } from '../../../ui/theme';
 import { spanOf, zoomOf } from './camera';
-import type { Camera, MapProps, MapSize } from './map-props';
+import type { Camera, MapProps, MapSize, Pin } from './map-props';
 import { PinFace } from './pin-face';
+import { useNewestLast } from './use-newest-last';
 
 const CENTRE = { x: 0.5, y: 0.5 };
 
@@ -25,29 +36,59 @@ function regionOf(camera: Camera, size: MapSize): Region {
   };
 }
 
+const markerOf = (pin: Pin): ReactElement => (
+  <Marker
+    key={pin.key}
+    coordinate={coordinate(pin.position)}
+    anchor={CENTRE}
+    // Android draws the face into a bitmap, so TalkBack has only the title to read.
+    title={Platform.select({ android: pin.label })}
+    onPress={pin.onPress}
+  >
+    <PinFace pin={pin} />
+  </Marker>
+);
+
+const polylineOf = (line: readonly Position[], color: string): ReactElement => (
+  <Polyline key="line" coordinates={line.map(coordinate)} strokeColor={color} strokeWidth={5} />
+);
+
 function PhoneMap({ size, camera, onMoved, pins, line, still }: MapProps): ReactNode {
-  const colors = useColors();
+  const { accent } = useColors();
+  const scheme = useScheme();
+  const isFocused = useIsFocused();
   const map = useRef<MapView>(null);
   // Android drops a move that comes before the map is ready.
   const [ready, setReady] = useState(false);
+  const [left, setLeft] = useState<{ camera: Camera; region: Region }>();
+  const features = useNewestLast([
+    ...(line ? [polylineOf(line, accent)] : []),
+    ...pins.map(markerOf),
+  ]);
 
   const moveTo = useEffectEvent((to: Camera) => map.current?.animateToRegion(regionOf(to, size)));
   useEffect(() => {
     if (ready) moveTo(camera);
   }, [ready, camera]);
 
-  function report({ latitude, longitude, longitudeDelta }: Region): void {
+  function report(region: Region): void {
+    setLeft({ camera, region });
+    const { latitude, longitude, longitudeDelta } = region;
     // Android's span is negative across the date line.
     const degrees = longitudeDelta > 0 ? longitudeDelta : longitudeDelta + 360;
     onMoved?.({ centre: { lat: latitude, lng: longitude }, zoom: zoomOf(degrees, size) });
   }
 
+  // Android loses track of what is added to or taken from the map of a covered screen.
+  if (!isFocused && Platform.OS === 'android') return null;
   return (
     <MapView
+      // Android reads the colour scheme only when it creates the map.
+      key={scheme}
       ref={map}
       style={StyleSheet.absoluteFill}
-      initialRegion={regionOf(camera, size)}
-      userInterfaceStyle={useScheme()}
+      initialRegion={left?.camera === camera ? left.region : regionOf(camera, size)}
+      userInterfaceStyle={scheme}
       onMapReady={() => setReady(true)}
       onRegionChangeComplete={report}
       scrollEnabled={!still}
@@ -58,29 +99,13 @@ function PhoneMap({ size, camera, onMoved, pins, line, still }: MapProps): React
       moveOnMarkerPress={false}
       toolbarEnabled={false}
     >
-      {line && (
-        <Polyline coordinates={line.map(coordinate)} strokeColor={colors.accent} strokeWidth={5} />
-      )}
-      {pins.map((pin) => (
-        <Marker
-          key={pin.key}
-          coordinate={coordinate(pin.position)}
-          anchor={CENTRE}
-          // Android draws the face into a bitmap, so TalkBack has only the title to read.
-          title={Platform.select({ android: pin.label })}
-          zIndex={pin.kind === 'selected' ? 1 : 0}
-          onPress={pin.onPress}
-        >
-          <PinFace pin={pin} />
-        </Marker>
-      ))}
+      {features}
     </MapView>
   );
 }
 
 export function StreetMap(props: MapProps): ReactNode {
   const { t } = useTranslation('offices');
-  const scheme = useScheme();
   // Google's map ends the whole app if the build has no key.
   if (Platform.OS === 'android' && Constants.expoConfig?.extra?.lacksGoogleMapsKey) {
     return (
@@ -91,6 +116,23 @@ export function StreetMap(props: MapProps): ReactNode {
       </Column>
     );
   }
-  // Android reads the colour scheme only when it creates the map.
-  return <PhoneMap key={scheme} {...props} />;
+  return (
+    <>
+      <PhoneMap {...props} />
+      {props.onLocate && (
+        <View style={styles.corner}>
+          <IconButton
+            variant="outline"
+            icon={LocateFixed}
+            label={t('map.toMe')}
+            onPress={props.onLocate}
+          />
+        </View>
+      )}
+    </>
+  );
 }
+
+const styles = StyleSheet.create({
+  corner: { position: 'absolute', top: space.md, right: space.lg },
+});

@@ -1,10 +1,5 @@
 import type { FoundOffice } from '@lab/core/rules/find-offices';
-import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import { useMemo, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { IconButton } from '../../../ui/icon-button';
-import { space } from '../../../ui/theme';
 import { cameraAround } from '../map/camera';
 import { clusterPlaces } from '../map/clusters';
 import { StreetMap } from '../map/map';
@@ -32,7 +27,6 @@ interface ClusteredProps extends Props {
 }
 
 function ClusteredMap({ found, search, size, selectedId, onSelect }: ClusteredProps): ReactNode {
-  const { t } = useTranslation('offices');
   const pinOf = usePins();
   const { position } = search.location;
   const offices = useMemo(() => found.map(({ office }) => office), [found]);
@@ -63,26 +57,16 @@ function ClusteredMap({ found, search, size, selectedId, onSelect }: ClusteredPr
   });
 
   return (
-    <>
-      <StreetMap
-        size={size}
-        camera={camera}
-        onMoved={setShown}
-        pins={[...pinOf.user(position), ...pins]}
-      />
-      {position && (
-        <View style={styles.corner}>
-          <IconButton
-            variant="outline"
-            icon={LocateFixed}
-            label={t('map.toMe')}
-            onPress={() =>
-              setCamera({ centre: position, zoom: Math.max(shown.zoom, DISTRICT_ZOOM) })
-            }
-          />
-        </View>
-      )}
-    </>
+    <StreetMap
+      size={size}
+      camera={camera}
+      onMoved={setShown}
+      pins={[...pinOf.user(position), ...pins]}
+      onLocate={
+        position &&
+        (() => setCamera({ centre: position, zoom: Math.max(shown.zoom, DISTRICT_ZOOM) }))
+      }
+    />
   );
 }
 
@@ -108,7 +92,3 @@ export function OfficesMap({ found, search }: Props): ReactNode {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  corner: { position: 'absolute', top: space.md, right: space.lg },
-});

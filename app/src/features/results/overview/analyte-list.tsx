@@ -40,7 +40,7 @@ function AnalyteRow({ result, count, report }: LatestResult & { report: Report }
   const { t } = useTranslation('results');
   const format = useFormat();
   const text = useReadingText();
-  const { tight } = useRoom();
+  const { cramped, tight } = useRoom();
   const unit = text.unit(result);
   return (
     <Touchable style={styles.row} onPress={() => openTrend(report, result)}>
@@ -50,7 +50,7 @@ function AnalyteRow({ result, count, report }: LatestResult & { report: Report }
           {!!unit && <Text variant="secondary" color="muted">{` ${unit}`}</Text>}
         </Text>
       </NamedRow>
-      <Row wrap gap="xs" justify="flex-end">
+      <Row wrap gap="xs" justify={cramped ? 'flex-start' : 'flex-end'}>
         <Text variant="label" color="muted" style={styles.when}>
           {format.day(result.takenAt, report.timezone, 'numeric')}
           {count > 1 && !tight && ` · ${t('measured', { count })}`}

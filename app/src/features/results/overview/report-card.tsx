@@ -103,7 +103,7 @@ export const ReportCard = memo(function ReportCard({ report }: { report: Report 
     <Card gap="md">
       <Touchable onPress={() => router.navigate(`/report/${report.orderId}`)}>
         <Column gap="md">
-          <Column>
+          <Column gap={report.isNew ? 'xs' : undefined}>
             <Row>
               <Row grow wrap gap="xs" justify="space-between">
                 <Text strong>{format.day(report.takenAt, report.timezone)}</Text>

@@ -16,7 +16,7 @@ import { givenName } from '../../people/given-name';
 import { PersonChips } from '../../people/person-chips';
 import { choosePerson, useChosenPerson, usePeople } from '../../people/use-people';
 import { useRecords } from '../../records/use-records';
-import { useReports } from '../use-reports';
+import { reportsOf } from '../reports-of';
 import { AnalyteList } from './analyte-list';
 import { ReportCard } from './report-card';
 
@@ -49,7 +49,7 @@ function OthersNews({ reports }: { reports: Report[] }): ReactNode {
 export function ResultsScreen(): ReactNode {
   const { t } = useTranslation('results');
   const records = useRecords();
-  const everyones = useReports(records.data);
+  const everyones = reportsOf(records.data);
   const { dependantId } = useChosenPerson('results');
   const reports = useMemo(
     () => everyones.filter((report) => report.dependantId === dependantId),

@@ -24,12 +24,12 @@ export function Corrections({ corrections, current, timezone }: Props): ReactNod
   /** The replaced value, with as much of its unit, range and flag as changed with it. */
   function replaced(was: Reading, next: Reading | undefined): string {
     const unit = was.unit === next?.unit ? '' : text.unit(was);
-    const value = `${format.decimal(was.display)} ${unit}`.trim();
+    const value = `${text.value(was)} ${unit}`.trim();
     const parts = [t('report.was', { value })];
     const flag = shownFlag(was);
     const range = text.range(was.range);
     if (next && range !== text.range(next.range)) parts.push(range);
-    if (next && flag !== 'none' && flag !== shownFlag(next)) parts.push(t(`flags.${flag}`));
+    if (next && flag !== 'none' && flag !== shownFlag(next)) parts.push(text.flag(flag));
     return parts.join(' · ');
   }
 

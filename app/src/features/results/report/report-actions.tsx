@@ -1,5 +1,6 @@
 import type { Report } from '@lab/core/api/results';
 import Download from 'lucide-react-native/icons/download';
+import Pencil from 'lucide-react-native/icons/pencil';
 import Send from 'lucide-react-native/icons/send';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,6 +9,7 @@ import { useOnline } from '../../../infra/connection';
 import { useMe } from '../../../infra/use-me';
 import { ErrorBanner } from '../../../ui/banner';
 import { Button } from '../../../ui/button';
+import { IconButton } from '../../../ui/icon-button';
 import { Row } from '../../../ui/layout';
 import { Text } from '../../../ui/text';
 import { space } from '../../../ui/theme';
@@ -15,6 +17,43 @@ import { useRoom } from '../../../ui/use-room';
 import { useReportFile } from './report-files';
 import { SendSheet } from './send-sheet';
 import { useSendReport } from './use-send-report';
+
+interface DoctorProps {
+  email: string;
+  disabled: boolean;
+  onChange: () => void;
+}
+
+function DoctorLine({ email, disabled, onChange }: DoctorProps): ReactNode {
+  const { t } = useTranslation('results');
+  const { tight } = useRoom();
+  const change = { disabled, onPress: onChange };
+  return (
+    <Row gap="xs" style={styles.doctor}>
+      {/* At twice the size, an address would push the results off a small screen. */}
+      <Text
+        variant="secondary"
+        color="muted"
+        grow
+        maxFontSizeMultiplier={1.3}
+        style={styles.address}
+      >
+        {tight ? email : t('send.to', { email })}
+      </Text>
+      {tight ? (
+        <IconButton icon={Pencil} label={t('send.changeLabel')} {...change} />
+      ) : (
+        <Button
+          compact
+          variant="text"
+          label={t('send.change')}
+          aria-label={t('send.changeLabel')}
+          {...change}
+        />
+      )}
+    </Row>
+  );
+}
 
 export function ReportActions({ report }: { report: Report }): ReactNode {
   const { t } = useTranslation('results');
@@ -38,19 +77,7 @@ export function ReportActions({ report }: { report: Report }): ReactNode {
         </Text>
       )}
       {online && !!doctorEmail && (
-        <Row style={styles.doctor}>
-          <Text variant="secondary" color="muted" grow>
-            {t('send.to', { email: doctorEmail })}
-          </Text>
-          <Button
-            compact
-            variant="text"
-            label={t('send.change')}
-            aria-label={t('send.changeLabel')}
-            disabled={send.isPending}
-            onPress={askForAddress}
-          />
-        </Row>
+        <DoctorLine email={doctorEmail} disabled={send.isPending} onChange={askForAddress} />
       )}
       <ErrorBanner error={send.error} />
       <Row wrap>
@@ -82,4 +109,5 @@ export function ReportActions({ report }: { report: Report }): ReactNode {
 const styles = StyleSheet.create({
   // The button's touch target reaches into the bar's own padding.
   doctor: { marginTop: -space.md, marginBottom: -space.sm, marginRight: -space.md },
+  address: { paddingVertical: space.sm },
 });

@@ -6,7 +6,7 @@ import { useApi } from '../../../infra/services';
 import { dropFilesExcept, hasFile, saveFile } from '../../../infra/storage/saved-files';
 import { useMe } from '../../../infra/use-me';
 import { useErrorToast } from '../../../ui/use-error-toast';
-import { useRecords } from '../../records/use-records';
+import { useKeptRecords } from '../../records/use-records';
 
 const ENDPOINTS = { pdf: getReportPdf, fhir: getReportFhir };
 type Kind = keyof typeof ENDPOINTS;
@@ -39,7 +39,7 @@ export function useReportFile(report: Report, kind: Kind): ReportFile {
 
 /** Deletes the files of replaced versions, so that a withdrawn value leaves the device. */
 export function useStaleFilesDropped(): void {
-  const { data } = useRecords();
+  const { data } = useKeptRecords();
   const { locale } = useMe();
   useEffect(() => {
     if (!data) return;

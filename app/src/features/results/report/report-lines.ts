@@ -9,7 +9,7 @@ export type Entry = { key: string } & (
   | { kind: 'veil' }
 );
 
-type Line =
+export type Line =
   | (Entry & { first: boolean; last: boolean })
   | { kind: 'heading'; key: string; test: Named | null };
 

@@ -7,36 +7,39 @@ import { StyleSheet, View } from 'react-native';
 import { useFormat } from '../../../i18n/use-format';
 import { Badge } from '../../../ui/badge';
 import { CardSlice } from '../../../ui/card';
-import { List } from '../../../ui/list';
 import { SectionHeader } from '../../../ui/section-header';
 import { Text } from '../../../ui/text';
 import { space } from '../../../ui/theme';
 import { DueDate } from '../due-date';
+import { GrowingRows } from '../growing-rows';
 import { NamedRow } from '../named-row';
-import { useMarkSeen } from '../use-new-reports';
 import { useIsLifted } from '../veil';
 import { VeilRow } from '../veil-row';
 import { Corrections } from './corrections';
 import { ReportDetails } from './report-details';
-import { reportLines, type Entry } from './report-lines';
+import { reportLines, type Entry, type Line } from './report-lines';
 import { ResultRow } from './result-row';
+
+const HEIGHTS = { bars: 128, withRangeBar: 112, result: 90, other: 40 };
+
+function leastHeightOf(line: Line): number {
+  if (line.kind !== 'result') return HEIGHTS.other;
+  return line.result.value !== null && line.result.range ? HEIGHTS.withRangeBar : HEIGHTS.result;
+}
 
 interface Props {
   report: Report;
   /** All of the account's, for the previous values. */
   reports: Report[];
-  header: ReactNode;
-  onRefresh: () => Promise<unknown>;
 }
 
-export function ReportList({ report, reports, header, onRefresh }: Props): ReactNode {
+export function ReportList({ report, reports }: Props): ReactNode {
   const { t } = useTranslation('results');
   const format = useFormat();
   const veil = `report ${report.orderId}` as const;
   const lifted = useIsLifted(veil);
   const lines = useMemo(() => reportLines(report.groups, lifted), [report, lifted]);
   const previousOf = useMemo(() => previousFinder(reports, report), [reports, report]);
-  useMarkSeen(report);
 
   function rowOf(entry: Entry): ReactNode {
     switch (entry.kind) {
@@ -45,7 +48,7 @@ export function ReportList({ report, reports, header, onRefresh }: Props): React
           <ResultRow
             report={report}
             result={entry.result}
-            previous={previousOf(entry.result)}
+            previousOf={previousOf}
             testName={entry.test && format.name(entry.test)}
           />
         );
@@ -81,13 +84,12 @@ export function ReportList({ report, reports, header, onRefresh }: Props): React
   }
 
   return (
-    <List
-      data={lines}
-      keyExtractor={({ key }) => key}
-      getItemType={({ kind }) => kind}
-      header={header}
-      onRefresh={onRefresh}
-      renderItem={({ item: line }) =>
+    <GrowingRows
+      items={lines}
+      keyOf={({ key }) => key}
+      leastHeightOf={leastHeightOf}
+      heightTaken={HEIGHTS.bars}
+      rowOf={(line) =>
         line.kind === 'heading' ? (
           <View style={styles.heading}>
             <SectionHeader
@@ -96,14 +98,15 @@ export function ReportList({ report, reports, header, onRefresh }: Props): React
             />
           </View>
         ) : (
-          <View style={line.last && styles.cardEnd}>
+          <>
             <CardSlice first={line.first} last={line.last}>
               {rowOf(line)}
             </CardSlice>
-          </View>
+            {line.last && line !== lines.at(-1) && <View style={styles.cardEnd} />}
+          </>
         )
       }
-      ListFooterComponent={<ReportDetails report={report} />}
+      footer={<ReportDetails report={report} />}
     />
   );
 }
@@ -111,5 +114,5 @@ export function ReportList({ report, reports, header, onRefresh }: Props): React
 const styles = StyleSheet.create({
   row: { gap: space.xs, paddingVertical: space.md },
   heading: { paddingBottom: space.sm },
-  cardEnd: { paddingBottom: space.md },
+  cardEnd: { height: space.md },
 });

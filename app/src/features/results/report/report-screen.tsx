@@ -17,8 +17,9 @@ import { givenName } from '../../people/given-name';
 import { useRecords } from '../../records/use-records';
 import { OutOfRangeBadge } from '../out-of-range-badge';
 import { summariseReport } from '../summarise-report';
-import { useReports } from '../use-reports';
+import { reportsOf } from '../reports-of';
 import { useIsLifted } from '../veil';
+import { MarkSeen } from './mark-seen';
 import { ReportActions } from './report-actions';
 import { ReportList } from './report-list';
 import { ReportNotices } from './report-notices';
@@ -44,7 +45,7 @@ export function ReportScreen(): ReactNode {
   const { muted } = useColors();
   const online = useOnline();
   const records = useRecords();
-  const reports = useReports(records.data);
+  const reports = reportsOf(records.data);
   const lifted = useIsLifted(`report ${id}`);
   const report = reports.find(({ orderId }) => orderId === id);
 
@@ -87,21 +88,14 @@ export function ReportScreen(): ReactNode {
           !tight && outOfRange
         )
       }
-      scroll={false}
+      onRefresh={records.refetch}
       footer={report.version > 0 && <ReportActions report={report} />}
     >
-      <ReportList
-        report={report}
-        reports={reports}
-        onRefresh={records.refetch}
-        header={
-          <>
-            {tight && outOfRange}
-            <OfflineBanner query={records} />
-            <ReportNotices report={report} summary={summary} />
-          </>
-        }
-      />
+      <MarkSeen report={report} />
+      {tight && outOfRange}
+      <OfflineBanner query={records} />
+      <ReportNotices report={report} summary={summary} />
+      <ReportList report={report} reports={reports} />
     </Screen>
   );
 }

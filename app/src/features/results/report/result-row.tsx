@@ -20,7 +20,7 @@ const MAX_PREVIOUS_LENGTH = 45;
 interface Props {
   report: Report;
   result: Result;
-  previous: Result | null;
+  previousOf: (result: Result) => Result | null;
   /** Where neither a heading nor the analyte's own name tells it. */
   testName: string | null;
 }
@@ -28,13 +28,14 @@ interface Props {
 export const ResultRow = memo(function ResultRow({
   report,
   result,
-  previous,
+  previousOf,
   testName,
 }: Props): ReactNode {
   const { t } = useTranslation('results');
   const format = useFormat();
   const text = useReadingText();
   const { comment, corrections } = result;
+  const previous = previousOf(result);
   return (
     <Touchable
       style={styles.row}

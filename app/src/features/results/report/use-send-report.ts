@@ -5,7 +5,7 @@ import { ApiError } from '../../../infra/api-error';
 import { useApi } from '../../../infra/services';
 import { confirm } from '../../../ui/confirm';
 import { toast } from '../../../ui/toast';
-import { useRecords } from '../../records/use-records';
+import { useRefreshRecords } from '../../records/use-records';
 
 /** A refusal keeps its reason. Any other failure is just a mail that was not sent. */
 function asMailFailure(error: unknown): never {
@@ -17,7 +17,7 @@ function asMailFailure(error: unknown): never {
 export function useSendReport(orderId: string): UseMutationResult<boolean, Error, string> {
   const { t } = useTranslation('results');
   const api = useApi();
-  const { refetch } = useRecords();
+  const refresh = useRefreshRecords();
 
   async function send(email: string): Promise<boolean> {
     const params = { id: orderId };
@@ -31,7 +31,7 @@ export function useSendReport(orderId: string): UseMutationResult<boolean, Error
     if (sensitive && !(await confirm(question))) return false;
     await api.call(emailReport, { params, body: { email } });
     toast(t('send.sent'));
-    void refetch();
+    void refresh();
     return true;
   }
 

@@ -1,11 +1,13 @@
-import { Fragment, memo, type ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import Svg, { G, Line, Rect, Text } from 'react-native-svg';
+import Svg, { G, Path, Rect, Text } from 'react-native-svg';
 import { useFormat } from '../../../i18n/use-format';
 import { fonts, typography, useColors } from '../../../ui/theme';
-import { GLYPH, type ChartLayout } from './chart-layout';
+import type { ChartLayout } from './chart-layout';
 
 const TICK = 5;
+
+const across = (left: number, right: number, y: number): string => `M${left} ${y}H${right}`;
 
 /** What lies under the line: the range band, the grid and both axes. */
 export const ChartGround = memo(function ChartGround({
@@ -17,7 +19,16 @@ export const ChartGround = memo(function ChartGround({
 }): ReactNode {
   const colors = useColors();
   const format = useFormat();
-  const { width, height, plot, bands, valueTicks, timeTicks, timeUnit } = layout;
+  const { width, height, textScale, glyph, plot, bands, valueTicks, timeTicks, timeUnit } = layout;
+  const grid = valueTicks.map(({ y }) => across(plot.left, plot.right, y));
+  const bandEdges = bands.flatMap(({ left, right, top, bottom, range }) => [
+    range.high === null ? '' : across(left, right, top),
+    range.low === null ? '' : across(left, right, bottom),
+  ]);
+  const timeAxis = [
+    across(plot.left, plot.right, plot.bottom),
+    ...timeTicks.map(({ x }) => `M${x} ${plot.bottom}v${TICK}`),
+  ];
 
   function timeLabel(time: number): string[] {
     const at = new Date(time);
@@ -43,29 +54,19 @@ export const ChartGround = memo(function ChartGround({
           fill={colors.normalTint}
         />
       ))}
-      {valueTicks.map(({ y }) => (
-        <Line key={y} x1={plot.left} x2={plot.right} y1={y} y2={y} stroke={colors.hairline} />
-      ))}
-      <G stroke={colors.rangeBand}>
-        {bands.map(({ left, right, top, bottom, range }, index) => (
-          <Fragment key={index}>
-            {range.high !== null && <Line x1={left} x2={right} y1={top} y2={top} />}
-            {range.low !== null && <Line x1={left} x2={right} y1={bottom} y2={bottom} />}
-          </Fragment>
-        ))}
-      </G>
-      <G stroke={colors.border}>
-        <Line x1={plot.left} x2={plot.right} y1={plot.bottom} y2={plot.bottom} />
-        {timeTicks.map(({ x }) => (
-          <Line key={x} x1={x} x2={x} y1={plot.bottom} y2={plot.bottom + TICK} />
-        ))}
-      </G>
-      <G fontFamily={fonts.regular} fontSize={typography.label.fontSize} fill={colors.muted}>
+      <Path d={grid.join('')} stroke={colors.hairline} />
+      {bandEdges.length > 0 && <Path d={bandEdges.join('')} stroke={colors.rangeBand} />}
+      <Path d={timeAxis.join('')} stroke={colors.border} />
+      <G
+        fontFamily={fonts.regular}
+        fontSize={typography.label.fontSize * textScale}
+        fill={colors.muted}
+      >
         {valueTicks.map(({ y, digits, isBound }) => (
           <Text
             key={y}
             x={plot.left - TICK}
-            y={y + 4}
+            y={y + 4 * textScale}
             textAnchor="end"
             {...(isBound && { fontFamily: fonts.strong, fill: colors.normal })}
           >
@@ -74,12 +75,12 @@ export const ChartGround = memo(function ChartGround({
         ))}
         {timeTicks.flatMap(({ x, time }) => {
           const lines = timeLabel(time);
-          const half = (Math.max(...lines.map((line) => line.length)) * GLYPH.width) / 2;
+          const half = (Math.max(...lines.map((line) => line.length)) * glyph.width) / 2;
           return lines.map((line, row) => (
             <Text
               key={`${x} ${row}`}
               x={Math.min(x, width - half)}
-              y={plot.bottom + TICK + (row + 1) * (GLYPH.height + 2)}
+              y={plot.bottom + TICK + (row + 1) * (glyph.height + 2)}
               textAnchor="middle"
             >
               {line}

@@ -15,7 +15,7 @@ function result([day, value, low = null, high = null]) {
 }
 
 /** Of rows such as `[day, value, low, high]`. */
-const chart = (...rows) => layOutChart(rows.map(result), 326);
+const chart = (...rows) => layOutChart(rows.map(result), 326, 1);
 
 test('points lie as far apart as their samples were', () => {
   const [first, second, third] = chart([0, 1], [10, 1], [100, 1]).points;
@@ -59,6 +59,23 @@ test.each([
   const { timeUnit, timeTicks } = chart([0, 1], [days, 2]);
   expect(timeUnit).toBe(unit);
   expect(timeTicks.length).toBeGreaterThanOrEqual(2);
+});
+
+test('labels of twice the size get twice the room', () => {
+  const rows = [
+    [0, 100],
+    [10, 130],
+    [390, 105],
+    [400, 160],
+  ];
+  const usual = chart(...rows);
+  const large = layOutChart(rows.map(result), 256, 2);
+  const closest = (places) =>
+    Math.min(...places.flatMap((a, index) => places.slice(index + 1).map((b) => Math.abs(a - b))));
+  expect(large.plot.left).toBe(2 * usual.plot.left);
+  expect(large.height - large.plot.bottom).toBeGreaterThan(28);
+  expect(closest(large.valueTicks.map(({ y }) => y))).toBeGreaterThanOrEqual(28);
+  expect(closest(large.timeTicks.map(({ x }) => x))).toBeGreaterThanOrEqual(80);
 });
 
 test('whatever the values, all is drawn inside the chart and both axes have labels', () => {

@@ -27,6 +27,9 @@ interface Band extends Box {
 export interface ChartLayout {
   width: number;
   height: number;
+  /** How many times larger than usual its labels are. */
+  textScale: number;
+  glyph: typeof GLYPH;
   plot: Box;
   points: Point[];
   bands: Band[];
@@ -36,10 +39,10 @@ export interface ChartLayout {
   logarithmic: boolean;
 }
 
-export const CHART_HEIGHT = 240;
-/** Of a label on the chart, whose digits are all equally wide. */
-export const GLYPH = { width: 8, height: 14 };
-const PLOT = { top: 12, bottom: 198 };
+/** Of a label at the usual size of text. Its digits are all equally wide. */
+const GLYPH = { width: 8, height: 14 };
+const PLOT_HEIGHT = 186;
+const TIME_AXIS = { ticks: 10, line: 16 };
 /** Keeps the outermost markers inside the plot. */
 const INSET = 16;
 const TIME_LABEL_WIDTH = 56;
@@ -83,7 +86,10 @@ function thinned<Item>(items: Item[], place: (item: Item) => number, gap: number
 }
 
 /** Where everything on a chart goes. `results` are in one unit, oldest first. */
-export function layOutChart(results: Measured[], width: number): ChartLayout {
+export function layOutChart(results: Measured[], width: number, textScale: number): ChartLayout {
+  const glyph = { width: GLYPH.width * textScale, height: GLYPH.height * textScale };
+  const top = glyph.height - 2;
+  const bottom = top + PLOT_HEIGHT * Math.sqrt(textScale);
   const ends = [
     ...new Set(results.flatMap(({ range }) => [range?.high ?? [], range?.low ?? []].flat())),
   ];
@@ -95,7 +101,7 @@ export function layOutChart(results: Measured[], width: number): ChartLayout {
     results.map(({ value }) => value),
     [...ends.map(Number), ...floor],
   );
-  const yOf = (value: number): number => PLOT.bottom - axis.share(value) * (PLOT.bottom - PLOT.top);
+  const yOf = (value: number): number => bottom - axis.share(value) * (bottom - top);
   const tick = (digits: string, isBound: boolean) => ({ digits, isBound, y: yOf(Number(digits)) });
   const valueTicks = thinned(
     [
@@ -103,11 +109,16 @@ export function layOutChart(results: Measured[], width: number): ChartLayout {
       ...axis.ticks.map((value) => tick(String(value), false)),
     ],
     ({ y }) => y,
-    GLYPH.height,
+    glyph.height,
   );
 
   const longest = Math.max(1, ...valueTicks.map(({ digits }) => digits.length));
-  const plot = { ...PLOT, left: Math.min((longest + 1) * GLYPH.width, width / 2), right: width };
+  const plot = {
+    top,
+    bottom,
+    left: Math.min((longest + 1) * glyph.width, width / 2),
+    right: width,
+  };
   const times = results.map(({ takenAt }) => Date.parse(takenAt));
   const [first, last] = [Math.min(...times), Math.max(...times)];
   const length = plot.right - plot.left - 2 * INSET;
@@ -118,18 +129,25 @@ export function layOutChart(results: Measured[], width: number): ChartLayout {
     x: xOf(Date.parse(result.takenAt)),
     y: yOf(result.value),
   }));
-  const ticks = timeTicks(times, Math.ceil(length / TIME_LABEL_WIDTH));
+  const labelWidth = TIME_LABEL_WIDTH * textScale;
+  const ticks = timeTicks(times, Math.ceil(length / labelWidth));
   const latestFirst = ticks.times.map((time) => ({ time, x: xOf(time) })).reverse();
 
   return {
     width,
-    height: CHART_HEIGHT,
+    height: bottom + TIME_AXIS.ticks + TIME_AXIS.line * textScale * (ticks.unit === 'year' ? 1 : 2),
+    textScale,
+    glyph,
     plot,
     points,
     bands: bandsOf(points, plot, yOf),
     valueTicks,
     timeUnit: ticks.unit,
-    timeTicks: thinned(latestFirst, ({ x }) => x, ticks.times === times ? TIME_LABEL_WIDTH : 0),
+    timeTicks: thinned(
+      latestFirst,
+      ({ x }) => x,
+      ticks.times === times ? labelWidth : 5 * glyph.width,
+    ),
     logarithmic: axis.logarithmic,
   };
 }

@@ -59,9 +59,17 @@ export const ChartMarkers = memo(function ChartMarkers({
           );
         })}
       </G>
-      <G fontFamily={fonts.strong} fontSize={typography.label.fontSize} textAnchor="middle">
+      <G
+        fontFamily={fonts.strong}
+        fontSize={typography.label.fontSize * layout.textScale}
+        textAnchor="middle"
+      >
         {pointLabels(layout).map(({ x, y, result }) => {
-          const label = { x, y: y + 4, children: format.decimal(result.display) };
+          const label = {
+            x,
+            y: y + 4 * layout.textScale,
+            children: format.decimal(result.display),
+          };
           const isOnBand = layout.bands.some(
             (band) => x >= band.left && x <= band.right && y >= band.top && y <= band.bottom,
           );

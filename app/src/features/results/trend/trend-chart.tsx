@@ -5,13 +5,14 @@ import { useTranslation } from 'react-i18next';
 import { View, type GestureResponderEvent } from 'react-native';
 import { useFormat } from '../../../i18n/use-format';
 import { Column } from '../../../ui/layout';
-import { Text } from '../../../ui/text';
+import { Text, textScale } from '../../../ui/text';
 import { makeStyles, space } from '../../../ui/theme';
 import { useReadingText } from '../use-reading-text';
 import { ChartGround } from './chart-ground';
-import { CHART_HEIGHT, hasOneRange, layOutChart, type Measured } from './chart-layout';
+import { hasOneRange, layOutChart, type Measured } from './chart-layout';
 import { ChartLine } from './chart-line';
 import { ChartMarkers } from './chart-markers';
+import { useCardWidth } from './use-card-width';
 
 /** The width that a full-size marker needs. */
 const MARKER_ROOM = 10;
@@ -46,23 +47,25 @@ export function TrendChart({ results, timezone, picked, onPick }: Props): ReactN
   const { t } = useTranslation('results');
   const styles = useStyles();
   const summary = useSpokenSummary(results, timezone);
-  const [width, setWidth] = useState(0);
-  const layout = useMemo(() => (width > 0 ? layOutChart(results, width) : null), [results, width]);
+  const scale = textScale();
+  // Waiting to be measured would leave the first frame without its chart.
+  const [width, setWidth] = useState(useCardWidth());
+  const layout = useMemo(() => layOutChart(results, width, scale), [results, width, scale]);
   const touchStart = useRef({ pageX: 0, pageY: 0 });
   const isCrowded = results.length * MARKER_ROOM > width;
-  const cursor = layout?.points.find(({ result }) => result === picked);
+  const cursor = layout.points.find(({ result }) => result === picked);
   const notes = [
     !hasOneRange(results) && t('trend.rangeChanged'),
     results.some(({ comparator }) => comparator) && t('trend.hollow'),
-    layout?.logarithmic && t('trend.logarithmic'),
+    layout.logarithmic && t('trend.logarithmic'),
   ].filter(Boolean);
 
   function pickNearest({ nativeEvent: { locationX, locationY } }: GestureResponderEvent): void {
     // Height counts a little, to tell apart the results of one day.
     const distance = ({ x, y }: { x: number; y: number }): number =>
       Math.hypot(x - locationX, (y - locationY) / 10);
-    const nearest = layout?.points.reduce((a, b) => (distance(b) < distance(a) ? b : a));
-    if (nearest) onPick(nearest.result);
+    const nearest = layout.points.reduce((a, b) => (distance(b) < distance(a) ? b : a));
+    onPick(nearest.result);
   }
 
   function pickIfSideways(event: GestureResponderEvent): void {
@@ -79,7 +82,7 @@ export function TrendChart({ results, timezone, picked, onPick }: Props): ReactN
         role="img"
         aria-label={summary}
         testID="trend-chart"
-        style={styles.frame}
+        style={[styles.frame, { height: layout.height }]}
         // A screen further back in a browser's stack has no width.
         onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || width)}
         onStartShouldSetResponder={() => true}
@@ -89,25 +92,23 @@ export function TrendChart({ results, timezone, picked, onPick }: Props): ReactN
         onResponderMove={pickIfSideways}
         onResponderRelease={pickNearest}
       >
-        {layout && (
-          <View aria-hidden style={styles.layers}>
-            <ChartGround layout={layout} timezone={timezone} />
-            {cursor && (
-              <View
-                style={[
-                  styles.cursor,
-                  {
-                    left: cursor.x - 1,
-                    top: layout.plot.top,
-                    height: layout.plot.bottom - layout.plot.top,
-                  },
-                ]}
-              />
-            )}
-            <ChartLine layout={layout} thin={isCrowded} />
-            <ChartMarkers layout={layout} small={isCrowded} />
-          </View>
-        )}
+        <View aria-hidden style={styles.layers}>
+          <ChartGround layout={layout} timezone={timezone} />
+          {cursor && (
+            <View
+              style={[
+                styles.cursor,
+                {
+                  left: cursor.x - 1,
+                  top: layout.plot.top,
+                  height: layout.plot.bottom - layout.plot.top,
+                },
+              ]}
+            />
+          )}
+          <ChartLine layout={layout} thin={isCrowded} />
+          <ChartMarkers layout={layout} small={isCrowded} />
+        </View>
       </View>
       {notes.length > 0 && (
         <Text variant="label" color="muted">
@@ -119,7 +120,7 @@ export function TrendChart({ results, timezone, picked, onPick }: Props): ReactN
 }
 
 const useStyles = makeStyles((colors) => ({
-  frame: { height: CHART_HEIGHT, userSelect: 'none' },
+  frame: { userSelect: 'none' },
   layers: { flex: 1, pointerEvents: 'none' },
   cursor: { position: 'absolute', width: 2, opacity: 0.5, backgroundColor: colors.accent },
 }));

@@ -11,7 +11,7 @@ import { QueryState } from '../../../ui/query-state';
 import { Screen } from '../../../ui/screen';
 import { useChosenPerson } from '../../people/use-people';
 import { useRecords } from '../../records/use-records';
-import { useReports } from '../use-reports';
+import { reportsOf } from '../reports-of';
 import { useIsLifted } from '../veil';
 import { VeilRow } from '../veil-row';
 import { trendVeil } from './open-trend';
@@ -21,7 +21,7 @@ export function TrendScreen(): ReactNode {
   const { analyte: series, order } = useLocalSearchParams<{ analyte: string; order?: string }>();
   const { t } = useTranslation('results');
   const records = useRecords();
-  const reports = useReports(records.data);
+  const reports = reportsOf(records.data);
   const chosen = useChosenPerson('results');
   const origin = reports.find(({ orderId }) => orderId === order);
   const { dependantId } = origin ?? chosen;

@@ -1,91 +1,65 @@
 import type { Result } from '@lab/core/api/results';
-import { router } from 'expo-router';
+import { DAY_MS } from '@lab/core/rules/durations';
 import { memo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { useFormat } from '../../../i18n/use-format';
-import { Text } from '../../../ui/text';
-import { size, space } from '../../../ui/theme';
-import { Touchable } from '../../../ui/touchable';
-import { ResultBadges } from '../result-value';
+import { CardSlice } from '../../../ui/card';
+import { textScale } from '../../../ui/text';
+import { size } from '../../../ui/theme';
+import { GrowingRows } from '../growing-rows';
 import { useReadingText } from '../use-reading-text';
+import { AnalyteExplanation, type Topic } from './analyte-explanation';
+import { hasOneRange, isMeasured } from './chart-layout';
+import { flagPlace } from './flag-place';
+import { TableHead, TableRow } from './table-rows';
+import { useCardWidth } from './use-card-width';
 
-export function TableHead({ unit, withFlags }: { unit: string; withFlags: boolean }): ReactNode {
-  const { t } = useTranslation('results');
-  return (
-    <View style={[styles.cells, styles.head]}>
-      <Text variant="label" color="muted" style={styles.date}>
-        {t('trend.columns.date')}
-      </Text>
-      <Text variant="label" color="muted" align="right">
-        {unit || t('trend.columns.value')}
-      </Text>
-      {withFlags && (
-        <Text variant="label" color="muted" style={styles.flag}>
-          {t('trend.columns.flag')}
-        </Text>
-      )}
-    </View>
-  );
-}
+/** The title, the periods, the chart's card and the table's head. */
+const HEIGHT_WITH_CHART = 480;
+
+const areClose = (a: Result, b: Result | undefined): boolean =>
+  !!b && Math.abs(Date.parse(a.takenAt) - Date.parse(b.takenAt)) < DAY_MS;
 
 interface Props {
-  result: Result;
-  timezone: string;
-  /** Where another sample was taken within a day. */
-  withTime: boolean;
-  withRange: boolean;
-  withFlags: boolean;
+  /** In one unit, oldest first. */
+  results: Result[];
+  timezoneOf: (result: Result) => string;
+  /** They follow the last row. */
+  topics: Topic[];
 }
 
-export const TableRow = memo(function TableRow({
-  result,
-  timezone,
-  withTime,
-  withRange,
-  withFlags,
+export const TrendTable = memo(function TrendTable({
+  results,
+  timezoneOf,
+  topics,
 }: Props): ReactNode {
-  const { t } = useTranslation('results');
-  const format = useFormat();
   const text = useReadingText();
-  const { takenAt, range, corrections } = result;
-  const remarks = [
-    withTime && format.time(takenAt, timezone),
-    withRange && text.range(range),
-    corrections.length > 0 && t('hasCorrection'),
-  ].filter(Boolean);
+  const rows = [...results].reverse();
+  const withRange = !hasOneRange(results);
+  const flags = flagPlace(results, useCardWidth(), textScale());
   return (
-    <Touchable
-      style={styles.row}
-      accessibilityHint={t('trend.opensReport')}
-      onPress={() => router.push(`/report/${result.orderId}`)}
-    >
-      <View style={styles.cells}>
-        <Text variant="secondary" style={styles.date}>
-          {format.day(takenAt, timezone, 'numeric')}
-        </Text>
-        <Text strong align="right">
-          {text.value(result)}
-        </Text>
-        {withFlags && (
-          <View style={styles.flag}>
-            <ResultBadges result={result} />
-          </View>
-        )}
-      </View>
-      {remarks.length > 0 && (
-        <Text variant="label" color="muted">
-          {remarks.join(' · ')}
-        </Text>
+    <GrowingRows
+      items={rows}
+      keyOf={({ id }) => id}
+      leastHeightOf={() => size.touch}
+      heightTaken={results.filter(isMeasured).length > 1 ? HEIGHT_WITH_CHART : 0}
+      rowOf={(result, index) => (
+        <>
+          {index === 0 && (
+            <CardSlice first last={false}>
+              <TableHead unit={text.unit(result)} flags={flags} />
+            </CardSlice>
+          )}
+          <CardSlice first={false} last={index === rows.length - 1}>
+            <TableRow
+              result={result}
+              timezone={timezoneOf(result)}
+              withTime={areClose(result, rows[index - 1]) || areClose(result, rows[index + 1])}
+              withRange={withRange}
+              flags={flags}
+            />
+          </CardSlice>
+        </>
       )}
-    </Touchable>
+      footer={<AnalyteExplanation topics={topics} />}
+    />
   );
-});
-
-const styles = StyleSheet.create({
-  row: { minHeight: size.touch, justifyContent: 'center', paddingVertical: space.sm },
-  head: { paddingVertical: space.sm },
-  cells: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
-  date: { flexGrow: 1 },
-  flag: { minWidth: '47%', maxWidth: '100%', gap: space.xs, paddingLeft: '3%' },
 });

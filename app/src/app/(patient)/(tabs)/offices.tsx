@@ -1,0 +1,1 @@
+export { OfficesScreen as default } from '../../../features/offices/search/offices-screen';

@@ -1,1 +1,0 @@
-export { OfficeScreen as default } from '../../../../features/offices/detail/office-screen';

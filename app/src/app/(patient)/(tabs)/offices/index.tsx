@@ -1,1 +1,0 @@
-export { OfficesScreen as default } from '../../../../features/offices/search/offices-screen';

@@ -1,1 +1,0 @@
-export { RouteScreen as default } from '../../../../../features/offices/route/route-screen';

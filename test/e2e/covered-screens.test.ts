@@ -1,0 +1,48 @@
+import { see, tap, useBrowser, webApp } from '../support/browser';
+import { ok } from '../support/client';
+import { useLab } from '../support/lab';
+import { atOffice } from '../support/orders';
+import { orderInProgress, publishValues } from '../support/results';
+
+const lab = useLab({ webApp });
+const browser = useBrowser(lab);
+
+test('a value withdrawn while its list is covered is gone from the list on going back', async () => {
+  const [patient, operator] = [await lab.patient(), await lab.operator()];
+  const panel = await lab.add.test(lab.city, { analytes: [{ name: 'Iron' }, { name: 'Zinc' }] });
+  const [iron, zinc] = panel.analytes;
+  const order = await orderInProgress(lab, { patient, operator, tests: [panel] });
+  await ok(
+    publishValues(operator, order, [
+      [iron, '41.7'],
+      [zinc, '88.9'],
+    ]),
+  );
+
+  const page = await browser.open('/results', { as: patient });
+  await tap(page, 'By analyte', 'radio');
+  await see(page, '88.9');
+  await ok(publishValues(operator, order, [[zinc, { withdraw: true }]], { reason: 'Wrong tube' }));
+  await tap(page, /^Zinc/);
+  await see(page, 'There are no results for this analyte');
+  await tap(page, 'Back');
+  await see(page, '41.7');
+  expect(await page.getByText('88.9').count()).toBe(0);
+});
+
+test('cancelling the last current order leaves the covered list with its past ones', async () => {
+  const patient = await lab.patient();
+  const body = atOffice(lab.office, [await lab.add.test(lab.city)]);
+  const past = await ok(patient.post('/orders', body));
+  await ok(patient.post(`/orders/${past.id}/cancel`));
+  await ok(patient.post('/orders', body));
+
+  const page = await browser.open('/orders', { as: patient });
+  await tap(page, /Preliminary/);
+  await tap(page, 'Cancel');
+  await tap(page, 'Cancel order');
+  await see(page, 'Cancelled');
+  await tap(page, 'Back');
+  await see(page, past.number);
+  expect(await page.getByRole('button', { name: /Cancelled/ }).count()).toBe(2);
+});
