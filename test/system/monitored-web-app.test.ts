@@ -13,7 +13,7 @@ const browser = useBrowser(lab);
 test('a web build with a DSN opens, and loads its monitor', async () => {
   const page = await browser.open('/');
   await see(page, 'Get code');
-  await page.waitForLoadState('networkidle');
+  await page.waitForFunction(() => '__SENTRY__' in globalThis);
   const loaded = await page.evaluate(() => performance.getEntries().map(({ name }) => name));
   expect(loaded).toContainEqual(expect.stringContaining('sentry-monitor'));
 });
