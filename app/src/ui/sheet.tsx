@@ -17,6 +17,7 @@ import { Column, Row } from './layout';
 import { Overlays } from './overlays';
 import { Text } from './text';
 import { makeStyles, radius, size, space } from './theme';
+import { useReloadQuestion } from './use-reload-question';
 import { useRoom } from './use-room';
 
 interface Props {
@@ -26,7 +27,7 @@ interface Props {
   footer?: ReactNode;
   /** Takes the full height and leaves scrolling to a list inside it. */
   tall?: boolean;
-  /** Holds typed text, so closing asks first. */
+  /** Holds typed text, so closing it or reloading the page asks first. */
   dirty?: boolean;
 }
 
@@ -37,6 +38,7 @@ export function Sheet({ title, onClose, children, footer, tall, dirty }: Props):
   const insets = useSafeAreaInsets();
   const { cramped } = useRoom();
   const wide = useWindowDimensions().width >= size.column;
+  useReloadQuestion(() => !!dirty);
 
   async function close(): Promise<void> {
     const question = {

@@ -1,7 +1,7 @@
 import { saveDraft, type EntrySheet } from '@lab/core/api/results-entry';
 import { createContext, use, useEffect, useLayoutEffect, useState, type ReactNode } from 'react';
-import { Platform } from 'react-native';
 import { useApi } from '../../../infra/services';
+import { useReloadQuestion } from '../../../ui/use-reload-question';
 import { useReloadSheet } from '../desk-queries';
 import { createDraftStore, type DraftStore } from './draft-store';
 
@@ -26,15 +26,10 @@ export function OpenDrafts({ children }: { children: ReactNode }): ReactNode {
     return () => clearInterval(retries);
   }, [drafts]);
 
-  useEffect(() => {
-    if (Platform.OS !== 'web') return;
-    function askBeforeLeaving(event: Event): void {
-      void saveAll(drafts);
-      if (anyAtRisk(drafts)) event.preventDefault();
-    }
-    window.addEventListener('beforeunload', askBeforeLeaving);
-    return () => window.removeEventListener('beforeunload', askBeforeLeaving);
-  }, [drafts]);
+  useReloadQuestion(() => {
+    void saveAll(drafts);
+    return anyAtRisk(drafts);
+  });
 
   return <DraftsContext value={drafts}>{children}</DraftsContext>;
 }
