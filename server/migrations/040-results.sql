@@ -69,11 +69,8 @@ create trigger append_only before update or delete or truncate on patient_correc
 create table result_drafts (
   order_id uuid primary key references orders,
   version integer not null,
-  -- The report's version on the screen of whoever saved the draft.
-  report_version integer not null,
+  -- Each row's shared entry, and those that their authors are still to be asked about.
   entries jsonb not null,
-  -- What each operator typed, which outlasts another value in its row.
-  by_operator jsonb not null,
   saved_at timestamptz not null
 );
 

@@ -72,12 +72,15 @@ export type DraftEntry = z.infer<typeof draftEntry>;
 const draft = z.object({
   version: z.int().describe('0 until the first save.'),
   savedAt: optionalText,
-  entries: z.array(draftEntry).describe('Without those published or replaced since the save.'),
-  own: z
+  entries: z.array(draftEntry).describe('What all operators share.'),
+  contested: z
     .array(draftEntry)
     .describe(
-      'What the caller typed that is unpublished. Where `entries` differs, ask which stays.',
+      'What the caller typed where another value is now typed or published. Ask which stays.',
     ),
+  changedIn: z
+    .record(z.string(), z.int())
+    .describe("By row key, the version that last set or cleared the row's shared entry."),
 });
 export type Draft = z.infer<typeof draft>;
 
@@ -98,6 +101,7 @@ const sheetRow = reportItem.extend({
   current: result.nullable(),
   ownRange: z.boolean().describe('The current range came with its value, not from the catalogue.'),
   notPerformed: z.object({ reason: optionalText }).nullable(),
+  omitted: z.boolean().describe("The lab's system sent its test without it, so it is not awaited."),
   replacedIn: z
     .int()
     .describe('The last report version that gave it a value, even one since withdrawn, or 0.'),
@@ -123,22 +127,28 @@ export const getEntrySheet = endpoint({
   response: entrySheet,
 });
 
+const draftChanges = z.object({
+  version: z.int32().min(0).describe('The version of the draft that these changes were made to.'),
+  reportVersion: z
+    .int32()
+    .min(0)
+    .optional()
+    .describe("The `version` of the entry sheet on the operator's screen. Left out, the latest."),
+  entries: z
+    .array(draftEntry)
+    .max(MAX_ENTRIES)
+    .describe('For all operators. One with only a key clears its row, and other rows stay.'),
+  contested: z.array(draftEntry).max(MAX_ENTRIES).default([]).describe('For the caller alone.'),
+});
+export type DraftChanges = z.infer<typeof draftChanges>;
+
 export const saveDraft = endpoint({
   method: 'PUT',
   path: '/orders/:id/draft',
   summary: 'Keep what is typed but not published. Errors: draft_changed, not_publishable',
   access: 'operator',
   params,
-  body: z.object({
-    version: z.int32().min(0).describe('The version of the draft that this one replaces.'),
-    reportVersion: z
-      .int32()
-      .min(0)
-      .optional()
-      .describe("The `version` of the entry sheet on the operator's screen. Left out, the latest."),
-    entries: z.array(draftEntry).max(MAX_ENTRIES).describe('What all operators share.'),
-    own: z.array(draftEntry).max(MAX_ENTRIES).optional().describe('Kept for the caller alone.'),
-  }),
+  body: draftChanges,
   response: draftReceipt,
 });
 

@@ -28,6 +28,21 @@ export type Outcome = {
   | ({ kind: 'value'; doubt: Doubt | null } & Measured)
 );
 
+// The server trims texts and may reorder fields.
+const statement = (entry: DraftEntry | undefined): string =>
+  JSON.stringify(
+    Object.entries(entry ?? {})
+      .filter(([name, field]) => name !== 'key' && field !== undefined)
+      .map(([name, field]) => [name, String(field).trim()])
+      .sort(),
+  );
+
+export const isSameEntry = (a: DraftEntry | undefined, b: DraftEntry | undefined): boolean =>
+  a === b || statement(a) === statement(b);
+
+/** An entry with only a key stands for a row in which nothing is typed. */
+export const isBlank = (entry: DraftEntry | undefined): boolean => isSameEntry(entry, undefined);
+
 type RangeFields = Pick<DraftEntry, 'rangeLow' | 'rangeHigh' | 'acceptCondition'>;
 
 /** Why a typed range can't be used, if it can't. */
@@ -52,6 +67,9 @@ export function rangeOf(row: SheetRow, entry: RangeFields = {}): Range | null {
   );
   return 'problem' in chosen ? null : chosen.range;
 }
+
+export const isAwaited = (row: SheetRow): boolean =>
+  !row.current && !row.notPerformed && !row.omitted;
 
 /** Whether words are a usual answer. Elsewhere they are a slip, and are refused. */
 export const takesText = (row: SheetRow, entry?: DraftEntry): boolean =>

@@ -1,67 +1,44 @@
-import type { DraftEntry, DraftReceipt, EntrySheet, SheetRow } from '../api/results-entry';
-import { isSpent } from './draft-entry';
+import type {
+  DraftChanges,
+  DraftEntry,
+  DraftReceipt,
+  EntrySheet,
+  SheetRow,
+} from '../api/results-entry';
+import { isBlank, isSameEntry, isSpent } from './draft-entry';
+import { latestByKey } from './result-row';
 
 type Entries = ReadonlyMap<string, DraftEntry>;
 type Sheet = Pick<EntrySheet, 'version' | 'rows' | 'draft'>;
 
-/** What the server holds for an operator: the draft that all share, and what this one typed. */
-interface Save {
-  shared: Entries;
-  own: Entries;
-}
-
-/** One operator's copy of a draft that others may be changing too. */
+/** One window's copy of a draft that others may be changing too. */
 export interface WorkingDraft extends DraftReceipt {
-  /** What is on this operator's screen. */
+  /** What is on the screen. */
   entries: Entries;
-  /** Those that this operator typed. The others follow whoever did. */
-  own: Entries;
-  /** The shared draft at `version`, and `own` as it was last saved from here. */
-  stored: Save;
-  /** Shared drafts sent with no answer yet, which the server may or may not hold. */
-  unanswered: readonly Entries[];
-  /** The rows as last seen, and the report version that they showed. */
-  seen: Pick<Sheet, 'rows' | 'version'>;
   /** What someone else put in place of this operator's entry: their own, or none. */
   conflicts: ReadonlyMap<string, DraftEntry | undefined>;
+  /** The rows still to be saved, each with what was sent for it and may have arrived. */
+  unsaved: ReadonlyMap<string, readonly DraftEntry[]>;
+  /** The rows as last seen, and the report version that they showed. */
+  seen: Pick<Sheet, 'rows' | 'version'>;
 }
-
-const byKey = <Item extends { key: string }>(items: readonly Item[]): Map<string, Item> =>
-  new Map(items.map((item) => [item.key, item]));
-
-// The server trims texts and may reorder fields.
-const statement = (entry: DraftEntry | undefined): string =>
-  JSON.stringify(
-    Object.entries(entry ?? {})
-      .filter(([name, field]) => name !== 'key' && field !== undefined)
-      .map(([name, field]) => [name, String(field).trim()])
-      .sort(),
-  );
-
-const same = (a: DraftEntry | undefined, b: DraftEntry | undefined): boolean =>
-  a === b || statement(a) === statement(b);
-
-const allSame = (a: Entries, b: Entries): boolean =>
-  a.size === b.size && [...a].every(([key, entry]) => same(entry, b.get(key)));
 
 function withEntry(entries: Entries, key: string, entry: DraftEntry | undefined): Entries {
   const next = new Map(entries);
-  if (entry && !same(entry, undefined)) next.set(key, entry);
+  if (entry && !isBlank(entry)) next.set(key, entry);
   else next.delete(key);
   return next;
 }
 
 export function openDraft({ draft, rows, version }: Sheet): WorkingDraft {
-  const [shared, own] = [byKey(draft.entries), byKey(draft.own)];
-  const contested = draft.own.filter((entry) => !same(entry, shared.get(entry.key)));
+  const shared = latestByKey(draft.entries);
   return {
-    ...draft,
-    entries: new Map([...shared, ...own]),
-    own,
-    stored: { shared, own },
+    version: draft.version,
+    savedAt: draft.savedAt,
+    entries: latestByKey([...draft.entries, ...draft.contested]),
+    conflicts: new Map(draft.contested.map(({ key }) => [key, shared.get(key)])),
+    unsaved: new Map(),
     seen: { rows, version },
-    unanswered: [],
-    conflicts: new Map(contested.map(({ key }) => [key, shared.get(key)])),
   };
 }
 
@@ -69,7 +46,7 @@ export function openDraft({ draft, rows, version }: Sheet): WorkingDraft {
 export const setEntry = (draft: WorkingDraft, entry: DraftEntry): WorkingDraft => ({
   ...draft,
   entries: withEntry(draft.entries, entry.key, entry),
-  own: withEntry(draft.own, entry.key, entry),
+  unsaved: new Map([[entry.key, []], ...draft.unsaved]),
 });
 
 export function settleConflict(
@@ -79,87 +56,77 @@ export function settleConflict(
 ): WorkingDraft {
   const conflicts = new Map(draft.conflicts);
   if (!conflicts.delete(key)) return draft;
-  if (keep === 'mine') return { ...draft, conflicts };
-  const entries = withEntry(draft.entries, key, draft.conflicts.get(key));
-  return { ...draft, conflicts, entries, own: withEntry(draft.own, key, undefined) };
+  const kept = (keep === 'mine' ? draft.entries : draft.conflicts).get(key);
+  return setEntry({ ...draft, conflicts }, kept ?? { key });
 }
+
+export const isSaved = (draft: WorkingDraft): boolean => draft.unsaved.size === 0;
 
 /** Until a conflict is settled, the other side's entry stays in the shared draft. */
-const toStore = ({ entries, own, conflicts }: WorkingDraft): Save => ({
-  shared: [...conflicts].reduce((all, [key, theirs]) => withEntry(all, key, theirs), entries),
-  own,
-});
-
-export function isSaved(draft: WorkingDraft): boolean {
-  const { stored, unanswered } = draft;
-  const { shared, own } = toStore(draft);
-  return unanswered.length === 0 && allSame(shared, stored.shared) && allSame(own, stored.own);
+export function beginSave(draft: WorkingDraft): { draft: WorkingDraft; sent: DraftChanges } {
+  const { version, seen, conflicts } = draft;
+  const changed = [...draft.unsaved.keys()].map((key) => draft.entries.get(key) ?? { key });
+  const entries = changed.filter(({ key }) => !conflicts.has(key));
+  const contested = changed.filter(({ key }) => conflicts.has(key));
+  const unsaved = new Map(draft.unsaved);
+  for (const entry of entries) unsaved.set(entry.key, [...(unsaved.get(entry.key) ?? []), entry]);
+  return {
+    draft: { ...draft, unsaved },
+    sent: { version, reportVersion: seen.version, entries, contested },
+  };
 }
 
-/** Unlike `isSaved`, it does not wait for a save that only clears away what is published. */
-export function holdsUnsavedTyping(draft: WorkingDraft): boolean {
-  const { stored, unanswered } = draft;
-  const { shared, own } = toStore(draft);
-  return (
-    [stored.shared, ...unanswered].some((known) => !allSame(shared, known)) ||
-    [...own].some(([key, entry]) => !same(entry, stored.own.get(key)))
-  );
-}
-
-export function beginSave(draft: WorkingDraft): { draft: WorkingDraft; sent: Save } {
-  const sent = toStore(draft);
-  const unanswered = [...new Set([...draft.unanswered, sent.shared])];
-  return { sent, draft: { ...draft, unanswered } };
-}
-
-export function finishSave(draft: WorkingDraft, sent: Save, answer: DraftReceipt): WorkingDraft {
-  const overtaken = answer.version <= draft.version;
-  if (overtaken) return { ...draft, unanswered: [], stored: { ...draft.stored, own: sent.own } };
-  return { ...draft, ...answer, unanswered: [], stored: sent };
+/** A row that changed while the save was on its way is still unsaved. */
+export function finishSave(
+  draft: WorkingDraft,
+  { entries, contested }: DraftChanges,
+  answer: DraftReceipt,
+): WorkingDraft {
+  const unsaved = new Map(draft.unsaved);
+  for (const sent of [...entries, ...contested]) {
+    const standsAsSent = draft.conflicts.has(sent.key) === contested.includes(sent);
+    if (standsAsSent && isSameEntry(sent, draft.entries.get(sent.key))) unsaved.delete(sent.key);
+  }
+  return { ...draft, ...(answer.version > draft.version && answer), unsaved };
 }
 
 const publication = (row: SheetRow | undefined): string =>
   JSON.stringify([row?.current ?? null, row?.notPerformed ?? null]);
 
-/** Takes in what others have typed or published. It never replaces what this operator typed. */
+/** What the server does not know of yet stays, with a question if its row has changed meanwhile. */
+function mergeUnsaved(
+  draft: WorkingDraft,
+  row: SheetRow,
+  shared: DraftEntry | undefined,
+  changedIn = 0,
+): { entry: DraftEntry | undefined; contested: boolean } {
+  const mine = draft.entries.get(row.key);
+  const seenRow = draft.seen.rows.find(({ key }) => key === row.key);
+  const sentFromHere = draft.unsaved.get(row.key)?.some((sent) => isSameEntry(sent, shared));
+  const retyped = changedIn > draft.version && !sentFromHere;
+  const replaced = row.replacedIn > draft.seen.version;
+  const published = replaced || publication(row) !== publication(seenRow);
+  const contested = retyped || replaced || draft.conflicts.has(row.key);
+  const spent = published && isSpent(row, mine, seenRow?.current?.display);
+  return spent || (retyped && isBlank(mine))
+    ? { entry: contested ? shared : undefined, contested: false }
+    : { entry: mine, contested: contested && !isSameEntry(mine, shared) };
+}
+
+/** Takes in what was typed or published elsewhere. Of a saved row, the server knows best. */
 export function mergeSheet(draft: WorkingDraft, sheet: Sheet): WorkingDraft {
   if (sheet.draft.version < draft.version || sheet.version < draft.seen.version) return draft;
-  const fresh = openDraft(sheet);
-  const [seenRows, rows] = [byKey(draft.seen.rows), byKey(sheet.rows)];
-  const conflicts = new Map(draft.conflicts);
-  let { entries, own } = draft;
-
+  const stored = openDraft(sheet);
+  const shared = latestByKey(sheet.draft.entries);
+  const conflicts = new Map<string, DraftEntry | undefined>();
+  let { entries } = draft;
   for (const row of sheet.rows) {
     const { key } = row;
-    const stored = fresh.stored.shared.get(key);
-    const retyped = ![draft.stored.shared, ...draft.unanswered].some((known) =>
-      same(known.get(key), stored),
-    );
-    const replaced = row.replacedIn > draft.seen.version;
-    const published = replaced || publication(row) !== publication(seenRows.get(key));
-    const [mine, theirs] = [entries.get(key), retyped ? stored : conflicts.get(key)];
-    const spent = published && isSpent(row, mine, seenRows.get(key)?.current?.display);
-    if (!retyped && !replaced && !spent) continue;
-
-    conflicts.delete(key);
-    if (same(mine, theirs)) continue;
-    if (!own.has(key) || spent) {
-      entries = withEntry(entries, key, spent ? theirs : stored);
-      own = withEntry(own, key, undefined);
-    } else {
-      conflicts.set(key, theirs);
-    }
+    const { entry, contested } = draft.unsaved.has(key)
+      ? mergeUnsaved(draft, row, shared.get(key), sheet.draft.changedIn[key])
+      : { entry: stored.entries.get(key), contested: stored.conflicts.has(key) };
+    if (!isSameEntry(entry, entries.get(key))) entries = withEntry(entries, key, entry);
+    if (contested) conflicts.set(key, shared.get(key));
   }
-  // An awaited row goes when the lab closes its test, and no one could answer a question about it.
-  for (const key of seenRows.keys()) {
-    if (rows.has(key)) continue;
-    [entries, own] = [withEntry(entries, key, undefined), withEntry(own, key, undefined)];
-    conflicts.delete(key);
-  }
-  // A save over an older version can no longer change the shared draft, but `own` is sent again.
-  const movedOn = fresh.version > draft.version;
-  const unanswered = draft.unanswered.map((sent) => (movedOn ? fresh.stored.shared : sent));
-  // Were `own` compared with the server's, an operator's two windows would save in turn for ever.
-  const stored = { ...fresh.stored, own: draft.stored.own };
-  return { ...fresh, entries, own, stored, conflicts, unanswered };
+  return { ...stored, entries, conflicts, unsaved: draft.unsaved };
 }

@@ -210,9 +210,10 @@ test('the right value can follow a withdrawn one at the desk, though its test is
   const { rows } = await ok(feed.operator.get(`/orders/${order.id}/entry-sheet`));
   expect(rows).toMatchObject([
     { key: glucose.id, current: null, range: { low: '4' } },
+    { omitted: true },
     { name: 'Индекс', current: null, unit: '%' },
   ]);
-  const results = rows.map(({ key }) => ({ key, value: '6' }));
+  const results = rows.filter(({ omitted }) => !omitted).map(({ key }) => ({ key, value: '6' }));
   await ok(feed.operator.post(`/orders/${order.id}/results`, { results }));
   expect(await order.results()).toMatchObject([{ display: '6' }, { display: '6', unit: '%' }]);
 });

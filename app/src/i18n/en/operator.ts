@@ -115,6 +115,7 @@ export const operator = {
     filled: '{{filled}} of {{total}} filled in',
     published: 'Published',
     publishedAs: 'Published as {{value}}',
+    omitted: "The lab's system sent the test without this value",
     toWithdraw: 'To withdraw',
     noFlag: 'No flag',
     noRange: 'No range',

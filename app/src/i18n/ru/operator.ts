@@ -122,6 +122,7 @@ export const operator: Translation<typeof english> = {
     filled: 'Заполнено {{filled}} из {{total}}',
     published: 'Опубликовано',
     publishedAs: 'Опубликовано {{value}}',
+    omitted: 'Лаборатория прислала анализ без этого значения',
     toWithdraw: 'К отзыву',
     noFlag: 'Без отметки',
     noRange: 'Норма не задана',

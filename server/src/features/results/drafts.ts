@@ -1,7 +1,6 @@
-import { isDeepStrictEqual as isSame } from 'node:util';
-import type { InputOf } from '@lab/core/api/endpoint';
+import { isDeepStrictEqual } from 'node:util';
 import type * as api from '@lab/core/api/results-entry';
-import { isSpent, outcomeOf } from '@lab/core/rules/draft-entry';
+import { isBlank, isSameEntry, isSpent, outcomeOf } from '@lab/core/rules/draft-entry';
 import { latestByKey, type ResultRow } from '@lab/core/rules/result-row';
 import { displayOf } from '@lab/core/rules/value';
 import { ApiError } from '../../http/api-error';
@@ -12,16 +11,22 @@ import { lockOrder } from '../access/order-access';
 import { notPublishable } from './publish';
 import type { Ledger } from './read-ledger';
 
-/** Entries, and the version of the report that they were typed over. */
+/** What one operator typed in one row. */
 interface Typed {
+  entry: api.DraftEntry;
+  operatorId: string;
+  /** A row has one shared entry at most. Any other is kept for its author, to be asked about. */
+  shared: boolean;
+  /** The version of the draft that it came with. */
+  savedIn: number;
+  /** The version of the report that it was typed over. */
   reportVersion: number;
-  entries: api.DraftEntry[];
 }
 
-interface DraftRow extends Typed {
+interface DraftRow {
   orderId: string;
   version: number;
-  byOperator: (Typed & { operatorId: string })[];
+  entries: Typed[];
   savedAt: Date;
 }
 
@@ -35,62 +40,86 @@ function wasPublished(row: api.SheetRow, entry: api.DraftEntry, newer: ResultRow
   return newer.slice(0, -1).some(saysIt);
 }
 
-/**
- * The shared draft loses an entry once it, or another value, is published. Whoever typed the entry
- * keeps it in the second case, to be asked which stays.
- */
+/** An entry goes once it is published, and is no longer shared once another value is. */
+function afterPublishing(typed: Typed, row: api.SheetRow | undefined, { rows }: Ledger): Typed[] {
+  if (!row) return [];
+  const { entry, reportVersion } = typed;
+  const history = rows.filter(({ key }) => key === entry.key);
+  const newer = history.filter(({ version }) => version > reportVersion);
+  if (newer.length === 0) return [typed];
+  const typedOver = history.findLast(({ version }) => version <= reportVersion)?.value;
+  const isOver =
+    wasPublished(row, entry, newer) || isSpent(row, entry, typedOver && displayOf(typedOver));
+  return isOver ? [] : [{ ...typed, shared: typed.shared && row.replacedIn <= reportVersion }];
+}
+
+/** The draft as one operator sees it, brought up to date with what has been published. */
 export async function readDraft(
   db: Database,
   actor: Actor,
-  { heading, rows }: Ledger,
+  ledger: Ledger,
   sheetRows: api.SheetRow[],
 ): Promise<api.Draft> {
-  const draft = await db<DraftRow>('resultDrafts').where({ orderId: heading.orderId }).first();
-  if (!draft) return { version: 0, savedAt: null, entries: [], own: [] };
-  const sheet = latestByKey(sheetRows);
-
-  function leftOf(typed: Typed, goes: typeof wasPublished): api.DraftEntry[] {
-    const atSave = latestByKey(rows.filter(({ version }) => version <= typed.reportVersion));
-    const sinceSave = rows.filter(({ version }) => version > typed.reportVersion);
-    return typed.entries.filter((entry) => {
-      const [typedOver, row] = [atSave.get(entry.key)?.value, sheet.get(entry.key)];
-      const newer = sinceSave.filter(({ key }) => key === entry.key);
-      if (!row || goes(row, entry, newer)) return false;
-      return newer.length === 0 || !isSpent(row, entry, typedOver && displayOf(typedOver));
-    });
+  const { orderId } = ledger.heading;
+  const stored = await db<DraftRow>('resultDrafts').where({ orderId }).first();
+  if (!stored) return { version: 0, savedAt: null, entries: [], contested: [], changedIn: {} };
+  const { version } = stored;
+  const rows = latestByKey(sheetRows);
+  const left = stored.entries.flatMap((typed) =>
+    afterPublishing(typed, rows.get(typed.entry.key), ledger),
+  );
+  // Left in store, a published range or comment would look unpublished after the next correction.
+  if (!isDeepStrictEqual(left, stored.entries)) {
+    await db('resultDrafts').where({ orderId, version }).update('entries', JSON.stringify(left));
   }
-  const own = draft.byOperator.find(({ operatorId }) => operatorId === actor.id);
+
+  const shared = left.filter((typed) => typed.shared);
+  const own = left.filter((typed) => !typed.shared && typed.operatorId === actor.id);
+  const entries = latestByKey(shared.map(({ entry }) => entry));
   return {
-    version: draft.version,
-    savedAt: draft.savedAt.toISOString(),
-    entries: leftOf(draft, ({ replacedIn }) => replacedIn > draft.reportVersion),
-    own: own ? leftOf(own, wasPublished) : [],
+    version,
+    savedAt: stored.savedAt.toISOString(),
+    entries: [...entries.values()].filter((entry) => !isBlank(entry)),
+    contested: [...latestByKey(own.map(({ entry }) => entry)).values()].filter(
+      (entry) => !isSameEntry(entry, entries.get(entry.key)),
+    ),
+    changedIn: Object.fromEntries(shared.map(({ entry, savedIn }) => [entry.key, savedIn])),
   };
+}
+
+/** A new entry takes the place of its author's earlier one. A colleague's is set aside instead. */
+function afterTyping(typed: Typed, next: Typed | undefined): Typed[] {
+  if (!next || (typed.shared && !next.shared)) return [typed];
+  const isOver = typed.operatorId === next.operatorId || (typed.shared && isBlank(typed.entry));
+  return isOver ? [] : [{ ...typed, shared: false }];
 }
 
 export function saveDraft(
   { db, now }: DbAndClock,
   actor: Actor,
   orderId: string,
-  draft: InputOf<typeof api.saveDraft>['body'],
+  changes: api.DraftChanges,
 ): Promise<api.DraftReceipt> {
   return db.transaction(async (trx) => {
     const order = await lockOrder({ db: trx, now }, actor, orderId, 'save draft');
     if (!order.takenAt) throw notPublishable(order);
     const stored = await trx<DraftRow>('resultDrafts').where({ orderId }).first();
+    const [version, savedAt] = [changes.version + 1, now()];
+    const reportVersion = Math.min(changes.reportVersion ?? Infinity, order.reportVersion);
+    const stamp = { operatorId: actor.id, savedIn: version, reportVersion };
+    const added = new Map<string, Typed>();
+    for (const entry of changes.entries) added.set(entry.key, { ...stamp, entry, shared: true });
+    for (const entry of changes.contested) added.set(entry.key, { ...stamp, entry, shared: false });
+    const [before, latest] = [stored?.entries ?? [], [...added.values()]];
+
     // A repeat of a save whose answer was lost overwrites nothing.
-    if (stored && stored.version !== draft.version && !isSame(stored.entries, draft.entries)) {
+    const lastSaved = before.filter(({ savedIn }) => savedIn === stored?.version);
+    if (stored && stored.version !== changes.version && !isDeepStrictEqual(lastSaved, latest)) {
       throw new ApiError(409, 'draft_changed', 'Someone else has changed this draft');
     }
-    const [version, savedAt] = [(stored ?? draft).version + 1, now()];
-    const reportVersion = Math.min(draft.reportVersion ?? Infinity, order.reportVersion);
-    const entries = JSON.stringify(draft.entries);
-    const byOperator = JSON.stringify([
-      ...(stored?.byOperator ?? []).filter(({ operatorId }) => operatorId !== actor.id),
-      { operatorId: actor.id, reportVersion, entries: draft.own ?? [] },
-    ]);
+    const left = before.flatMap((typed) => afterTyping(typed, added.get(typed.entry.key)));
     await trx('resultDrafts')
-      .insert({ orderId, version, savedAt, entries, byOperator, reportVersion })
+      .insert({ orderId, version, savedAt, entries: JSON.stringify([...left, ...latest]) })
       .onConflict('orderId')
       .merge();
     return { version, savedAt: savedAt.toISOString() };

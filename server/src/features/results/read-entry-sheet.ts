@@ -2,7 +2,7 @@ import { isDeepStrictEqual } from 'node:util';
 import type { Report, ReportItem } from '@lab/core/api/results';
 import type { EntrySheet, SheetRow } from '@lab/core/api/results-entry';
 import { previousFinder } from '@lab/core/rules/result-history';
-import { inCatalogueOrder, latestByKey, type ResultRow } from '@lab/core/rules/result-row';
+import { inCatalogueOrder, latestByKey, slotsOf, type ResultRow } from '@lab/core/rules/result-row';
 import { isUnitOf } from '@lab/core/rules/unit';
 import type { DbAndClock } from '../../infra/deps';
 import type { Actor } from '../access/actor';
@@ -14,17 +14,24 @@ import { readLedger, type Ledger } from './read-ledger';
 import { toReports } from './read-report';
 import { readSheetAnalytes, sheetFingerprint } from './sheet-fingerprint';
 
-type Item = ReportItem & Pick<SheetRow, 'testId' | 'current' | 'notPerformed'>;
+type Item = ReportItem & Pick<SheetRow, 'testId' | 'current' | 'notPerformed' | 'omitted'>;
 
-/** The report's values, and those withdrawn from it, since the right one may follow. */
+/** The report's values, and those omitted or withdrawn from it, since one may yet be typed. */
 function itemsOf({ groups }: Report, { tests, rows }: Ledger): Item[] {
-  const blank = { current: null, notPerformed: null };
+  const blank = { current: null, notPerformed: null, omitted: false };
+  const ordered = [...slotsOf(tests).values()].map(({ test, ...slot }): Item => ({
+    ...test,
+    ...slot,
+    ...blank,
+    omitted: true,
+  }));
+  const everPublished = rows.map((row): Item => ({ ...row, ...blank }));
   const reported = groups.flatMap(({ testId, results, notPerformed, awaited }): Item[] => [
     ...results.map((current) => ({ ...current, ...blank, testId, current })),
     ...notPerformed.map((item) => ({ ...item, ...blank, testId, notPerformed: item })),
     ...awaited.map((item) => ({ ...item, ...blank, testId })),
   ]);
-  const items = latestByKey([...rows.map((row) => ({ ...row, ...blank })), ...reported]);
+  const items = latestByKey([...ordered, ...everPublished, ...reported]);
   return [...tests, { testId: null, analyteIds: [] }].flatMap(({ testId, analyteIds }) =>
     inCatalogueOrder(
       [...items.values()].filter((item) => item.testId === testId),
@@ -60,8 +67,10 @@ export async function readEntrySheet(
   ]);
 
   const [latest, replacements] = [latestByKey(ledger.rows), lastReplacements(ledger)];
-  const rows = items.map(({ key, analyteId, testId, name, nameEn, current, notPerformed }) => {
+  const rows = items.map((item) => {
+    const { key, analyteId, testId, current, notPerformed, omitted } = item;
     const analyte = analytes.get(analyteId);
+    const { name, nameEn } = (omitted && analyte) || item;
     const { unit = '', unitEn = null } = current ?? analyte ?? latest.get(key) ?? {};
     const ranges = analyte && isUnitOf(analyte, unit) ? analyte.ranges : null;
     return {
@@ -82,6 +91,7 @@ export async function readEntrySheet(
       current,
       ownRange: latest.get(key)?.ownRange ?? false,
       notPerformed,
+      omitted,
       replacedIn: replacements.get(key)?.version ?? 0,
     };
   });

@@ -1,10 +1,13 @@
-import type { InputOf } from '@lab/core/api/endpoint';
-import type { DraftEntry, DraftReceipt, EntrySheet, saveDraft } from '@lab/core/api/results-entry';
+import type {
+  DraftChanges,
+  DraftEntry,
+  DraftReceipt,
+  EntrySheet,
+} from '@lab/core/api/results-entry';
 import { changesIn } from '@lab/core/rules/draft-entry';
 import {
   beginSave,
   finishSave,
-  holdsUnsavedTyping,
   isSaved,
   mergeSheet,
   openDraft,
@@ -19,7 +22,7 @@ import { NO_REASONS, type Reasons } from '../revisions';
 const SAVE_AFTER_MS = 400;
 
 interface DraftServer {
-  save: (draft: InputOf<typeof saveDraft>['body']) => Promise<DraftReceipt>;
+  save: (changes: DraftChanges) => Promise<DraftReceipt>;
   reload: () => Promise<EntrySheet>;
 }
 
@@ -69,12 +72,7 @@ export function createDraftStore(sheet: EntrySheet, server: DraftServer): DraftS
     const { draft, sent } = beginSave(state.draft);
     state.draft = ref(draft);
     try {
-      const answer = await server.save({
-        version: draft.version,
-        reportVersion: draft.seen.version,
-        entries: [...sent.shared.values()],
-        own: [...sent.own.values()],
-      });
+      const answer = await server.save(sent);
       update(finishSave(state.draft, sent, answer));
       state.saveFailed = false;
     } catch (error) {
@@ -108,6 +106,6 @@ export function createDraftStore(sheet: EntrySheet, server: DraftServer): DraftS
     setReading: (key, { value, textValue, notPerformed, confirmed }) =>
       amend(key, { value, textValue, notPerformed, confirmed }),
     settle: (key, keep) => update(settleConflict(state.draft, key, keep)),
-    isAtRisk: () => holdsUnsavedTyping(state.draft) || Object.values(reasons()).some(Boolean),
+    isAtRisk: () => !isSaved(state.draft) || Object.values(reasons()).some(Boolean),
   };
 }

@@ -1,7 +1,7 @@
 import type { EntrySheet } from '@lab/core/api/results-entry';
-import { blocksReview, changesIn, outcomeOf } from '@lab/core/rules/draft-entry';
+import { blocksReview, changesIn, isAwaited, outcomeOf } from '@lab/core/rules/draft-entry';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
-import { useRef, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { View } from 'react-native';
 import { useFormat } from '../../../i18n/use-format';
@@ -33,7 +33,15 @@ export function EntryStep(props: Props): ReactNode {
   const { t } = useTranslation(['operator', 'results']);
   const format = useFormat();
   const { wide, table } = useDeskWidth();
-  const { order, rows } = sheet;
+  const { order } = sheet;
+  // A row that the lab omits is left out, but never taken from under the operator's hands.
+  const needless = sheet.rows.flatMap(({ key, omitted }) =>
+    omitted && !draft.entries.has(key) ? key : [],
+  );
+  const [needlessAtFirst] = useState(needless);
+  const rows = sheet.rows.filter(
+    ({ key }) => !(needless.includes(key) && needlessAtFirst.includes(key)),
+  );
   const { timezone } = order;
   const changes = changesIn(rows, draft.entries);
   const contested = rows.find(({ key }) => draft.conflicts.has(key));
@@ -51,11 +59,10 @@ export function EntryStep(props: Props): ReactNode {
     else if (changes.length > 0) onReview();
   }
 
-  const published = rows.filter((row) => row.current ?? row.notPerformed);
   const filled = rows.filter((row) =>
     ['value', 'not_performed'].includes(outcomeOf(row, draft.entries.get(row.key)).kind),
   ).length;
-  const isDone = published.length === rows.length && changes.length === 0;
+  const isDone = !rows.some(isAwaited) && changes.length === 0;
   const continuesTest = (place: number): boolean =>
     place > 0 && rows[place]?.testId === rows[place - 1]?.testId;
   const lines = rows.flatMap((row, place) => {

@@ -1,5 +1,11 @@
 import { publishResults, type EntrySheet } from '@lab/core/api/results-entry';
-import { asWithdrawal, revisionOf, toResultEntry, type Change } from '@lab/core/rules/draft-entry';
+import {
+  asWithdrawal,
+  isAwaited,
+  revisionOf,
+  toResultEntry,
+  type Change,
+} from '@lab/core/rules/draft-entry';
 import { revalidateLogic, useStore } from '@tanstack/react-form';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import Send from 'lucide-react-native/icons/send';
@@ -93,9 +99,7 @@ export function ReviewStep({ sheet, changes, outdated, store, onLeave }: Props):
 
   const isStale = outdated && !publish.isPending && !publish.isSuccess;
   const changed = new Set(changes.map(({ row }) => row));
-  const awaited = rows.filter(
-    (row) => !row.current && !row.notPerformed && !changed.has(row),
-  ).length;
+  const awaited = rows.filter((row) => isAwaited(row) && !changed.has(row)).length;
   const keys = table && (
     <Row wrap gap="xl">
       <KeyHint keys={['Esc']} label={t('keys.back')} />

@@ -40,6 +40,11 @@ export function NameCell({ row, outcome }: CellProps): ReactNode {
       <Text variant="label" color="muted" numberOfLines={3}>
         {[code && t('code', { code }), published].filter(Boolean).join(' · ')}
       </Text>
+      {row.omitted && (
+        <Text role="alert" variant="secondary" color="notice" strong>
+          {t('entry.omitted')}
+        </Text>
+      )}
     </>
   );
 }
