@@ -129,6 +129,24 @@ test("a code that is ours by chance, or against its LOINC, keeps the lab's name"
   ]);
 });
 
+test.each([
+  ['before', (messages) => messages],
+  ['after', (messages) => messages.toReversed()],
+])('urine glucose under the code of blood glucose stays apart, sent %s it', async (_, inOrder) => {
+  const urinalysis = await lab.add.test(lab.city, { specimen: 'Разовая порция мочи' });
+  const order = await feed.order([urinalysis, single]);
+  const inUrine = (status, value) =>
+    order.message([obx(glucose, value, { 3: `${glucose.code}^В моче`, 11: status })]);
+  const inBlood = oru(order.patient, [obr(order, single), as('F', '5')]);
+  for (const message of inOrder([inUrine('F', '0'), inBlood])) await feed.send(message);
+  await feed.send(inUrine('C', '14'));
+  expect(await order.results()).toMatchObject([
+    { name: 'В моче', analyteId: null, display: '14', flag: 'none' },
+    { analyteId: glucose.id, display: '5', flag: 'normal' },
+  ]);
+  expect(await feed.reasons()).toEqual([]);
+});
+
 test('an analyte that was not ordered is known by its code and unit', async () => {
   const order = await feed.order([single]);
   await feed.send(order.message([obx(urea, '2')]));

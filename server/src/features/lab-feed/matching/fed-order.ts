@@ -8,6 +8,7 @@ export interface FedTest {
   id: string;
   code: string;
   sensitive: boolean;
+  specimen: string | null;
   analyteIds: string[];
   hasResults: boolean;
 }
@@ -18,6 +19,8 @@ export interface KnownAnalyte {
   loinc: string | null;
   /** Each spelling of its unit. */
   units: string[];
+  /** Of each test that measures it. */
+  specimens: FedTest['specimen'][];
   ordered: boolean;
   /** Only sensitive tests measure it. */
   sensitive: boolean;
@@ -41,7 +44,8 @@ const find = preparedQuery<FedOrder>(
      coalesce((select locale from users where id = orders.user_id), 'ru') as locale,
      to_json(array(
        select json_build_object(
-         'id', id::text, 'code', code, 'sensitive', sensitive, 'analyteIds', analyte_ids::text[],
+         'id', id::text, 'code', code, 'sensitive', sensitive, 'specimen', specimen,
+         'analyteIds', analyte_ids::text[],
          'hasResults', exists (
            select from results where order_id = orders.id and test_id = tests.id))
        from order_lines join tests on tests.id = test_id
@@ -50,10 +54,10 @@ const find = preparedQuery<FedOrder>(
        select json_build_object(
          'id', id::text, 'code', code, 'loinc', loinc, 'ordered', id in (table ordered),
          'units', array_remove(unit_aliases || unit || unit_en, null),
-         'sensitive', (
-           select coalesce(bool_and(sensitive), false)
-           from test_analytes join tests on tests.id = test_id where analyte_id = analytes.id))
-       from analytes
+         'sensitive', coalesce(sensitive, false), 'specimens', coalesce(specimens, '{}'))
+       from analytes, lateral (
+         select bool_and(sensitive) as sensitive, array_agg(distinct specimen) as specimens
+         from test_analytes join tests on tests.id = test_id where analyte_id = analytes.id) measuring
        where id = any (array(table ordered)) or code = any (:codes) or loinc = any (:codes)
      )) as analytes,
      coalesce(

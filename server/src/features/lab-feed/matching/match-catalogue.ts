@@ -27,14 +27,22 @@ export const loincOf = ({ codes }: Coded): string | undefined =>
 const hasCode = ({ codes }: Coded, ours: { code: string }): boolean =>
   codes.some(({ code }) => code === ours.code);
 
+const mayBeBlood = (specimen: string | null): boolean =>
+  !specimen || /кров|сыворот|плазм|blood|serum|plasma/i.test(specimen);
+
+/** Analysers of urine and other fluids use the codes of blood: GLU, WBC, RBC. */
+const fitsSpecimen = ({ specimens }: KnownAnalyte, under: FedTest | undefined): boolean =>
+  !under || mayBeBlood(under.specimen) || !specimens.every(mayBeBlood);
+
 function analyteOf(
   coded: Coded & { unit?: string },
   analytes: KnownAnalyte[],
+  under?: FedTest,
 ): KnownAnalyte | undefined {
   const { name, unit = '' } = coded;
   const loinc = loincOf(coded);
   const byLoinc = analytes.filter((analyte) => analyte.loinc === loinc);
-  const byCode = analytes.filter((analyte) => hasCode(coded, analyte));
+  const byCode = analytes.filter((each) => hasCode(coded, each) && fitsSpecimen(each, under));
   const agreeing = byCode.filter((analyte) => !loinc || !analyte.loinc || analyte.loinc === loinc);
   // Its code names one of ours and its LOINC another.
   if (byLoinc.length > 0 && byCode.length > 0 && agreeing.length === 0) return undefined;
@@ -117,7 +125,7 @@ export function matchCatalogue(requests: Request[], order: FedOrder): MatchedReq
     const isTelling = own?.sensitive || sensitive.size > 0;
     const test = isTelling && !own?.sensitive ? undefined : own;
     const rows = given.map((row) => {
-      const analyte = analyteOf(row, analytes);
+      const analyte = analyteOf(row, analytes, own);
       const under =
         testMeasuring(analyte, own, tests) ?? (sensitive.has(row) ? test : (named ?? test));
       const takesNotes = !isTelling || !under || under.sensitive;

@@ -13,8 +13,12 @@ export interface PlacedRow extends MatchedRow {
 type Spot = Omit<Place, 'key'>;
 type Entry = MatchedRow & { request: Request; spot: Spot };
 
-const isSameCode = (a: Spot, b: Spot): boolean =>
-  a.analyteId && b.analyteId ? a.analyteId === b.analyteId : a.code === b.code;
+function isSameCode(a: Spot, b: Spot): boolean {
+  if (a.analyteId && b.analyteId) return a.analyteId === b.analyteId;
+  // One code may be our analyte under one test, and something else under another.
+  const isNamesake = a.analyteId !== b.analyteId && a.testId && b.testId && a.testId !== b.testId;
+  return a.code === b.code && !isNamesake;
+}
 
 const isSameSpot = (a: Spot, b: Spot): boolean =>
   isSameCode(a, b) && a.subId === b.subId && a.filler === b.filler && a.service === b.service;
