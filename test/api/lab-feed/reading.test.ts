@@ -75,9 +75,15 @@ test.each([
   ['ST', 'a\\F\\b\\S\\c\\T\\d\\E\\.br\\E\\', 'text', 'a|b^c&d\\.br\\'],
   ['ST', '10^5 & \\XD0B0\\', 'text', '10^5 & а'],
   ['ST', 'MSH', 'text', 'MSH'],
+  ['ST', '> 2000,0', 'number', '>2000.0'],
+  ['ST', '5,9,1', 'text', '5,9,1'],
 ])('%s %s is the %s %s', (type, sent, kind, display) => {
   const { value, showable } = rowIn(withRow(sent, { 2: type }));
   expect([value.kind, displayOf(value), showable]).toEqual([kind, display, true]);
+});
+
+test('a string of digits with no unit stays text', () => {
+  expect(rowIn(withRow('16,18', { 2: 'ST', 6: '' })).value.text).toBe('16,18');
 });
 
 test.each([
@@ -96,6 +102,11 @@ test.each([
   ['-3--1', '-3', '-1'],
   ['<= 5 ммоль/л', null, '5'],
   ['≥60', '60', null],
+  ['(3.9-6.1)', '3.9', '6.1'],
+  ['от 3,9 до 6,1', '3.9', '6.1'],
+  ['До 5', null, '5'],
+  ['более 60', '60', null],
+  ['до 5 лет', null, null],
   ['<90 мг/дл', null, null],
   ['<5 у некурящих', null, null],
   ['9-3', null, null],
@@ -134,6 +145,7 @@ test.each([
   ['OBX-5 of GLU', withRow('5,9,1')],
   ['too large', withRow('1e16')],
   ['Line 5: not a whole segment', withRow('not\ndetected', { 2: 'TX' })],
+  ['without ADD or DSC', `${withRow('1')}\rADD|5`],
   ['OBX has no OBR', oru({}, [obx(GLUCOSE, '1')])],
   ['OBR-7', oru({}, [obr({}, {}, { 7: '20270230' })])],
   ['1000 OBX', oru({}, [obr({}, {}), ...Array(1001).fill(obx(GLUCOSE, '1'))])],

@@ -55,6 +55,25 @@ test("the lab's range and marks are shown, and ours never judges another unit", 
   expect(shownFlag(results[1])).toBe('abnormal');
 });
 
+test.each(['*', '↑', 'abn'])('a value marked %s is not styled as normal', async (mark) => {
+  const order = await feed.order([single]);
+  await feed.send(order.message([obx(glucose, '5', { 8: mark })]));
+  expect((await order.results()).map(shownFlag)).toEqual(['abnormal']);
+});
+
+test('a text sent line by line is one value, and a shorter correction replaces it all', async () => {
+  const order = await feed.order([single]);
+  const line = (text, status = 'F') =>
+    obx({ code: 'DX^Заключение' }, text, { 2: 'TX', 11: status });
+  await feed.send(order.message([line('Эпителий.'), line(''), line('Атипия.')]));
+  expect(await order.shown()).toEqual(['Эпителий.\n\nАтипия.']);
+  expect((await order.read()).status).toBe('completed');
+  await feed.send(order.message([line('Эпителий.'), line('Атипии нет.', 'C')]));
+  expect(await order.shown()).toEqual(['Эпителий.\nАтипии нет.']);
+  await feed.send(order.message([line('', 'W')]));
+  expect([await order.shown(), await feed.reasons()]).toEqual([[], []]);
+});
+
 test('a cancelled OBR marks its whole test not performed; an empty final one closes nothing', async () => {
   const order = await feed.order([panel]);
   await feed.send(order.message([]));

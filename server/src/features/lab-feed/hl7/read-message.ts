@@ -57,10 +57,13 @@ export function readSegments(bytes: Buffer, fallback: Charset): Segment[] {
     const [name, , type, , , value = ''] = line.split(text.charAt(3), 6);
     checkLength(line.length - (name === 'OBX' && type === 'ED' ? value.length : 0));
     const segment = read(line);
+    const isContinued = ['ADD', 'DSC'].includes(segment.name);
     // Skipping either would cut a value short.
-    if (!/^[A-Z][A-Z\d]{2}$/.test(segment.name) || ['ADD', 'DSC'].includes(segment.name)) {
-      const cause = 'not a whole segment. Escape line breaks inside a field';
-      throw new Unreadable('broken_segment', cause, index + 1);
+    if (isContinued || !/^[A-Z][A-Z\d]{2}$/.test(segment.name)) {
+      const advice = isContinued
+        ? 'Send it without ADD or DSC'
+        : 'Escape line breaks inside a field';
+      throw new Unreadable('broken_segment', `not a whole segment. ${advice}`, index + 1);
     }
     return segment;
   });

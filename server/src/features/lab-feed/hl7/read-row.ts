@@ -6,8 +6,8 @@ import type { Coded, Row } from './message';
 import type { Segment } from './segment';
 
 const NUMBER = String.raw`([+\-−]?\d*[.,]?\d+(?:e[+-]?\d+)?)`;
-const BETWEEN = new RegExp(String.raw`^${NUMBER}\s*(?:[-–—]|to)\s*${NUMBER}(.*)$`, 'i');
-const ONE_SIDED = new RegExp(String.raw`^([<>]=?|[≤≥])\s*${NUMBER}(.*)$`, 'i');
+const BETWEEN = new RegExp(String.raw`^(?:от )?${NUMBER}\s*(?:[-–—]|to|до)\s*${NUMBER}(.*)$`, 'i');
+const ONE_SIDED = new RegExp(String.raw`^([<>]=?|[≤≥]|до|менее|от|более)\s*${NUMBER}(.*)$`, 'i');
 const LONGEST_PLAIN_RANGE = 100;
 const NO_BOUNDS = { low: null, high: null };
 
@@ -21,10 +21,12 @@ export function readCoded(segment: Segment, field: number): Coded {
 /** Prose, a titre, a condition or another unit gives no bounds, and so no flag. */
 function boundsOf(text: string, units: string[]): Bounds {
   if (text.length > LONGEST_PLAIN_RANGE) return NO_BOUNDS;
-  const [, first = '', last = '', rest = ''] = BETWEEN.exec(text) ?? ONE_SIDED.exec(text) ?? [];
+  const bare = text.replace(/^\((.*)\)$/, '$1');
+  const [, first = '', last = '', rest = ''] = BETWEEN.exec(bare) ?? ONE_SIDED.exec(bare) ?? [];
   const spellings = ['', ...units, ...units.map((unit) => unit.replace(/[[\]]/g, ''))];
   if (!spellings.some((unit) => isSameUnit(unit, rest))) return NO_BOUNDS;
-  const [low = null, high = null] = (/[>≥]/.test(first) ? [last] : [first, last]).map(parseBound);
+  const ends = /[>≥]|от|более/i.test(first) ? [last] : [first, last];
+  const [low = null, high = null] = ends.map(parseBound);
   return isInverted({ low, high }) ? NO_BOUNDS : { low, high };
 }
 
@@ -71,7 +73,12 @@ function readValue(obx: Segment, type: string): Reading {
       const texts = obx.repetitions(5).map((at) => at[1] || at[8] || at[0] || at[4] || at[3]);
       return asText(texts.join('\n').trim());
     }
-    case 'ST':
+    case 'ST': {
+      // NM has no comparator, so many systems send `>2000`, or every measurement, as a string.
+      const value = parseValue(obx.text(5));
+      const isMeasured = value.kind === 'number' && obx.text(6);
+      return isMeasured ? { value, showable: true } : asText(obx.text(5));
+    }
     case 'TX':
     case 'FT':
     case 'DT':

@@ -1,4 +1,5 @@
 import { isSameUnit } from '@lab/core/rules/unit';
+import { joinLines } from '../hl7/join-lines';
 import { blankRow, type Coded, type Request, type Row } from '../hl7/message';
 import type { FedOrder, FedTest, KnownAnalyte } from './fed-order';
 
@@ -86,7 +87,7 @@ function testMeasuring(
 /** A cancelled OBR with no OBX speaks for each value of its test. */
 function rowsOf(request: Request, test: FedTest | undefined, { analytes }: FedOrder): Row[] {
   const { rows, status, notes } = request;
-  if (rows.length > 0 || status !== 'X') return rows;
+  if (rows.length > 0 || status !== 'X') return joinLines(rows);
   const measured = analytes
     .filter(({ id }) => test?.analyteIds.includes(id))
     .map(({ code }) => ({ code, name: '', codes: [{ code, system: 'L' }] }));
