@@ -7,9 +7,11 @@ export interface Arrival {
   sentAt: Date | null;
 }
 
-/** Those columns, of `lab_messages message`. The cast inside `min` keeps it off the primary key. */
-export const ARRIVAL = `message.id::float8, coalesce(
-  (select min(id::float8) from lab_messages where content_digest = message.content_digest),
-  message.id) as first_id, least(
-  (select min(sent_at) from lab_messages where content_digest = message.content_digest),
-  message.sent_at) as sent_at`;
+/** Those columns, of `withCopies`. */
+export const ARRIVAL = `message.id::float8, least(copies.id, message.id)::float8 as first_id,
+  least(copies.sent_at, message.sent_at) as sent_at`;
+
+/** Rows of lab_messages as `message`, each beside what is known of its stored copies. */
+export const withCopies = (messages = 'lab_messages'): string => `${messages} message, lateral (
+  select min(id) as id, min(sent_at) as sent_at from lab_messages
+  where content_digest = message.content_digest) copies`;

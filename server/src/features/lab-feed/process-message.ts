@@ -1,7 +1,7 @@
 import { preparedQuery } from '../../infra/database';
 import type { Deps } from '../../infra/deps';
 import { applyPart } from './apply-part';
-import { ARRIVAL, type Arrival } from './arrival';
+import { ARRIVAL, withCopies, type Arrival } from './arrival';
 import type { Charset } from './hl7/charset';
 import type { Part } from './hl7/message';
 import { readMessage } from './hl7/read-message';
@@ -61,7 +61,7 @@ const listPending = preparedQuery<{ id: string }>(
 
 const readPending = preparedQuery<Stored>(
   `select ${ARRIVAL}, bytes, charset, received_at
-   from lab_messages message where id = :id and state = 'pending'`,
+   from ${withCopies()} where message.id = :id and state = 'pending'`,
 );
 
 /** Applies what a crash or an error left stored, oldest first: all, or those that share `refs`. */

@@ -1,6 +1,6 @@
 import { preparedQuery } from '../../infra/database';
 import type { Deps } from '../../infra/deps';
-import { ARRIVAL, type Arrival } from './arrival';
+import { ARRIVAL, withCopies, type Arrival } from './arrival';
 import { digestOf } from './digest';
 import { acknowledge, asBatch } from './hl7/acknowledge';
 import type { Charset } from './hl7/charset';
@@ -21,11 +21,13 @@ export interface Receipt {
 
 // A message that is stored byte for byte already gives no row.
 const store = preparedQuery<Arrival>(
-  `insert into lab_messages as message
-     (received_at, sent_at, source, bytes, charset, digest, content_digest, refs, state)
-   values (:at, :sentAt, :source, :bytes, :charset, :digest, :contentDigest, :refs, :state)
-   on conflict (digest) do nothing
-   returning ${ARRIVAL}`,
+  `with stored as (
+     insert into lab_messages
+       (received_at, sent_at, source, bytes, charset, digest, content_digest, refs, state)
+     values (:at, :sentAt, :source, :bytes, :charset, :digest, :contentDigest, :refs, :state)
+     on conflict (digest) do nothing
+     returning id, sent_at, content_digest)
+   select ${ARRIVAL} from ${withCopies('stored')}`,
 );
 
 async function refuse(deps: Deps, bytes: Buffer, source: string, error: unknown): Promise<Receipt> {

@@ -26,7 +26,7 @@ export interface Row extends Coded {
   flags: string[];
   status: string;
   observedAt: string;
-  analysedAt: string;
+  analysedMs: number | null;
   method: string;
   notes: string[];
 }
@@ -34,10 +34,10 @@ export interface Row extends Coded {
 /** A row for what an OBR says with no OBX. */
 export const blankRow = ({ code, name, codes }: Coded, status: string): Row => ({
   ...{ code, name, codes, status, position: 0, type: '', subId: '', value: null, showable: true },
-  ...{ unit: '', range: null, flags: [], observedAt: '', analysedAt: '', method: '', notes: [] },
+  ...{ unit: '', range: null, flags: [], observedAt: '', analysedMs: null, method: '', notes: [] },
 });
 
-/** An OBR with its ORC. Times are as sent. */
+/** An OBR with its ORC. Times in text are as sent. */
 export interface Request extends Coded {
   /** OBR-2, then ORC-2. */
   placers: string[];
@@ -45,6 +45,7 @@ export interface Request extends Coded {
   status: string;
   sampledAt: string;
   reportedAt: string;
+  reportedMs: number | null;
   /** The lab added this test because of another's result. */
   reflex: boolean;
   parent: { filler: string; code: string; subId: string; text: string };

@@ -3,7 +3,7 @@ import { CHARSET_NAMES, charsetNamed, decode, type Charset } from './charset';
 import type { LabPatient, Part, Request, Row } from './message';
 import { nameIsolates } from './name-isolates';
 import { joinSubId, readCoded, readRow } from './read-row';
-import { readTime } from './read-time';
+import { readTime, stampMs } from './read-time';
 import { releasesValue } from './row-status';
 import { segmentReader, type Segment } from './segment';
 import { overLimit, Unreadable } from './unreadable';
@@ -93,6 +93,7 @@ function readRequest(obr: Segment, orc: Segment | undefined, line: number): Requ
     status: obr.get(25).toUpperCase(),
     sampledAt,
     reportedAt: obr.get(22),
+    reportedMs: stampMs(obr.get(22)),
     reflex: obr.get(11) === 'G' || !!parent.code,
     parent,
     notes: [],

@@ -3,6 +3,7 @@ import { isSameUnit } from '@lab/core/rules/unit';
 import { parseBound, parseValue } from '@lab/core/rules/value';
 import { digestOf } from '../digest';
 import type { Coded, Row } from './message';
+import { stampMs } from './read-time';
 import type { Segment } from './segment';
 
 const NUMBER = String.raw`([+\-−]?\d*[.,]?\d+(?:e[+-]?\d+)?)`;
@@ -117,7 +118,7 @@ export function readRow(obx: Segment, position: number): Row & Reading {
     flags: obx.repetitions(8).flatMap(([flag]) => (flag ? flag.toUpperCase() : [])),
     status: obx.get(11).toUpperCase(),
     observedAt: obx.get(14),
-    analysedAt: obx.get(19),
+    analysedMs: stampMs(obx.get(19)),
     method: obx.get(17, 2),
     notes: [],
   };

@@ -12,3 +12,6 @@ export function readTime(stamp: string, timezone: string): DateTime<true> | unde
   const time = DateTime.fromObject({ year, month, day, hour, minute, second }, { zone });
   return time.isValid ? time : undefined;
 }
+
+/** Good only for comparing one sender's stamps, since their zone may be unknown. */
+export const stampMs = (stamp: string): number | null => readTime(stamp, 'utc')?.toMillis() ?? null;

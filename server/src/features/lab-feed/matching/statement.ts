@@ -3,7 +3,6 @@ import { displayOf } from '@lab/core/rules/value';
 import type { Arrival } from '../arrival';
 import { digestOf } from '../digest';
 import type { Request, Row } from '../hl7/message';
-import { readTime } from '../hl7/read-time';
 import { intentOf } from '../hl7/row-status';
 import type { Statement } from './memory';
 
@@ -20,9 +19,8 @@ export function statementDigest(row: Row, { reportedAt }: Request): string {
 
 /** OBR-22, OBX-19 and MSH-7, the most telling first. A withdrawal comes from no analysis. */
 export function timesOf(row: Row, request: Request, { sentAt }: Arrival): Statement['times'] {
-  const stamps = [request.reportedAt, intentOf(row) === 'withdrawal' ? '' : row.analysedAt];
-  const times = [...stamps.map((stamp) => readTime(stamp, 'utc')), sentAt];
-  return times.map((time) => time?.valueOf() ?? null);
+  const analysedMs = intentOf(row) === 'withdrawal' ? null : row.analysedMs;
+  return [request.reportedMs, analysedMs, sentAt?.getTime() ?? null];
 }
 
 /** A statement, or a row that waits. */

@@ -2,7 +2,7 @@ import { preparedQuery } from '../../../infra/database';
 import type { InTransaction } from '../../../infra/deps';
 import type { Actor } from '../../access/actor';
 import { applyPart } from '../apply-part';
-import { ARRIVAL, type Arrival } from '../arrival';
+import { ARRIVAL, withCopies, type Arrival } from '../arrival';
 import { digestOf } from '../digest';
 import type { Charset } from '../hl7/charset';
 import type { Part, Request } from '../hl7/message';
@@ -12,8 +12,8 @@ import { numbersOf, referencesOf } from '../matching/find-orders';
 import { closeWaiting, type WaitingRow } from './visible-waiting';
 
 const findLater = preparedQuery<Arrival & { bytes: Buffer; charset: Charset }>(
-  `select ${ARRIVAL}, bytes, charset from lab_messages message
-   where refs && :refs and id > :messageId and state = 'done' order by 1`,
+  `select ${ARRIVAL}, bytes, charset from ${withCopies()}
+   where refs && :refs and message.id > :messageId and state = 'done' order by 1`,
 );
 
 type Item = WaitingRow & { part: Part };

@@ -9,13 +9,13 @@ import { lockOrder } from '../../access/order-access';
 import { patientOf } from '../../orders/order-row';
 import { notPublishable } from '../../results/publish';
 import { applyPart } from '../apply-part';
-import { ARRIVAL, type Arrival } from '../arrival';
+import { ARRIVAL, withCopies, type Arrival } from '../arrival';
 import { noteAssignment } from '../matching/find-orders';
 import { applyLaterWord } from './apply-later-word';
 import { closeWaiting, openWaiting } from './visible-waiting';
 
 const findArrival = preparedQuery<Arrival>(
-  `select ${ARRIVAL} from lab_messages message where id = :id`,
+  `select ${ARRIVAL} from ${withCopies()} where message.id = :id`,
 );
 
 /** Publishes a waiting item on its own order, or on the one that the operator names. */
