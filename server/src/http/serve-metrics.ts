@@ -2,6 +2,7 @@ import type { AddressInfo } from 'node:net';
 import Fastify from 'fastify';
 import { collectDefaultMetrics } from 'prom-client';
 import type { Deps } from '../infra/deps';
+import { hangUpOnClose } from './hang-up-on-close';
 
 interface MetricsServer {
   port?: number;
@@ -13,6 +14,7 @@ export async function serveMetrics({ settings, metrics }: Deps): Promise<Metrics
   if (settings.METRICS_PORT === undefined) return { stop: () => Promise.resolve() };
   collectDefaultMetrics({ register: metrics });
   const app = Fastify();
+  hangUpOnClose(app);
   app.get('/metrics', async (_request, reply) =>
     reply.type(metrics.contentType).send(await metrics.metrics()),
   );

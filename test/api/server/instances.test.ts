@@ -5,7 +5,7 @@ import { createImportCache } from '@lab/server/infra/import-cache';
 import { eventually } from '../../support/eventually';
 import { useLab } from '../../support/lab';
 
-const lab = useLab();
+const lab = useLab({ settings: { METRICS_PORT: '0' } });
 
 test('a stopping server answers what is under way, and then waits for no kept connection', async () => {
   const [server, patient] = [await lab.startInstance(), await lab.patient()];
@@ -22,6 +22,18 @@ test('a stopping server answers what is under way, and then waits for no kept co
     await eventually(() => expect(lab.guest.at(server).get('/health')).rejects.toThrow());
   });
   expect((await answer).status).toBe(200);
+  await eventually(() => expect(stopped).toHaveBeenCalled());
+});
+
+test.each(['port', 'metricsPort'])('half-sent headers on %s do not hold a stop', async (port) => {
+  const server = await lab.startInstance();
+  const [fresh, used] = [1, 2].map(() => connect(server[port], '127.0.0.1').on('error', jest.fn()));
+  const headers = 'GET /none HTTP/1.1\r\nHost: lab\r\n';
+  await new Promise((written) => fresh.resume().write(headers, written));
+  used.write(`${headers}\r\n${headers}`);
+  await once(used, 'data');
+  const stopped = jest.fn();
+  void server.stop().then(stopped);
   await eventually(() => expect(stopped).toHaveBeenCalled());
 });
 
