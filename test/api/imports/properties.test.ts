@@ -12,6 +12,8 @@ const words = fc
   .string({ unit: fc.constantFrom(...'Яёz 07",;\n\t=+-@\\?{}µ💉'), minLength: 1, maxLength: 8 })
   .map((typed) => typed.trim() || 'NULL');
 const text = words.map((typed) => [typed, ` ${typed}\u00a0`]);
+const noDash = text.filter(([clean]) => clean !== '-');
+const textOrDash = fc.oneof(fixed('', '-'), noDash, noDash);
 const list = fc.array(words, { maxLength: 3 }).map((items) => [items.join('|'), items.join(' | ')]);
 const flag = fc.constantFrom(
   ['true', 'Да', '1', { value: true }],
@@ -65,7 +67,7 @@ const network = fc.record({
   analytes: table('code', ['+A', '02', 'B'], {
     test: fc.constantFrom(...TESTS.map((code) => [code])),
     name: text,
-    unit: maybe(text),
+    unit: textOrDash,
     answers: list,
   }),
   ranges: table('age_min_years', ['0', '0.083', '0.5', '18'], {
@@ -74,7 +76,7 @@ const network = fc.record({
     age_max_years: number(18, 120),
     low: maybe(number(-2000, 0, 1)),
     high: maybe(number(0, 2000, 4)),
-    condition: maybe(text),
+    condition: textOrDash,
   }),
   prices: table('test', TESTS, {
     city: fc.constantFrom(['01'], ['msk']),

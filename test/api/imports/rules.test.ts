@@ -186,14 +186,39 @@ test.each([
 });
 
 test.each([
-  ['answers_en', 'analytes', 'answers\n3010,HBSAG,HBsAg,,обнаружен|не обнаружен', '|detected'],
-  ['expected_text_en', 'analytes', 'expected_text\n3010,HBSAG,HBsAg,,обнаружен', ',not detected,'],
+  ['answers_en', 'analytes', 'answers\n3010,HBSAG,HBsAg,,есть|нет', '|detected'],
+  ['expected_text_en', 'analytes', 'expected_text\n3010,HBSAG,HBsAg,,есть', ',not detected,'],
   ['condition_en', 'ranges', 'condition\nHGB,f,18,50,110,140,после родов', 'pregnancy'],
 ])('%s does not outlive what it restates', async (column, kind, rest, stale) => {
   expect(await files.export(kind)).toContain(stale);
   const { notes } = await files.import(kind, `${HEADERS[kind]},${rest}`, { replace: true });
   expect(notes[0]).toContain(`Cleared ${column} for line 2`);
   expect(await files.export(kind)).not.toContain(stale);
+});
+
+test.each([
+  ['analytes', 'answers\n3010,HBSAG,HBsAg,,обнаружен|не обнаружен', ',detected|not detected'],
+  ['analytes', 'answers\n3010,HBSAG,HBsAg,,следы|обнаружен', ',следы|detected'],
+  ['analytes', 'expected_text\n3010,HBSAG,HBsAg,,обнаружен', ',обнаружен,detected,'],
+  ['ranges', 'condition\nHGB,f,16,55,110,140,беременность', ',беременность,pregnancy'],
+])('%s: a text that stays keeps its twin: %j', async (kind, rest, kept) => {
+  await files.import(kind, `${HEADERS[kind]},${rest}`, { replace: true });
+  expect(await files.export(kind)).toContain(kept);
+});
+
+test('without their conditions, bands for the same people are never paired by a guess', async () => {
+  const rows = 'GLU,f,18,50,4,6,\nGLU,f,18,50,3,5,беременность';
+  await files.import('ranges', `${HEADERS.ranges},condition\n${rows}`, { replace: true });
+  const same = await load('ranges', 'GLU,f,18,50,3,5\nGLU,f,18,50,4,6');
+  expect(same).toMatchObject(counts(0, 0, 0, 2));
+  const changed = load('ranges', 'GLU,f,18,50,3,5.1\nGLU,f,18,50,4,6.1');
+  await expect(changed).rejects.toThrow('no condition tells them apart');
+});
+
+test('a dash is no condition and no unit', async () => {
+  const band = `${HEADERS.ranges},condition\nGLU,any,18,120,4.0,6.0,—`;
+  expect(await files.import('ranges', band)).toMatchObject(counts(0, 0, 0, 1));
+  expect(await load('analytes', '3010,HBSAG,HBsAg,-')).toMatchObject(counts(0, 0, 0, 1));
 });
 
 test('new tests are marked sensitive by name and listed, unless the file says', async () => {

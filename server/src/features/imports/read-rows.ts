@@ -49,8 +49,9 @@ function readCell<Row>(
     return column.empty;
   }
   const isDash = text.length === 1 && withPlainDashes(text) === '-';
-  if (isDash && !column.required && column.cell.holds === 'number') return column.empty;
-  if (type === 'date' && column.cell.holds !== 'date') {
+  const { holds, dashIsEmpty = holds === 'number' } = column.cell;
+  if (isDash && dashIsEmpty && !column.required) return column.empty;
+  if (type === 'date' && holds !== 'date') {
     refuse(text, 'is a date cell; format the column as text, and type the value again');
   }
   if (text.startsWith('#') && FORMULA_ERROR.test(text)) {

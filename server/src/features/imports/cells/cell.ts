@@ -13,6 +13,8 @@ export interface Cell<Value> {
   write(value: Value, context: CellContext): string;
   /** Spreadsheets, and the people who fill them, treat these apart from text. */
   holds?: 'code' | 'date' | 'number';
+  /** A lone dash stands for an empty cell, as it does among numbers. */
+  dashIsEmpty?: boolean;
 }
 
 /** Its message says what is wrong with a cell and how to mend it. */

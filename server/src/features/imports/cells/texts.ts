@@ -19,6 +19,9 @@ export const text: Cell<string> = {
   write: (value) => value,
 };
 
+/** For a text whose mere presence changes how a value is judged. */
+export const textOrDash: Cell<string> = { ...text, dashIsEmpty: true };
+
 /** The first spelling of each value is the one that an export writes. */
 function oneOf<Value>(spellings: [Value, ...string[]][], advice: string): Cell<Value> {
   const values = new Map(

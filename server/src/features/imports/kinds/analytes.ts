@@ -3,11 +3,11 @@ import { isUnitOf } from '@lab/core/rules/unit';
 import type { Database, Transaction } from '../../../infra/database';
 import { listOf, quoted } from '../cells/cell';
 import { code, codeOf, ucum } from '../cells/codes';
-import { text } from '../cells/texts';
+import { text, textOrDash } from '../cells/texts';
 import { listColumns, optional, required, restating, type RowOf } from '../columns';
 import { describePlace, type Findings } from '../findings';
 import type { FileRow } from '../read-rows';
-import { wrongTwins } from './answer-twins';
+import { withKeptTwins, wrongTwins } from './answer-twins';
 import type { Kind } from './kind';
 import { refuseMangledCodes } from './mangled-codes';
 import { byCode, countOutcomes, distinctRows, merge, rowsToSave } from './merge';
@@ -18,7 +18,7 @@ const ownColumns = {
   code: required('code', code),
   name: required('name', text),
   nameEn: optional('name_en', text),
-  unit: optional('unit', text, ''),
+  unit: optional('unit', textOrDash, ''),
   unitEn: optional('unit_en', text),
   unitAliases: optional('unit_aliases', listOf(text), []),
   ucum: optional('ucum', ucum),
@@ -130,7 +130,8 @@ export const analytes: Kind<Link> = {
       const before = storedAnalytes.get(given.row.code);
       const cause = before && wrongUnit(given.row, before, ranged.has(before.code));
       if (cause) findings.wrong(given, 'unit', cause);
-      return merge<Analyte>({ columns: ownColumns, context, findings }, given, before);
+      const twinned = before ? withKeptTwins(given, before, findings) : given;
+      return merge<Analyte>({ columns: ownColumns, context, findings }, twinned, before);
     });
     for (const analyte of merged) {
       const cause = wrongTwins(analyte.row, analyte.before);

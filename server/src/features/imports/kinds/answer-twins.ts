@@ -1,6 +1,8 @@
 // English twins are paired with answers by position, so a slip turns an answer into its opposite.
 import { answerInEnglish, type KnownAnswers } from '../../results/answer-in-english';
 import { quoted } from '../cells/cell';
+import { describePlace, type Findings } from '../findings';
+import type { FileRow } from '../read-rows';
 
 const originalsOf = ({ answers, expectedText }: KnownAnswers): string[] =>
   expectedText ? [...answers, expectedText] : answers;
@@ -40,4 +42,27 @@ function twinLeftBehind(known: KnownAnswers, before: KnownAnswers): string | und
 export function wrongTwins(known: KnownAnswers, before = known): string | undefined {
   const cause = unevenLists(known) ?? twoExpected(known) ?? twinLeftBehind(known, before);
   return cause && `${cause}; give a twin for each answer, in the same order`;
+}
+
+/** Where a file lacks an English column, each stored text keeps its twin, wherever it now stands. */
+export function withKeptTwins<Row extends Partial<KnownAnswers>>(
+  given: FileRow<Row>,
+  before: KnownAnswers,
+  findings: Findings,
+): FileRow<Row> {
+  const { expectedText, answers = [], answersEn } = given.row;
+  const kept: Partial<KnownAnswers> = {};
+  const ofExpected = expectedText && answerInEnglish(expectedText, before);
+  if (ofExpected && expectedText !== before.expectedText) kept.expectedTextEn = ofExpected;
+
+  const twins = answers.map((answer) => answerInEnglish(answer, before));
+  if (!answersEn && before.answersEn.length > 0 && twins.some(Boolean)) {
+    kept.answersEn = answers.map((answer, place) => twins[place] ?? answer);
+    for (const answer of answers.filter((_, place) => !twins[place])) {
+      findings.notes.push(
+        `The new answer ${quoted(answer)} on ${describePlace(given)} reads the same in English. Add answers_en to translate it.`,
+      );
+    }
+  }
+  return { ...given, row: { ...kept, ...given.row } };
 }

@@ -4,7 +4,7 @@ import { bandsTie } from '@lab/core/rules/range-choice';
 import type { Database } from '../../../infra/database';
 import { codeOf } from '../cells/codes';
 import { bound, years } from '../cells/numbers';
-import { sex, text } from '../cells/texts';
+import { sex, text, textOrDash } from '../cells/texts';
 import { optional, required, restating, type RowOf } from '../columns';
 import { describePlace, type Findings } from '../findings';
 import type { FileRow } from '../read-rows';
@@ -18,7 +18,7 @@ const columns = {
   ageMaxYears: required('age_max_years', years),
   low: optional('low', bound),
   high: optional('high', bound),
-  condition: optional('condition', text),
+  condition: optional('condition', textOrDash),
   conditionEn: restating('condition', optional('condition_en', text)),
   deviationCauses: optional('deviation_causes', text),
   deviationCausesEn: optional('deviation_causes_en', text),
@@ -34,20 +34,32 @@ const stored = (db: Database): Promise<Band[]> =>
 const peopleOf = (band: Band): string =>
   `sex ${band.sex}, ages ${Number(band.ageMinYears)}-${Number(band.ageMaxYears)}`;
 
-/** Pairs one analyte's bands with the stored ones for the same people, by condition where it can. */
+/** By its condition or, in a file without that column, by its bounds. */
+const isSameBand = (
+  old: Band,
+  { condition, low = old.low, high = old.high }: Partial<Band>,
+): boolean =>
+  condition === undefined ? low === old.low && high === old.high : condition === old.condition;
+
+/** Pairs one analyte's bands with the stored ones for the same people, where that is no guess. */
 function mergeBands(importing: Importing<Band>, given: FileRow<Band>[], storedBands: Band[]) {
-  const left = [...storedBands];
-  const take = (band: Band, fits: (old: Band) => boolean) => {
-    const index = left.findIndex((old) => peopleOf(old) === peopleOf(band) && fits(old));
-    return index < 0 ? undefined : left.splice(index, 1)[0];
+  const left = new Set(storedBands);
+  const take = (band: Band, choose: (theirs: Band[]) => Band | undefined) => {
+    const old = choose([...left].filter((each) => peopleOf(each) === peopleOf(band)));
+    if (old) left.delete(old);
+    return old;
   };
   const exact = given.map(({ row }) =>
-    take(row, (old) => old.condition === (row.condition ?? null)),
+    take(row, (theirs) => theirs.find((old) => isSameBand(old, row))),
   );
-  const bands = given.map((each, index) =>
-    merge(importing, each, exact[index] ?? take(each.row, () => true)),
-  );
-  return { bands, left };
+  const bands = given.map(({ row, ...place }, index) => {
+    const before = exact[index] ?? take(row, ([only, other]) => (other ? undefined : only));
+    const { conditionEn } =
+      [before, ...storedBands].find((old) => old?.condition === row.condition) ?? {};
+    const twinned = { ...(conditionEn && { conditionEn }), ...row };
+    return merge(importing, { ...place, row: twinned }, before);
+  });
+  return { bands, left: [...left] };
 }
 
 const withNumericAges = ({ row }: FileRow<Band>) => ({
@@ -69,7 +81,7 @@ function checkBands(bands: Merged<Band>[], findings: Findings): void {
     }
     const first = bands.find((other) => bandsTie(band, withNumericAges(other))) ?? given;
     if (first !== given) {
-      const both = `both are for sex ${band.sex} from age ${from}`;
+      const both = `both are for sex ${band.sex} from age ${from}, and no condition tells them apart`;
       findings.wrong(
         given,
         'age_min_years',

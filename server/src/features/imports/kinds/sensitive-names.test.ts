@@ -5,6 +5,7 @@ test.each([
   'HBsAg, качественный',
   'Anti-HCV',
   'Сифилис RPR',
+  'Микрореакция (РМП)',
   'Chlamydia trachomatis, ДНК',
   'ВПЧ 16/18',
   'Мутации в гене BRCA1',

@@ -10,14 +10,14 @@ const HEPATITIS = [
 ];
 
 const SEXUALLY_TRANSMITTED = [
-  'сифил|syphil|трепонем|treponem|вассерман|гоноре|гонокок|gonorrh|gonococ',
+  'сифил|syphil|трепонем|treponem|вассерман|микропреципитац|гоноре|гонокок|gonorrh|gonococ',
   'трихомон|trichomon|уреаплазм|ureaplasm|гарднерелл|gardnerell|шанкр|ducreyi|донованоз',
   '(хламиди|chlamydia|микоплазм|mycoplasm)(?!\\p{L}* (pneumoniae|psittaci|пневмони))',
   'pallidum|trachomatis|genitalium|urealyticum|vaginalis|granulomatis',
   'папиллом|герпес\\p{L}* (1|2|i|ii)\\b|papilloma|прост\\p{L}+ герпес|генитальн\\p{L}+ герпес|herpes simplex',
   'фемофлор|андрофлор|флороценоз|лимфотропн|lymphotropic',
   'половым пут|полов\\p{L}+ инфекц|урогенитальн\\p{L}+ инфекц|венерическ|sexually transmitted',
-  words('иппп|зппп|впч|впг|hpv|hsv|htlv|rpr|rw|vdrl|tpha|stis?|stds?'),
+  words('иппп|зппп|впч|впг|рмп|hpv|hsv|htlv|rpr|rw|vdrl|tpha|stis?|stds?'),
 ];
 
 const GENETICS = [
