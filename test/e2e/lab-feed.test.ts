@@ -91,7 +91,7 @@ test('a late value that is older than the published one is called the older', as
   await see(page.getByRole('dialog'), 'Older than the report');
 });
 
-test('an item that also holds a newer value is not called the older', async () => {
+test("using an item's newer value leaves its older one waiting", async () => {
   const panel = await lab.add.test(lab.city, { analytes: [{ code: 'NA' }, { code: 'K' }] });
   const order = await feed.order([panel]);
   const analysed = (value, hours) =>
@@ -100,6 +100,12 @@ test('an item that also holds a newer value is not called the older', async () =
   await feed.send(order.message(analysed('6', [11, 13])));
   const page = await browser.open('/desk/feed', { as: feed.operator });
   for (const text of ['Differs from the report', 'Older than the report']) await see(page, text);
+  await tap(page, 'Use the new value');
+  await tap(page, /^Correction/, 'radio');
+  await field(page, 'Reason for the correction').fill('Measured again');
+  await tap(page, 'Publish');
+  await see(page, 'An older value came late');
+  expect(await order.shown()).toEqual(['7', '6']);
 });
 
 test('in Russian, the inbox says why a message is unreadable, and saves an attachment', async () => {

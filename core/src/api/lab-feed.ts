@@ -140,7 +140,9 @@ export const releaseWaiting = endpoint({
     replacements: z
       .array(replacement.nullable())
       .optional()
-      .describe('For a conflict: one for each of its `rows`, and null for a superseded one.'),
+      .describe(
+        'For a conflict: one for each of its `rows`. Null leaves a row waiting, unless it is superseded.',
+      ),
     expectedVersion: z.int32().optional().describe('The `reportVersion` that the operator saw.'),
   }),
 });

@@ -29,10 +29,17 @@ const WAYS_OUT: Partial<Record<WaitingReason, WayOut[]>> = {
 /** What an operator can do with a waiting item, besides dismissing it. */
 export const waysOut = (reason: WaitingReason): WayOut[] => WAYS_OUT[reason] ?? [];
 
+type Row = WaitingItem['rows'][number];
+
+/** The rows that accepting a conflict applies. Older ones wait until they are all that is left. */
+export function rowsOnOffer({ rows }: WaitingItem): Row[] {
+  const standing = rows.filter(({ superseded }) => !superseded);
+  const newer = standing.filter(({ older }) => !older);
+  return newer.length > 0 ? newer : standing;
+}
+
 /** What a row in conflict would do to the report. Of a new value, only the operator can tell. */
-export function revisionBy(row: WaitingItem['rows'][number]): Revision | 'either' | null {
-  const { superseded, intent, display, published } = row;
-  if (superseded) return null;
+export function revisionBy({ intent, display, published }: Row): Revision | 'either' {
   if (intent === 'withdrawal') return 'withdrawal';
   const replaces = published && (intent === 'not_performed' || display !== published.display);
   return replaces ? 'either' : 'correction';

@@ -1,5 +1,5 @@
 import type { WaitingItem } from '@lab/core/api/lab-feed';
-import { revisionBy } from '@lab/core/rules/waiting-result';
+import { revisionBy, rowsOnOffer } from '@lab/core/rules/waiting-result';
 import { revalidateLogic } from '@tanstack/react-form';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -17,10 +17,11 @@ export function ReplaceSheet(props: { item: WaitingItem; onClose: () => void }):
   // It holds still, so that each answer is about the value that was read.
   const [item] = useState(props.item);
   const release = useRelease(item);
+  const offered = rowsOnOffer(item);
   const revised = item.rows.map((row) => ({
     name: row.name,
     published: format.decimal(row.published?.display ?? ''),
-    revision: revisionBy(row),
+    revision: offered.includes(row) ? revisionBy(row) : null,
   }));
   const form = useAppForm({
     defaultValues: unanswered(revised, NO_REASONS),
@@ -42,7 +43,7 @@ export function ReplaceSheet(props: { item: WaitingItem; onClose: () => void }):
         failure={<ErrorBanner error={release.error} />}
         onClose={props.onClose}
       >
-        <WaitingValues whole item={item} />
+        <WaitingValues whole item={{ ...item, rows: offered }} />
         <ExplanationCard form={form} fields={EXPLANATION_FIELDS} revised={revised} />
       </form.Sheet>
     </form.AppForm>

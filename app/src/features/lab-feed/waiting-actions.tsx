@@ -12,23 +12,18 @@ import { AssignSheet } from './assign-sheet';
 import { DismissSheet } from './dismiss-sheet';
 import { ReplaceSheet } from './replace-sheet';
 import { useRelease } from './use-release';
+import { patientDiffers, stateOf } from './waiting-state';
 
 type SheetName = 'correct' | 'assign' | 'replace' | 'dismiss';
 
-interface Props {
-  item: WaitingItem;
-  patientDiffers: boolean;
-  isSuperseded: boolean;
-  isOlder: boolean;
-}
-
-export function WaitingActions({ item, patientDiffers, isSuperseded, isOlder }: Props): ReactNode {
+export function WaitingActions({ item }: { item: WaitingItem }): ReactNode {
   const { t } = useTranslation('labFeed');
   const router = useRouter();
   const release = useRelease(item);
   const [sheet, setSheet] = useState<SheetName>();
   const close = (): void => setSheet(undefined);
   const { order } = item;
+  const state = stateOf(item);
   const ways = waysOut(item.reason);
 
   async function publish(): Promise<void> {
@@ -59,7 +54,7 @@ export function WaitingActions({ item, patientDiffers, isSuperseded, isOlder }: 
       <ErrorBanner error={release.error} />
       <Row wrap>
         {ways.includes('release') &&
-          (patientDiffers ? (
+          (patientDiffers(item) ? (
             opener('correct', 'tinted')
           ) : (
             <Button
@@ -72,8 +67,8 @@ export function WaitingActions({ item, patientDiffers, isSuperseded, isOlder }: 
             />
           ))}
         {ways.includes('replace') &&
-          !isSuperseded &&
-          (isOlder
+          state !== 'superseded' &&
+          (state === 'older'
             ? opener('replace', 'outline', t('replace.older'))
             : opener('replace', 'tinted'))}
         {ways.includes('assign') && opener('assign', ways.length > 1 ? 'outline' : 'tinted')}

@@ -1,5 +1,4 @@
 import type { WaitingItem } from '@lab/core/api/lab-feed';
-import { comparePatients } from '@lab/core/rules/waiting-result';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,17 +10,14 @@ import { Column } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { PatientComparison } from './patient-comparison';
 import { WaitingActions } from './waiting-actions';
+import { stateOf } from './waiting-state';
 import { WaitingValues } from './waiting-values';
 
 export function WaitingCard({ item }: { item: WaitingItem }): ReactNode {
   const { t } = useTranslation('labFeed');
   const format = useFormat();
   const { patient, order, rows, cause } = item;
-  const differs = !!patient && !!order && comparePatients(patient, order.patient) === 'different';
-  const isSuperseded = rows.length > 0 && rows.every(({ superseded }) => superseded);
-  const reason = item.reason === 'patient_differs' && !differs ? 'patient_corrected' : item.reason;
-  const isOlder = rows.length > 0 && rows.every(({ older, superseded }) => older || superseded);
-  const state = isSuperseded ? 'superseded' : isOlder ? 'older' : reason;
+  const state = stateOf(item);
   return (
     <Card gap="md">
       <Column gap="xs">
@@ -44,7 +40,7 @@ export function WaitingCard({ item }: { item: WaitingItem }): ReactNode {
       )}
       {patient && <PatientComparison sent={patient} numbers={item.numbers} order={order} />}
       {patient && <WaitingValues item={item} />}
-      <WaitingActions item={item} patientDiffers={differs} {...{ isSuperseded, isOlder }} />
+      <WaitingActions item={item} />
     </Card>
   );
 }

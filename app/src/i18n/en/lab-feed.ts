@@ -45,6 +45,11 @@ export const labFeed = {
       advice:
         "By the lab's own time stamps, the report is newer. Use this only if the lab confirms it.",
     },
+    partly_older: {
+      title: 'Differs from the report',
+      advice:
+        'Ask the lab which values are right. Using the new ones leaves those marked as older waiting here.',
+    },
     superseded: {
       title: 'The message is out of date',
       advice:

@@ -58,6 +58,7 @@ function judgeRows(
     const judged = judgeRow(placed, statements, arrival, true);
     if (judged.verdict !== 'publish') return judged;
     if (held.replacement) return { ...judged, replacement: held.replacement };
+    if (held.replacement === null) return { ...placed, verdict: 'conflict' };
     throw new ApiError(409, 'reason_required', 'Say why each published value changes');
   });
 }
