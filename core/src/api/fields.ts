@@ -9,7 +9,7 @@ export const recordId = z.guid('Unknown id').toLowerCase();
 export const money = z.string().regex(/^\d{1,10}(\.\d{1,2})?$/, 'Enter an amount such as 8.27');
 
 export const calendarDate = z.iso
-  .date('Enter a date as YYYY-MM-DD')
+  .date({ error: 'Enter a date as YYYY-MM-DD', abort: true })
   .refine((date) => date >= '1900-01-01', 'Enter a date after 1899');
 
 export const sex = z.enum(['m', 'f'], 'Choose a sex');

@@ -18,6 +18,10 @@ const resultEntry = z.object({
   analyteId: catalogueId.nullish(),
   key: key.optional().describe("A row's key on the entry sheet, in place of analyteId."),
   value: typedNumber.describe('A number, or text as typed: "5,20", "<0.5".'),
+  comparator: result.shape.comparator.optional().describe('Stands before `value`.'),
+  unit: text(MAX_VALUE_LENGTH)
+    .nullish()
+    .describe("Left out, the published value's, or else the analyte's."),
   textValue: text(MAX_TEXT_LENGTH).nullish(),
   notPerformed: text(MAX_REASON_LENGTH).nullish().describe('Why there will be no value.'),
   withdraw: z.boolean().optional().describe("Takes back another patient's value. Needs `reason`."),

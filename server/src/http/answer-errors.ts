@@ -19,6 +19,9 @@ function explain(error: FastifyError): ApiError | undefined {
     return new ApiError(400, 'invalid_input', problems.join('; '));
   }
   if (error.statusCode === 413) return new ApiError(413, 'too_large', 'The request is too large');
+  if (error.statusCode === 415) {
+    return new ApiError(400, 'invalid_input', 'Send JSON, with Content-Type: application/json');
+  }
   if (error.statusCode && error.statusCode < 500) {
     return new ApiError(400, 'invalid_input', error.message);
   }

@@ -7,6 +7,7 @@ import { authenticate } from '../features/auth/authenticate';
 import { authenticateLabSystem } from '../features/lab-feed/keys';
 import type { Deps } from '../infra/deps';
 import { ApiError } from './api-error';
+import { misspellingCheck } from './misspelt-fields';
 import type { FileAnswer, Route } from './route';
 
 declare module 'fastify' {
@@ -37,6 +38,7 @@ function addRoute(app: FastifyInstance, deps: Deps, route: Route): void {
     : file
       ? { 200: { content: { [file]: { schema: z.string().meta({ format: 'binary' }) } } } }
       : { 204: z.undefined() };
+  const findMisspelling = inputs.body && misspellingCheck(inputs.body);
   app.route({
     method,
     url: path,
@@ -58,7 +60,7 @@ function addRoute(app: FastifyInstance, deps: Deps, route: Route): void {
       if (inputs.body) request.body ??= {};
       if (upload) request.body ??= Buffer.alloc(0);
       if (query) request.query = withoutEmptyFields(request.query as object);
-      done();
+      done(findMisspelling?.(request.body));
     },
     async handler(request, reply) {
       const { params, query, headers, body, actor } = request;

@@ -67,6 +67,11 @@ function badRequests({ ids = [], input = {} }, { parameters = [], requestBody })
   );
 }
 
+test('a body sent as a form is told how to send it', async () => {
+  const pending = lab.guest.post('/auth/code', '{"phone": "+79161234567"}').type('form');
+  await pending.expect(400, /Content-Type: application\/json/);
+});
+
 let paths;
 beforeAll(async () => ({ paths } = await ok(lab.guest.get('/openapi.json'))));
 

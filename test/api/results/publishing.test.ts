@@ -43,6 +43,28 @@ describe('publishing', () => {
     expect(await pushes()).toEqual([`Results ready for order #${order.number}`]);
   });
 
+  test('a comparator or a unit sent beside a value is kept with it', async () => {
+    await ok(
+      send([
+        [glucose, { value: 90, unit: 'mg/dL' }],
+        [crp, { value: 0.5, comparator: '<' }],
+      ]),
+    );
+    expect(await results()).toMatchObject([
+      { display: '90', unit: 'mg/dL', range: null, flag: 'none' },
+      { display: '<0.5' },
+    ]);
+  });
+
+  test('a misspelt field is refused, and an unknown one is dropped', async () => {
+    const { body } = await send([[glucose, { value: 5, range_low: 6 }]]).expect(400);
+    expect(body.message).toBe('range_low: did you mean "rangeLow"?');
+    const forChild = { ...atOffice(lab.office, [panel]), dependentId: order.id };
+    await patient.post('/orders', forChild).expect(400, /did you mean \\"dependantId/);
+    await ok(send([[glucose, { value: 9, flag: 'normal' }]]));
+    expect(await results()).toMatchObject([{ flag: 'high' }]);
+  });
+
   test('0 is a value and a titre is text', async () => {
     await ok(
       send([

@@ -2,7 +2,7 @@ import { quoted } from './cells/cell';
 import { listColumns, type Column, type Columns } from './columns';
 import type { SheetLine } from './files/sheet';
 import { refusal, type Findings } from './findings';
-import { withinSlips, withLatinLetters } from './look-alikes';
+import { nameOf, nearMissOf } from './look-alikes';
 
 export const MAX_HEADER_LINE = 50;
 
@@ -13,7 +13,8 @@ export interface Header<Row> {
   width: number;
 }
 
-const nameOf = (cell: string): string => cell.toLowerCase().replace(/[\s_\-\p{Cf}]/gu, '');
+/** `name_kk` is no slip for `name_en`. */
+const OTHER_LANGUAGE = /[\s_-](ru|kk|kz|be|by|hy|am|ky|kg)$/i;
 
 /** Those of a kind's columns that a line names. */
 function columnsNamed<Row>(
@@ -35,14 +36,6 @@ export function hasWholeHeader<Row>(rows: string[][], columns: Columns<Row>): bo
   return rows
     .slice(0, MAX_HEADER_LINE)
     .some((cells) => requiredOf(columnsNamed(cells, columns)) === needed);
-}
-
-function nearMissOf(cell: string, headers: string[]): string | undefined {
-  if (/[\s_-](ru|kk|kz|be|by|hy|am|ky|kg)$/i.test(cell)) return undefined;
-  const name = withLatinLetters(nameOf(cell));
-  const within = (slips: number) =>
-    headers.find((header) => withinSlips(name, nameOf(header), slips));
-  return within(1) ?? (name.length >= 7 ? within(2) : undefined);
 }
 
 /** Finds the header among a file's first lines, and stops the import if it is wrong. */
@@ -78,7 +71,7 @@ export function readHeader<Row>(
   const width = cells.findLastIndex(Boolean) + 1;
   for (const [index, cell] of cells.slice(0, width).entries()) {
     if (named.some((column) => column.index === index)) continue;
-    const meant = nearMissOf(cell, headers);
+    const meant = !OTHER_LANGUAGE.test(cell) && nearMissOf(cell, headers);
     if (!cell) findings.notes.push(`Ignored column ${index + 1}, which has no name.`);
     else if (!meant) findings.notes.push(`Ignored the unknown column ${quoted(cell)}.`);
     else if (nameOf(meant) === nameOf(cell)) findings.wrong(line, meant, 'it is there twice');

@@ -33,14 +33,17 @@ function readEntry(entry: ResultEntry, commonReason?: string | null): Observatio
   if (withdraw) return { key, reason, state: 'withdrawn' };
   if (notPerformed) return { key, reason, state: 'not_performed', comment: notPerformed };
 
-  const read = textValue ? ({ kind: 'text', text: textValue } as const) : parseValue(value ?? '');
+  const sign = entry.comparator ?? '';
+  const given = sign && isFilled(value) ? sign + value : (value ?? '');
+  const read = textValue ? ({ kind: 'text', text: sign + textValue } as const) : parseValue(given);
   if (read.kind === 'refused') {
-    return { key, problem: isFilled(value) ? `${read.message} (got ${value})` : read.message };
+    return { key, problem: isFilled(given) ? `${read.message} (got ${given})` : read.message };
   }
   const typed = readRange(rangeLow, rangeHigh);
   if ('problem' in typed) return { key, ...typed };
   const acceptCondition = entry.acceptCondition || undefined;
-  return { key, reason, state: 'final', value: read, ...typed, acceptCondition, comment };
+  const unit = entry.unit || undefined;
+  return { key, reason, state: 'final', value: read, unit, ...typed, acceptCondition, comment };
 }
 
 async function refuseByName(
