@@ -76,6 +76,50 @@ test('a link to a report is followed after signing in', async () => {
   await phone.see('Categories');
 });
 
+test("a push opens its report clear of another report's sheet, which keeps what was typed", async () => {
+  const [patient, operator] = [await lab.patient({ name: NAME }), await lab.operator()];
+  const ferritin = await lab.add.test(lab.city);
+  async function published(value) {
+    const order = await orderInProgress(lab, { patient, operator, tests: [ferritin] });
+    await ok(publishValues(operator, order, [[ferritin.analytes[0], value]]));
+    return { data: { orderId: order.id } };
+  }
+  const [first, second] = [await published('41.7'), await published('88.9')];
+  await openProfile(patient);
+  await phone.tapPush(first);
+  await phone.tap('Send to doctor');
+  await phone.type("Doctor's e-mail", 'doctor@exa');
+
+  await phone.tapPush(second);
+  await phone.see('88.9');
+  await phone.seeNo('We will send the PDF');
+  await phone.tap('Back');
+  await phone.until(() => phone.screen.getByDisplayValue('doctor@exa'));
+});
+
+test('a link brings no waiting sheet above the app lock', async () => {
+  await openProfile(await lab.patient({ name: NAME }));
+  await phone.tap('App lock', 'switch');
+  await phone.until(() => expect(phone.device.hiddenFromSwitcher).toBe(true));
+  await phone.tap(new RegExp(NAME));
+  await phone.see('Personal data');
+  await phone.openLink('labresults://orders');
+  await phone.see('No orders yet');
+
+  phone.device.lock.passes = false;
+  await phone.leave();
+  await phone.comeBack();
+  await phone.openLink('labresults://profile');
+  const evenHidden = { includeHiddenElements: true };
+  const openTab = () => phone.screen.getByRole('tab', { selected: true, ...evenHidden });
+  await phone.until(() => expect(openTab()).toHaveTextContent('Profile'));
+  expect(phone.screen.queryByText('Personal data', evenHidden)).toBeNull();
+
+  phone.device.lock.passes = true;
+  await phone.tap('Unlock');
+  await phone.see('Personal data');
+});
+
 test('a link that arrives at sign-in is followed once, and by one account', async () => {
   const [patient, next, operator] = [
     await lab.patient(),

@@ -46,3 +46,31 @@ test('cancelling the last current order leaves the covered list with its past on
   await see(page, past.number);
   expect(await page.getByRole('button', { name: /Cancelled/ }).count()).toBe(2);
 });
+
+test("the browser's Back retraces the tabs, and a form waits on its own screen", async () => {
+  const page = await browser.open('/orders', { as: await lab.patient() });
+  await tap(page, 'Profile', 'tab');
+  await page.waitForURL('**/profile');
+  await tap(page, /^Add a person/);
+  const name = page.getByLabel('Full name');
+  await name.fill('Соколов Миша');
+  await page.goBack();
+  await see(page, 'No orders yet');
+  await name.waitFor({ state: 'hidden' });
+  await page.goForward();
+  expect(await name.inputValue()).toBe('Соколов Миша');
+});
+
+test('a question goes with the screen that asked it', async () => {
+  const patient = await lab.patient();
+  await ok(patient.post('/orders', atOffice(lab.office, [await lab.add.test(lab.city)])));
+  const page = await browser.open('/orders', { as: patient });
+  await tap(page, /Preliminary/);
+  await page.waitForURL('**/orders/*');
+  await tap(page, 'Cancel');
+  const question = page.getByText('Cancel this order?');
+  await question.waitFor();
+  await page.goBack();
+  await question.waitFor({ state: 'hidden' });
+  await see(page, 'Preliminary');
+});

@@ -73,6 +73,7 @@ export async function offerPush(): Promise<void> {
     message: t('push.offerMessage'),
     action: t('push.offerAction'),
     cancel: t('push.offerCancel'),
+    onAnyScreen: true,
   });
   if (wanted) await askSystem();
 }

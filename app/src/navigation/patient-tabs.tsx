@@ -1,7 +1,7 @@
 import { Tabs } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { useNewReportCount } from '../features/results/use-new-reports';
 import { TabBar } from '../ui/tab-bar';
 import { TabScene } from '../ui/tab-scene';
@@ -16,6 +16,7 @@ export function PatientTabs(): ReactNode {
   const newReports = useNewReportCount();
   return (
     <Tabs
+      backBehavior={Platform.OS === 'web' ? 'fullHistory' : 'firstRoute'}
       screenOptions={{ headerShown: false }}
       screenLayout={({ children }) => <TabScene>{children}</TabScene>}
       tabBar={(bar) =>

@@ -16,6 +16,8 @@ interface Question {
   action: string;
   cancel?: string;
   destructive?: boolean;
+  /** Is about no screen, and so stays when another one opens. */
+  onAnyScreen?: boolean;
 }
 
 const dialog = proxy<{ open?: Question & { resolve: (yes: boolean) => void } }>({});
@@ -26,6 +28,10 @@ function answer(yes: boolean): void {
 }
 
 export const dismissQuestion = (): void => answer(false);
+
+export function dismissScreenQuestion(): void {
+  if (!dialog.open?.onAnyScreen) dismissQuestion();
+}
 
 /** Asks a yes-or-no question. React Native's own `Alert` does nothing in a browser. */
 export function confirm(question: Question): Promise<boolean> {

@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { createContext, use, useLayoutEffect, useState, type ReactNode } from 'react';
 import { Keyboard, Modal, Platform, StyleSheet, View } from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
@@ -45,9 +46,22 @@ function OverWindow({ children }: Props): ReactNode {
   return <FullWindowOverlay>{children}</FullWindowOverlay>;
 }
 
-/** Above the screen, or above the sheet that it is inside. */
+/** True beneath a `CoverLayer`, above which a modal that opened later would lie. */
+export const UnderCover = createContext(false);
+
+/** A push, a link or a browser's Back may bring another screen, for whose sheet this one would pass. */
+function useOwnScreenShown(): boolean {
+  const focused = useIsFocused();
+  const covered = use(UnderCover);
+  const [shown, setShown] = useState(focused);
+  if (shown ? !focused : focused && !covered) setShown(focused);
+  return shown;
+}
+
+/** Above its own screen, or above the sheet that it is inside. */
 export function SheetLayer(props: Props): ReactNode {
   const isSecond = use(InsideModal) && Platform.OS === 'ios';
+  if (!useOwnScreenShown()) return null;
   return isSecond ? <OverWindow {...props} /> : <NativeModal fades {...props} />;
 }
 

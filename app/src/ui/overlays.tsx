@@ -1,6 +1,7 @@
+import { usePathname } from 'expo-router';
 import { useEffect, useId, type ReactNode } from 'react';
 import { proxy, useSnapshot } from 'valtio';
-import { ConfirmDialog } from './confirm';
+import { ConfirmDialog, dismissScreenQuestion } from './confirm';
 import { ToastView } from './toast';
 
 const sheets = proxy<string[]>([]);
@@ -11,6 +12,10 @@ const sheets = proxy<string[]>([]);
  */
 export function Overlays({ root }: { root?: boolean }): ReactNode {
   const id = useId();
+  const screen = usePathname();
+  useEffect(() => {
+    if (root) dismissScreenQuestion();
+  }, [root, screen]);
   useEffect(() => {
     if (root) return;
     sheets.push(id);

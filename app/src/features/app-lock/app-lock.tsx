@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { BackHandler, ScrollView, View } from 'react-native';
 import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
-import { CoverLayer } from '../../ui/layer';
+import { CoverLayer, UnderCover } from '../../ui/layer';
 import { makeStyles, space } from '../../ui/theme';
 import { useSignOut } from '../sign-in/use-sign-out';
 import { useLock } from './use-lock';
@@ -22,7 +22,7 @@ export function AppLock({ children }: { children: ReactNode }): ReactNode {
         aria-hidden={locked}
         style={[styles.screens, locked && styles.hidden]}
       >
-        {children}
+        <UnderCover value={covered}>{children}</UnderCover>
       </View>
       {covered && (
         <CoverLayer label={t('lock.title')} onBack={() => BackHandler.exitApp()}>
