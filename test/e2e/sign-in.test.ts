@@ -8,6 +8,7 @@ const lab = useLab({ webApp });
 const browser = useBrowser(lab);
 
 const codeField = (page) => page.getByLabel('Code', { exact: true });
+const missing = (code, by) => String((Number(code) + by) % 1e6).padStart(6, '0');
 
 async function askForCode(page, phone) {
   await page.getByLabel('Phone number').fill(phone);
@@ -39,6 +40,7 @@ test('acceptance check 1: a new user signs in, completes the profile, and has no
   await see(page, 'This date is in the future');
   await see(page, '14.06.2992');
   await page.getByLabel('Birth date').fill('1992-06-14');
+  await see(page, 'Normal ranges depend on sex and age');
   await tap(page, 'Continue');
 
   await page.getByRole('heading', { name: 'Catalogue' }).waitFor();
@@ -52,13 +54,22 @@ test('acceptance check 1: a new user signs in, completes the profile, and has no
   });
 });
 
+test('the right code is typed straight after a wrong one, with nothing to erase', async () => {
+  const page = await browser.open('/sign-in');
+  const code = await askForCode(page, lab.newPhone());
+  await codeField(page).fill(missing(code, 1));
+  await see(page, 'Code incorrect');
+  await page.keyboard.type(code);
+  await see(page, 'About you');
+});
+
 test('five wrong codes lock the number for a minute, and then a new code works', async () => {
   const page = await browser.open('/sign-in');
   const code = await askForCode(page, lab.newPhone());
   for (let miss = 1; miss <= 5; miss++) {
     await codeField(page).fill('');
     await page.getByText('Code incorrect').waitFor({ state: 'hidden' });
-    await codeField(page).fill(String((Number(code) + miss) % 1e6).padStart(6, '0'));
+    await codeField(page).fill(missing(code, miss));
     await see(page, 'Code incorrect');
   }
   await see(page, /You can get a new code in \d+ s/);

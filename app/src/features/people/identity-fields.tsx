@@ -1,6 +1,6 @@
 import type { Identity } from '@lab/core/api/account';
 import type { Sex } from '@lab/core/api/fields';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { errorCode } from '../../infra/api-error';
 import { ErrorBanner } from '../../ui/banner';
@@ -29,6 +29,8 @@ export const IdentityFields = withFieldGroup({
   props: {} as { own?: boolean; saveError: unknown },
   render: function Fields({ group, own, saveError }) {
     const { t } = useTranslation(['account', 'common']);
+    const [corrected, setCorrected] = useState<unknown>();
+    const isInFuture = isAboutBirthDate(saveError) && saveError !== corrected;
     const sexes = (['f', 'm'] as const).map((value) => ({
       value,
       label: t(`common:sex.${value}`),
@@ -49,14 +51,14 @@ export const IdentityFields = withFieldGroup({
         <group.AppField name="sex">
           {(field) => <field.Choice label={t('identity.sex')} options={sexes} />}
         </group.AppField>
-        <group.AppField name="birthDate">
+        <group.AppField name="birthDate" listeners={{ onChange: () => setCorrected(saveError) }}>
           {(field) => (
             <field.Date
               yearFirst
               startAt={own ? '1990-01-01' : undefined}
               label={t('identity.birthDate')}
               hint={t('identity.birthDateHint')}
-              error={isAboutBirthDate(saveError) ? t('errors.birth_date_in_future') : undefined}
+              error={isInFuture ? t('errors.birth_date_in_future') : undefined}
             />
           )}
         </group.AppField>

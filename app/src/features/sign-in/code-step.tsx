@@ -45,7 +45,10 @@ export function CodeStep({ phone, onBack }: { phone: string; onBack: () => void 
   const refusal = useFieldRefusal('code', verify.error);
 
   function type(typed: string): void {
-    const digits = typed.replace(/\D/g, '').slice(0, CODE_LENGTH);
+    const all = typed.replace(/\D/g, '');
+    // Digits typed or pasted after a wrong code begin the next try.
+    const next = refusal && all.startsWith(code) ? all.slice(CODE_LENGTH) : '';
+    const digits = (next || all).slice(0, CODE_LENGTH);
     if (digits === code || verify.isPending) return;
     setCode(digits);
     if (digits.length === CODE_LENGTH) verify.mutate({ code: digits });
