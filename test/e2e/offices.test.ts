@@ -137,6 +137,25 @@ test('the map groups offices, opens one by keyboard, and says when there is no c
   await see(page, 'No connection');
 });
 
+test('the map fills the width, and a pin beneath its controls is no stop for the keyboard', async () => {
+  const page = await open('/offices', NEAR_KHIMKI);
+  await expectListed(page, [MARKUP, clinic.address, lab.office.address]);
+  await tap(page, 'Map', 'radio');
+  const map = page.getByRole('group', { name: 'Map' });
+  const pin = map.getByLabel(MARKUP);
+  await pin.dragTo(page.getByRole('button', { name: 'Zoom in' }));
+  await pin.and(page.locator('[inert]')).waitFor();
+  expect((await map.boundingBox()).width).toBe(page.viewportSize().width);
+});
+
+test('in a wide window, a city can be typed as soon as its picker opens', async () => {
+  const page = await open('/offices', { width: 1440 });
+  await tap(page, /^City: /);
+  await see(page, 'Lobnya');
+  await page.keyboard.type('Khim');
+  expect(await page.getByRole('searchbox', { name: 'City name' }).inputValue()).toBe('Khim');
+});
+
 test("an office's page gives its hours, closed dates, services, doctors and distance", async () => {
   const page = await open(`/offices/${clinic.id}`, NEAR_KHIMKI);
   await setClock(page, '2027-03-05T13:30');

@@ -10,6 +10,7 @@ import { QueryState } from './query-state';
 import { SearchField } from './search-field';
 import { Sheet } from './sheet';
 import { space } from './theme';
+import { useRoom } from './use-room';
 
 export interface PickerProps<Item> {
   selectedId: string | null | undefined;
@@ -32,6 +33,8 @@ export function SearchSheet<Item extends { id: string }>(props: Props<Item>): Re
   const { query, find, describe, selectedId, onChoose, onClose } = props;
   const [typed, setTyped] = useState('');
   const wanted = useDeferredValue(typed);
+  // A phone's keyboard would hide the list, whose first rows are the likeliest choices.
+  const { wide } = useRoom();
 
   const listOf = (items: readonly Item[]): ReactNode => (
     <List
@@ -58,7 +61,12 @@ export function SearchSheet<Item extends { id: string }>(props: Props<Item>): Re
   return (
     <Sheet tall title={props.title} onClose={onClose}>
       <Gutter style={styles.search}>
-        <SearchField label={props.searchLabel} value={typed} onChangeText={setTyped} />
+        <SearchField
+          autoFocus={wide}
+          label={props.searchLabel}
+          value={typed}
+          onChangeText={setTyped}
+        />
       </Gutter>
       <QueryState query={query}>{(items) => listOf(find(items, wanted))}</QueryState>
     </Sheet>

@@ -2,7 +2,7 @@ import type { Position } from '@lab/core/rules/distance';
 import { bounds, divIcon, marker, polyline, tileLayer, type Map as Leaflet } from 'leaflet';
 import { useEffect, useEffectEvent } from 'react';
 import { fonts, size, typography, useColors, useScheme, type Colors } from '../../../ui/theme';
-import type { Pin } from './map-props';
+import type { MapSize, Pin } from './map-props';
 import { PIN_DOT, PIN_LOOKS, PIN_RIM } from './pin-look';
 
 const TILE_FILTERS = {
@@ -46,7 +46,14 @@ function drawFace(kind: Pin['kind'], count: number | undefined, colors: Colors):
   return face;
 }
 
-export function PinMarker({ map, pin }: { map: Leaflet; pin: Pin }): null {
+interface PinProps {
+  map: Leaflet;
+  pin: Pin;
+  /** What the controls take of the top right corner. */
+  corner: MapSize;
+}
+
+export function PinMarker({ map, pin, corner: { width, height } }: PinProps): null {
   const colors = useColors();
   const { kind, label, count } = pin;
   const { lat, lng } = pin.position;
@@ -73,18 +80,20 @@ export function PinMarker({ map, pin }: { map: Leaflet; pin: Pin }): null {
     const element = layer.getElement()!;
     element.setAttribute('role', interactive ? 'button' : 'img');
     element.setAttribute('aria-label', label);
-    // Past the edge, a pin is at most a sliver: no target for a thumb, and no stop for the keyboard.
-    function restPastEdge(): void {
-      element.inert = !bounds([0, 0], map.getSize()).contains(
-        map.latLngToContainerPoint([lat, lng]),
-      );
+    // A sliver of a pin is no target for a thumb, and no stop for the keyboard.
+    function restOutOfSight(): void {
+      const { x, y } = map.getSize();
+      const centre = map.latLngToContainerPoint([lat, lng]);
+      element.inert =
+        !bounds([0, 0], [x, y]).contains(centre) ||
+        bounds([x - width, 0], [x, height]).contains(centre);
     }
-    restPastEdge();
-    map.on('moveend', restPastEdge);
+    restOutOfSight();
+    map.on('moveend', restOutOfSight);
     return () => {
-      map.off('moveend', restPastEdge);
+      map.off('moveend', restOutOfSight);
       layer.remove();
     };
-  }, [map, kind, label, count, lat, lng, interactive, colors]);
+  }, [map, kind, label, count, lat, lng, interactive, colors, width, height]);
   return null;
 }

@@ -10,7 +10,7 @@ import { useLab } from '../../../infra/use-lab';
 import { IconButton } from '../../../ui/icon-button';
 import { Column } from '../../../ui/layout';
 import { Text } from '../../../ui/text';
-import { makeStyles, radius, space } from '../../../ui/theme';
+import { makeStyles, radius, size as sizes, space } from '../../../ui/theme';
 import { Line, PinMarker, Tiles } from './leaflet-layers';
 import type { Camera, MapProps } from './map-props';
 
@@ -54,41 +54,53 @@ export function LeafletMap(props: MapProps): ReactNode {
   useEffect(() => void map?.invalidateSize(), [map, size]);
   useEffect(() => void (map && show(map, camera)), [map, camera]);
 
+  const controls = [
+    ...(onLocate ? [{ icon: LocateFixed, label: t('map.toMe'), onPress: onLocate }] : []),
+    { icon: Plus, label: t('map.zoomIn'), onPress: () => map?.zoomIn() },
+    { icon: Minus, label: t('map.zoomOut'), onPress: () => map?.zoomOut() },
+  ];
+  const corner = {
+    width: space.sm + sizes.touch,
+    height: space.sm + controls.length * sizes.touch,
+  };
   return (
-    <View style={styles.frame}>
-      <Column grow>
-        <div
-          ref={canvas}
-          role="group"
-          aria-label={t('map.label')}
-          style={{ ...CANVAS, pointerEvents: still ? 'none' : 'auto' }}
-        />
-        {map && line && <Line map={map} points={line} />}
-        {map && pins.map((pin) => <PinMarker key={pin.key} map={map} pin={pin} />)}
-        {map && !!lab?.mapTileUrl && (
-          <>
-            <Tiles map={map} url={lab.mapTileUrl} />
-            <Text variant="label" color="muted" style={styles.credit}>
-              {lab.mapCredit}
-            </Text>
-          </>
-        )}
-      </Column>
+    <Column grow>
+      <div
+        ref={canvas}
+        role="group"
+        aria-label={t('map.label')}
+        style={{ ...CANVAS, pointerEvents: still ? 'none' : 'auto' }}
+      />
+      {map && line && <Line map={map} points={line} />}
+      {map && pins.map((pin) => <PinMarker key={pin.key} map={map} pin={pin} corner={corner} />)}
+      {map && !!lab?.mapTileUrl && (
+        <>
+          <Tiles map={map} url={lab.mapTileUrl} />
+          <Text variant="label" color="muted" style={styles.credit}>
+            {lab.mapCredit}
+          </Text>
+        </>
+      )}
       {!still && (
         <View style={styles.controls}>
-          {onLocate && <IconButton icon={LocateFixed} label={t('map.toMe')} onPress={onLocate} />}
-          <IconButton icon={Plus} label={t('map.zoomIn')} onPress={() => map?.zoomIn()} />
-          <IconButton icon={Minus} label={t('map.zoomOut')} onPress={() => map?.zoomOut()} />
+          {controls.map((control) => (
+            <IconButton key={control.label} {...control} />
+          ))}
         </View>
       )}
-    </View>
+    </Column>
   );
 }
 
 const useStyles = makeStyles((colors) => ({
-  frame: { flex: 1, flexDirection: 'row' },
-  // Beside the map and not over it, where they would leave only a sliver of a pin to press.
-  controls: { backgroundColor: colors.surface },
+  controls: {
+    position: 'absolute',
+    top: space.sm,
+    right: space.sm,
+    borderRadius: radius.card,
+    boxShadow: `0 0 0 1px ${colors.hairline}`,
+    backgroundColor: colors.surface,
+  },
   credit: {
     position: 'absolute',
     right: 0,
