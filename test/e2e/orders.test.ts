@@ -134,6 +134,33 @@ test("the browser's Back leads from a new order to the orders, and from its offi
   await page.getByRole('heading', { name: 'Orders' }).waitFor();
 });
 
+test("the browser's Back leads from a report's order to the orders", async () => {
+  const { id } = await advance(operator, await place([blood]), 'sample_taken');
+  const page = await browser.open('/results', { as: patient });
+  await tap(page, /In progress/);
+  await tap(page, /^Open the order/);
+  await page.waitForURL(`**/orders/${id}`);
+  await page.goBack();
+  await page.getByRole('heading', { name: 'Orders' }).waitFor();
+});
+
+test("the cart and the order reckon with the office's days off", async () => {
+  const office = await lab.add.office(lab.city, {
+    address: 'ул. Тихая, 2',
+    homeService: false,
+    hours: [{ day: 1, open: '09:00', close: '12:00' }],
+  });
+  patient = await lab.patient({ chosenOfficeId: office.id });
+  const page = await cartWith([blood]);
+  await page.clock.setFixedTime('2027-03-05T12:00:00+03:00');
+  await page.reload();
+  await see(page, /if the sample is taken on 8\sMarch/);
+  await see(page, 'You pay at the office');
+  await tap(page, 'Place order');
+  await see(page, 'Closed, opens on Monday at 09:00');
+  await see(page, /if the sample is taken on 8\sMarch/);
+});
+
 test('an order refused from the foot of a long cart shows the field at fault', async () => {
   patient = await lab.patient();
   const page = await cartWith([blood, ferritin]);

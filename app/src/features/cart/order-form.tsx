@@ -5,6 +5,7 @@ import { isVisitDate } from '@lab/core/rules/home-visits';
 import { revalidateLogic, useStore } from '@tanstack/react-form';
 import Building from 'lucide-react-native/icons/building';
 import House from 'lucide-react-native/icons/house';
+import Wallet from 'lucide-react-native/icons/wallet';
 import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
@@ -23,6 +24,7 @@ import { useCatalogue } from '../catalogue/use-catalogue';
 import { useCity } from '../cities/use-cities';
 import { Bill } from '../orders/bill';
 import { ExpectedDate } from '../orders/expected-date';
+import { NoteRow } from '../orders/note-row';
 import { Preparation } from '../orders/preparation';
 import { VISIT_FIELDS, VisitFields } from '../orders/visit-fields';
 import { PersonChips } from '../people/person-chips';
@@ -143,12 +145,14 @@ export function OrderForm({ offices, homeCity }: { offices: Office[]; homeCity: 
       {!!priced?.sold.length && (
         <>
           <Preparation tests={priced.sold} veiled={!!priced.reveal} />
-          <Card>
+          <Card gap="md">
             <ExpectedDate
               tests={priced.sold}
               today={today}
               visitDate={atHome && isVisitDate(slotDate, today) ? slotDate : null}
+              office={office}
             />
+            <NoteRow icon={Wallet} title={t(`orders:bill.${mode}`)} />
           </Card>
           {!billPinned && <Card>{bill}</Card>}
         </>

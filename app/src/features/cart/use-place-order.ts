@@ -1,15 +1,14 @@
 import type { Currency } from '@lab/core/api/fields';
 import { placeOrder, type NewOrder } from '@lab/core/api/orders';
-import { router, useNavigation } from 'expo-router';
+import { useNavigation } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { Platform } from 'react-native';
 import { useFormat } from '../../i18n/use-format';
 import { ApiError } from '../../infra/api-error';
 import { offerPush } from '../../infra/push';
 import { useApi } from '../../infra/services';
 import { confirm } from '../../ui/confirm';
-import { useTwoMoves } from '../../ui/use-two-moves';
 import { useOrderChange } from '../orders/use-order-change';
+import { useShowOrder } from '../orders/use-show-order';
 import { forgetIdempotencyKey, idempotencyKey, refillCart } from './cart-state';
 
 interface OrderPlacing {
@@ -22,18 +21,13 @@ export function usePlaceOrder(): OrderPlacing {
   const api = useApi();
   const format = useFormat();
   const navigation = useNavigation();
-  const inTwoMoves = useTwoMoves();
+  const showOrder = useShowOrder();
   const placing = useOrderChange((body: NewOrder) =>
     api.call(placeOrder, { body, headers: { 'idempotency-key': idempotencyKey() } }),
   );
 
   function openOrder(id: string): void {
-    if (!navigation.isFocused()) return;
-    if (Platform.OS !== 'web') return router.dismissTo(`/orders/${id}`, { withAnchor: true });
-    inTwoMoves(
-      () => router.dismissTo('/orders'),
-      () => router.push(`/orders/${id}`),
-    );
+    if (navigation.isFocused()) showOrder(id);
   }
 
   async function offerNewTotal(order: NewOrder, { details }: ApiError): Promise<void> {

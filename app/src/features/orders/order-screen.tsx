@@ -13,6 +13,7 @@ import { EmptyState } from '../../ui/empty-state';
 import { OfflineBanner } from '../../ui/offline-banner';
 import { QueryState } from '../../ui/query-state';
 import { Screen } from '../../ui/screen';
+import { useOffice } from '../offices/use-offices';
 import { useRecords } from '../records/use-records';
 import { liftVeil, useIsLifted } from '../results/veil';
 import { ExpectedDate } from './expected-date';
@@ -28,6 +29,7 @@ import { Timeline } from './timeline';
 function OrderDetail({ order, report }: OrderRecord): ReactNode {
   const { t } = useTranslation('orders');
   const router = useRouter();
+  const office = useOffice(order.officeId);
   const veil = `order ${order.id}` as const;
   const veiled = !useIsLifted(veil);
   const onReveal = veiled ? () => liftVeil(veil) : undefined;
@@ -53,7 +55,12 @@ function OrderDetail({ order, report }: OrderRecord): ReactNode {
         {beforeSample && (
           <>
             <Divider />
-            <ExpectedDate tests={order.lines} today={today} visitDate={order.slotDate} />
+            <ExpectedDate
+              tests={order.lines}
+              today={today}
+              visitDate={order.slotDate}
+              office={office}
+            />
           </>
         )}
         {report && <ReportProgress report={report} today={today} />}

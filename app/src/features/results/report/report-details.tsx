@@ -1,6 +1,5 @@
 import type { Report } from '@lab/core/api/results';
 import { dateIn } from '@lab/core/rules/calendar';
-import { router } from 'expo-router';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Share from 'lucide-react-native/icons/share';
 import UserRound from 'lucide-react-native/icons/user-round';
@@ -11,6 +10,7 @@ import { RowsCard } from '../../../ui/card';
 import { Column } from '../../../ui/layout';
 import { ListRow } from '../../../ui/list-row';
 import { Text } from '../../../ui/text';
+import { useShowOrder } from '../../orders/use-show-order';
 import { useReportFile } from './report-files';
 
 export const ReportDetails = memo(function ReportDetails({
@@ -21,6 +21,7 @@ export const ReportDetails = memo(function ReportDetails({
   const { t } = useTranslation(['results', 'common']);
   const format = useFormat();
   const fhir = useReportFile(report, 'fhir');
+  const showOrder = useShowOrder();
   const { patient, takenAt, timezone } = report;
   const age = format.age(patient.birthDate, dateIn(timezone, takenAt));
   return (
@@ -42,7 +43,7 @@ export const ReportDetails = memo(function ReportDetails({
           icon={ClipboardList}
           title={t('report.openOrder')}
           subtitle={t('report.taken', { date: format.dateTime(takenAt, timezone) })}
-          onPress={() => router.dismissTo(`/orders/${report.orderId}`, { withAnchor: true })}
+          onPress={() => showOrder(report.orderId)}
         />
         {report.version > 0 && (
           <ListRow
