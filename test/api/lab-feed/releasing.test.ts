@@ -131,6 +131,14 @@ test('the note of an OBR with a sensitive value stays behind the veil', async ()
   expect(veiled).toMatchObject({ sensitive: true, comment: 'ВИЧ' });
 });
 
+test('the note of an OBR with a withdrawal goes to the operators, not to the patient', async () => {
+  const order = await feed.order([panel]);
+  await feed.send(order.message([as('F', '30')]));
+  await feed.send(order.message(['NTE|1||Проба Петрова', as('W'), obx(urea, '5')]));
+  expect(await order.results()).toMatchObject([{ display: '5', comment: null }]);
+  expect(await feed.waiting()).toMatchObject([{ rows: [{ display: 'Проба Петрова' }] }]);
+});
+
 test("a code that is ours by chance, or against its LOINC, keeps the lab's name", async () => {
   const other = await lab.add.test(lab.city, { analytes: [{ loinc: '2276-4' }] });
   const order = await feed.order([single, other]);

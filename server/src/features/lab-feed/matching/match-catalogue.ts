@@ -8,7 +8,7 @@ export interface MatchedRow {
   analyte: KnownAnalyte | undefined;
   /** The ordered test that the report shows it under. With none, it is veiled. */
   testId: string | null;
-  /** False for an unveiled value whose OBR also speaks of a sensitive one. */
+  /** False where its OBR's notes may give away a sensitive value, or another patient's. */
   takesNotes: boolean;
 }
 
@@ -125,11 +125,12 @@ export function matchCatalogue(requests: Request[], order: FedOrder): MatchedReq
     // What stands beside a sensitive value, or follows from it, may give it away.
     const isTelling = own?.sensitive || sensitive.size > 0;
     const test = isTelling && !own?.sensitive ? undefined : own;
+    const isMixUp = given.some(({ status }) => status === 'W');
     const rows = given.map((row) => {
       const analyte = analyteOf(row, analytes, own);
       const under =
         testMeasuring(analyte, own, tests) ?? (sensitive.has(row) ? test : (named ?? test));
-      const takesNotes = !isTelling || !under || under.sensitive;
+      const takesNotes = !isMixUp && (!isTelling || !under || under.sensitive);
       return { row, analyte, testId: under?.id ?? null, takesNotes };
     });
     matched.push({ request, named, test, rows });
