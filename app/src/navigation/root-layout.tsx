@@ -14,7 +14,7 @@ import { Column } from '../ui/layout';
 import { Overlays } from '../ui/overlays';
 import { useColors } from '../ui/theme';
 import { areaOf, AREAS } from './area';
-import { useHeldLink } from './use-held-link';
+import { HeldLink } from './held-link';
 
 export function RootLayout(): ReactNode {
   const ready = useLaunch();
@@ -23,7 +23,6 @@ export function RootLayout(): ReactNode {
   const { account, cache } = useSnapshot(session, { sync: true });
   const user = account?.user as User | undefined;
 
-  useHeldLink(ready ? areaOf(user) : undefined);
   useEffect(() => monitor.setUser(user?.id), [monitor, user?.id]);
   // An open question may name a person or an address of the session that has just ended.
   useEffect(dismissQuestion, [user?.id]);
@@ -52,6 +51,7 @@ export function RootLayout(): ReactNode {
           </QueryClientProvider>
         </ThemeProvider>
       )}
+      <HeldLink area={ready ? areaOf(user) : undefined} />
     </Column>
   );
 }

@@ -32,8 +32,9 @@ function follow({ segments, params }: Link, area: Area): void {
 /**
  * Follows the last link that signing in stood in the way of, whether it started the app or came
  * later. It serves one sign-in, so no account is led to where the last one was going.
+ * Not a hook: whatever reads the address is rendered again at every move.
  */
-export function useHeldLink(area: Area | undefined): void {
+export function HeldLink({ area }: { area: Area | undefined }): null {
   const launch: Link = { segments: useSegments(), params: useGlobalSearchParams() };
   const held = useRef<Link | undefined>(launch);
   const lastArea = useRef<Area>(undefined);
@@ -51,4 +52,5 @@ export function useHeldLink(area: Area | undefined): void {
     const arrivals = Linking.addEventListener('url', ({ url }) => (held.current = linkAt(url)));
     return () => arrivals.remove();
   }, [area]);
+  return null;
 }
