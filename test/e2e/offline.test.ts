@@ -89,6 +89,27 @@ test('acceptance check 12: in airplane mode a result is readable, and "Place ord
   expect((await ok(patient.get('/orders'))).items).toHaveLength(1);
 });
 
+test("a launch draws the catalogue from the device's copy before it asks the server for anything", async () => {
+  await publish(await ironOrder(), '41.875');
+  const page = await openCatalogueAndResults();
+  await page.addInitScript(() => {
+    const { fetch } = globalThis;
+    globalThis.askedEarly = [];
+    globalThis.fetch = (url, request) => {
+      const isDrawn = globalThis.document.body.textContent.includes('Categories');
+      if (!isDrawn && !url.endsWith('/health')) globalThis.askedEarly.push(url);
+      return fetch(url, request);
+    };
+  });
+  // The copy may not have been written whole by the first restart.
+  await eventually(async () => {
+    await page.goto('catalogue');
+    await see(page, 'Categories');
+    await page.getByRole('tab', { name: 'Results 1' }).waitFor();
+    expect(await page.evaluate(() => globalThis.askedEarly)).toEqual([]);
+  });
+});
+
 test('coming back online refreshes by itself, and downloads only the order that changed', async () => {
   await publish(await ironOrder(), '18.625');
   const waiting = await ironOrder();

@@ -1,6 +1,6 @@
 // Hermes has no Intl.PluralRules, which i18next needs for Russian.
 import 'intl-pluralrules';
-import { locale, type Locale } from '@lab/core/api/fields';
+import type { Locale } from '@lab/core/api/fields';
 import { getLocales } from 'expo-localization';
 import i18next from 'i18next';
 import { useSyncExternalStore } from 'react';
@@ -19,7 +19,7 @@ declare module 'i18next' {
 export const LANGUAGE_NAMES: Record<Locale, string> = { ru: 'Русский', en: 'English' };
 
 const STORE_KEY = 'language';
-const deviceLanguage = (): Locale => locale.catch('en').parse(getLocales()[0]?.languageCode);
+const deviceLanguage = (): Locale => (getLocales()[0]?.languageCode === 'ru' ? 'ru' : 'en');
 
 i18next.on('languageChanged', (language) => {
   if (Platform.OS === 'web') document.documentElement.lang = language;

@@ -1,6 +1,5 @@
 import { focusManager, onlineManager, QueryClient, type Query } from '@tanstack/react-query';
 import { stores } from './storage/stores';
-import { takeTurns } from './storage/take-turns';
 
 declare module '@tanstack/react-query' {
   interface Register {
@@ -11,12 +10,13 @@ declare module '@tanstack/react-query' {
 
 export interface QueryCache {
   client: QueryClient;
+  /** Ends once the copies that were asked for so far are read and on screen. */
+  untilDrawn: () => Promise<void>;
   close: () => void;
 }
 
 const LONGEST_FRAME_MS = 100;
 
-/** A screen is drawn from the device's copy before anything else is read or asked for. */
 async function afterRendering(): Promise<void> {
   // An app that is not in front draws no frames, and it may leave while this waits.
   if (!focusManager.isFocused()) return;
@@ -31,8 +31,8 @@ async function afterRendering(): Promise<void> {
 export function openQueryCache({ mayStore }: { mayStore: boolean }): QueryCache {
   const lastWrites = new WeakMap<Query, { data: unknown; kept?: Promise<boolean> | boolean }>();
   const storeOf = ({ meta }: Query) => (mayStore && meta?.keep ? stores[meta.keep] : undefined);
-  // The open screen asks first, so a long history that it doesn't show can't hold it up.
-  const inTurn = takeTurns();
+  let reading: Promise<unknown> = Promise.resolve();
+  const untilDrawn = (): Promise<void> => reading.then(afterRendering);
 
   async function restore(query: Query): Promise<void> {
     const store = storeOf(query);
@@ -42,7 +42,6 @@ export function openQueryCache({ mayStore }: { mayStore: boolean }): QueryCache 
     if (data === undefined || query.state.data !== undefined) return;
     lastWrites.set(query, { data, kept: true });
     client.setQueryData(query.queryKey, data, { updatedAt });
-    await afterRendering();
   }
 
   async function save(query: Query): Promise<void> {
@@ -65,8 +64,13 @@ export function openQueryCache({ mayStore }: { mayStore: boolean }): QueryCache 
         gcTime: mayStore ? Infinity : undefined,
         retry: false,
         async persister(fetchData, context, query) {
-          if (query.state.data !== undefined) await afterRendering();
-          else if (storeOf(query)) await inTurn(() => restore(query), undefined);
+          if (query.state.data === undefined) {
+            const restored = restore(query);
+            reading = Promise.allSettled([reading, restored]);
+            await restored;
+          }
+          // A screen is drawn from the device's copy before the server is asked.
+          if (query.state.data !== undefined) await untilDrawn();
           return fetchData(context);
         },
       },
@@ -87,6 +91,7 @@ export function openQueryCache({ mayStore }: { mayStore: boolean }): QueryCache 
 
   return {
     client,
+    untilDrawn,
     close() {
       // Answers that are still on their way must not be stored.
       mayStore = false;

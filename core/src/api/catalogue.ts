@@ -1,8 +1,7 @@
 import { z } from 'zod';
+import { MAX_QUERY_LENGTH } from '../search/query-length';
 import { endpoint } from './endpoint';
 import { catalogueId, currency, optionalText, pageOf, pageQuery, sex, text } from './fields';
-
-export const MAX_QUERY_LENGTH = 2000;
 
 export const referenceRange = z.object({
   sex: z.enum([...sex.options, 'any']),

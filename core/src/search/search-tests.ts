@@ -1,12 +1,12 @@
-import { MAX_QUERY_LENGTH, type Correction } from '../api/catalogue';
+import type { Correction } from '../api/catalogue';
 import type { IndexedTest } from '../api/catalogue-download';
 import { convinces, rankCorrected, type CorrectedRanking } from './correct-query';
+import { MAX_QUERY_LENGTH, MIN_QUERY_LENGTH } from './query-length';
 import { rankTests } from './rank-tests';
 import { splitList } from './split-list';
 import { termsOf } from './terms';
 import type { TestIndex } from './test-index';
 
-export const MIN_QUERY_LENGTH = 2;
 export const MAX_LIST_ITEMS = 50;
 /** Corrections cost the most, so a list of nonsense gets only so many. */
 const MAX_CORRECTED_ITEMS = 10;

@@ -1,4 +1,5 @@
-import { MIN_QUERY_LENGTH, searchTests, bestMatches } from '@lab/core/search/search-tests';
+import { MIN_QUERY_LENGTH } from '@lab/core/search/query-length';
+import { searchTests, bestMatches } from '@lab/core/search/search-tests';
 import { useLocalSearchParams } from 'expo-router';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -1,4 +1,4 @@
-import { MAX_QUERY_LENGTH } from '@lab/core/api/catalogue';
+import { MAX_QUERY_LENGTH } from '@lab/core/search/query-length';
 import { splitList } from '@lab/core/search/split-list';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import { useState, type ReactNode } from 'react';

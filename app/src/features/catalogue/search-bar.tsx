@@ -1,4 +1,4 @@
-import { MAX_QUERY_LENGTH } from '@lab/core/api/catalogue';
+import { MAX_QUERY_LENGTH } from '@lab/core/search/query-length';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { useEffect, useRef, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';

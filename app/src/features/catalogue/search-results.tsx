@@ -1,5 +1,6 @@
+import { MIN_QUERY_LENGTH } from '@lab/core/search/query-length';
 import { relatedTests } from '@lab/core/search/related-tests';
-import { MIN_QUERY_LENGTH, searchTests } from '@lab/core/search/search-tests';
+import { searchTests } from '@lab/core/search/search-tests';
 import type { TestIndex } from '@lab/core/search/test-index';
 import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -19,12 +19,13 @@ const recordsQuery = (api: Api) =>
     fetch: (known) => syncRecords(api, known),
   });
 
-/** Every order of the account with its report, newest first. */
-export const useKeptRecords = (): UseQueryResult<OrderRecord[]> => useQuery(recordsQuery(useApi()));
+/** Undefined until a screen or the sync has read them. */
+export const useKeptRecords = (): OrderRecord[] | undefined =>
+  useQuery({ ...recordsQuery(useApi()), enabled: false }).data;
 
-/** The records for a screen, refreshed whenever it is shown. */
+/** Every order of the account with its report, newest first. Refreshed whenever a screen is shown. */
 export function useRecords(): UseQueryResult<OrderRecord[]> {
-  const query = useKeptRecords();
+  const query = useQuery(recordsQuery(useApi()));
   const { refetch } = query;
   const navigation = useNavigation();
   // Not `useFocusEffect`, which renders a screen twice before its first frame.

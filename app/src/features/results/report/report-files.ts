@@ -39,14 +39,14 @@ export function useReportFile(report: Report, kind: Kind): ReportFile {
 
 /** Deletes the files of replaced versions, so that a withdrawn value leaves the device. */
 export function useStaleFilesDropped(): void {
-  const { data } = useKeptRecords();
+  const records = useKeptRecords();
   const { locale } = useMe();
   useEffect(() => {
-    if (!data) return;
+    if (!records) return;
     void dropFilesExcept(
-      data.flatMap(({ report }) =>
+      records.flatMap(({ report }) =>
         report ? [keyOf(report, locale, 'pdf'), keyOf(report, locale, 'fhir')] : [],
       ),
     );
-  }, [data, locale]);
+  }, [records, locale]);
 }
