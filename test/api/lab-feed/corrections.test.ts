@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { ok, refusal } from '../../support/client';
-import { obx, resent } from '../../support/hl7';
+import { obr, obx, resent } from '../../support/hl7';
 import { useLab } from '../../support/lab';
 import { useLabFeed } from '../../support/lab-feed';
 import { publishValues, reportOf } from '../../support/results';
@@ -275,4 +275,54 @@ test('with no sub-id, a correction to one of two is not guessed at', async () =>
   await feed.send(order.message([isolate('', 'a'), isolate('', 'b')]));
   await feed.send(order.message([isolate('', 'c', 'C')]));
   expect([await order.shown(), await feed.reasons()]).toEqual([['a', 'b'], ['ambiguous']]);
+});
+
+describe('rows of one code with no sub-id, such as F5 for a final 5', () => {
+  async function outcomeOf(type, messages) {
+    const order = await feed.order([panel]);
+    const row = (said) => obx(glucose, said.slice(1), { 2: type, 11: said[0] });
+    for (const rows of messages.split(', ')) {
+      const message = order.message(rows.split(' ').map(row));
+      for (const copy of [message, resent(message)]) await feed.send(copy);
+    }
+    return { order, seen: [await order.shown(), await feed.reasons()] };
+  }
+
+  test.each([
+    ['F5, F5 C6', ['5'], ['ambiguous']],
+    ['F5, C6 F5', ['5'], ['ambiguous']],
+    ['F5 C6', [], ['ambiguous']],
+    ['F5, F5 W', [], []],
+    ['F5, C6 W5', [], ['ambiguous']],
+    ['F5 F6, F5 C7', ['5', '7'], []],
+    ['F5, F5 B6', ['5', '6'], []],
+  ])('as values, %s shows %j', async (messages, ...expected) => {
+    expect((await outcomeOf('NM', messages)).seen).toEqual(expected);
+  });
+
+  test.each([
+    ['Fa, Fa Cb', ['a'], ['conflict']],
+    ['Fa Cb', [], ['conflict']],
+    ['Fa Fb, Cc', ['a\nb'], ['conflict']],
+    ['Fa Fb, Bc', ['a\nb'], ['conflict']],
+    ['Fa Fb, Wb', [], []],
+    ['Fa Fb, Wa Wb, Cc', ['c'], []],
+    ['Fa Fb Fc, Fa Db Fc', [], ['ambiguous']],
+    ['Fa Fb, Ca Cb Cc', ['a\nb\nc'], []],
+    ['Fa Fb, Fa Fb Bc', ['a\nb\nc'], []],
+  ])('as lines, %s shows %j', async (messages, ...expected) => {
+    expect((await outcomeOf('TX', messages)).seen).toEqual(expected);
+  });
+
+  test('a correction under an OBR of its own does not stand beside the old value', async () => {
+    const { order } = await outcomeOf('NM', 'F5');
+    await feed.send(order.message([as('F', '5'), obr(order, panel, { 3: 'rerun' }), as('C', '6')]));
+    expect([await order.shown(), await feed.reasons()]).toEqual([['5'], ['ambiguous']]);
+  });
+
+  test('an operator can say that fewer lines are the whole text', async () => {
+    const { order } = await outcomeOf('TX', 'Fa Fb, Cc');
+    await ok(feed.release((await feed.waiting())[0], { replacements: [{ reason: 'Сверено' }] }));
+    expect([await order.shown(), await feed.reasons()]).toEqual([['c'], []]);
+  });
 });

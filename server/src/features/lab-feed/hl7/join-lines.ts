@@ -1,5 +1,5 @@
 import type { Row } from './message';
-import { intentOf, releasesValue } from './row-status';
+import { intentOf, releasesValue, replacesValue } from './row-status';
 
 const isLine = ({ type }: Row): boolean => type === 'TX' || type === 'FT';
 
@@ -14,6 +14,7 @@ function asOne(lines: [Row, ...Row[]]): Row {
   return {
     ...(lines.find((line) => intentOf(line) === 'correction') ?? lines[0]),
     value: text ? { kind: 'text', text } : null,
+    lineStatuses: lines.map(({ status }) => status),
     flags: [...new Set(lines.flatMap(({ flags }) => flags))],
     notes: lines.flatMap(({ notes }) => notes),
   };
@@ -28,4 +29,14 @@ export function joinLines(rows: Row[]): Row[] {
     else values.push([row]);
   }
   return values.map((lines) => (lines.length > 1 ? asOne(lines) : lines[0]));
+}
+
+/**
+ * Whether a correction can stand for all of a text. With fewer lines it may hold the changed ones
+ * alone. With more, and final ones among them, it may hold an old line beside its correction.
+ */
+export function correctsWholeText(row: Row, linesBefore: number): boolean {
+  const { lineStatuses = [row.status] } = row;
+  if (!lineStatuses.includes('F')) return lineStatuses.length >= linesBefore;
+  return !replacesValue(row) || lineStatuses.length <= linesBefore;
 }

@@ -25,6 +25,8 @@ export interface Row extends Coded {
   range: (Bounds & { text: string }) | null;
   flags: string[];
   status: string;
+  /** Of a text that came as several OBX: the status of each. */
+  lineStatuses?: string[];
   observedAt: string;
   analysedMs: number | null;
   method: string;

@@ -23,6 +23,14 @@ export const intentOf = ({ status }: Row): Intent => INTENTS[status] ?? 'unknown
 
 export const releasesValue = (row: Row): boolean => ['final', 'correction'].includes(intentOf(row));
 
+/** An appended row, status B, may be a value of its own. */
+export const replacesValue = ({ status }: Row): boolean => ['C', 'A', 'W', 'D'].includes(status);
+
+/** Whether two rows of one code may be an old value and what the lab now says in its place. */
+export const oneReplacesOther = (a: Row, b: Row): boolean =>
+  intentOf(a) !== intentOf(b) &&
+  [a, b].every((row) => replacesValue(row) || intentOf(row) === 'final');
+
 /** The request with only its withdrawals, if it has any. */
 export function withdrawalsOf(request: Request): Request[] {
   const rows = request.rows.filter((row) => intentOf(row) === 'withdrawal');

@@ -1,6 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { Replacement } from '@lab/core/api/lab-feed';
 import type { Arrival } from '../arrival';
+import { correctsWholeText } from '../hl7/join-lines';
 import type { Row } from '../hl7/message';
 import { intentOf, releasesValue } from '../hl7/row-status';
 import type { Statement } from './memory';
@@ -38,6 +39,7 @@ function madeFinal(row: Row, said: Statement[]): Row | undefined {
     ...row,
     value: preliminary.value,
     showable: preliminary.showable,
+    lineStatuses: preliminary.lineStatuses,
     unit: row.unit || preliminary.unit,
     range: row.range ?? preliminary.range,
     flags: row.flags.length > 0 ? row.flags : preliminary.flags,
@@ -65,7 +67,8 @@ export function judgeRow(
 
   const times = timesOf(row, request, arrival);
   const digest = statementDigest(row, request);
-  const statement = { key, intent, digest, messageId: arrival.id, times };
+  const lines = releasesValue(row) ? row.lineStatuses?.length : undefined;
+  const statement = { key, intent, digest, messageId: arrival.id, times, lines };
   if (intent === 'unknown' || (releasesValue(row) && !(row.showable && row.value))) {
     // A corrected file waits too, and puts the one before it out of date.
     const isNewerFile = row.fileDigest && isRevision(intent) && !isOvertaken(all, statement);
@@ -95,6 +98,8 @@ export function judgeRow(
   }
   const isRepeat = arrival.firstId < arrival.id;
   if (saidBefore && isRepeat && !isRevision(intent)) return { ...placed, verdict: 'old news' };
+  const isUnclear = intent === 'correction' && !correctsWholeText(row, last?.lines ?? 1);
+  if (isUnclear && !overruled) return { ...placed, verdict: 'conflict' };
   const revises = overruled || (isRevision(intent) && !saidBefore && !wasOvertaken);
   // If the withdrawal came before any value, the report holds no trace of it to stop this one.
   if (!revises && last?.intent === 'withdrawal') return { ...placed, verdict: 'conflict' };

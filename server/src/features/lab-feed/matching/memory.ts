@@ -24,6 +24,8 @@ export interface Statement {
   messageId: number;
   /** When the lab said it, in milliseconds, by each of its stamps. See `timesOf`. */
   times: (number | null)[];
+  /** Of a text that came as several OBX: how many. */
+  lines?: number;
   /** Of a preliminary row: what a later status U makes final. */
   preliminary?: Row;
 }

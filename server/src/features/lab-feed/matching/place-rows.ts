@@ -1,45 +1,58 @@
 import type { Request } from '../hl7/message';
-import { intentOf, isAttachment } from '../hl7/row-status';
+import { intentOf, oneReplacesOther, replacesValue } from '../hl7/row-status';
 import type { MatchedRequest, MatchedRow } from './match-catalogue';
 import type { Memory, Place } from './memory';
+import { entriesOf, isSameCode, isSameSpot, mayBeAbout, type Entry, type Spot } from './spots';
 import { statementDigest } from './statement';
 
 export interface PlacedRow extends MatchedRow {
   request: Request;
-  /** Undefined where the row could be about more than one earlier value. */
+  /** Undefined where it would be a guess which value the row is about. */
   key: string | undefined;
 }
 
-type Spot = Omit<Place, 'key'>;
-type Entry = MatchedRow & { request: Request; spot: Spot };
-
-function isSameCode(a: Spot, b: Spot): boolean {
-  if (a.analyteId && b.analyteId) return a.analyteId === b.analyteId;
-  // One code may be our analyte under one test, and something else under another.
-  const isNamesake = a.analyteId !== b.analyteId && a.testId && b.testId && a.testId !== b.testId;
-  return a.code === b.code && !isNamesake;
-}
-
-const isSameSpot = (a: Spot, b: Spot): boolean =>
-  isSameCode(a, b) && a.subId === b.subId && a.filler === b.filler && a.service === b.service;
-
-const subIdsAgree = (a: Spot, b: Spot): boolean => !a.subId || !b.subId || a.subId === b.subId;
+type Keys = Map<Entry, PlacedRow['key']>;
 
 const entryDigest = ({ row, request }: Entry): string => statementDigest(row, request);
 
-function entriesOf({ request, named, test, rows }: MatchedRequest): Entry[] {
-  const { code: service, filler, parent } = request;
-  const reflex = request.reflex && !named;
-  return rows.map((matched) => {
-    const { row, analyte } = matched;
-    const subId = parent.subId ? `${parent.subId}/${row.subId}` : row.subId;
-    // An attachment often has the code of the value that it illustrates.
-    const what = isAttachment(row)
-      ? { code: `attachment ${row.code}`, analyteId: null }
-      : { code: row.code, analyteId: analyte?.id ?? null };
-    const spot = { ...what, subId, service, filler, reflex, testId: test?.id ?? null };
-    return { ...matched, request, spot };
-  });
+/** Of the rows that stand where others stood before. Only their order tells twins apart. */
+function keysAtKnownPlaces(entries: Entry[], { places, statements }: Memory): Keys {
+  const keys: Keys = new Map();
+  for (const entry of entries) {
+    const { row, spot } = entry;
+    const known = places.filter((place) => isSameSpot(place, spot)).map(({ key }) => key);
+    if (known.length === 0) continue;
+    const twins = entries.filter((other) => isSameSpot(other.spot, spot));
+    const inTurn = known[twins.indexOf(entry)];
+    const mayRestate =
+      twins.length > known.length && twins.some((twin) => oneReplacesOther(twin.row, row));
+    if (twins.length >= known.length && !mayRestate) {
+      if (inTurn) keys.set(entry, inTurn);
+    } else if (known.length === 1 && intentOf(row) === 'withdrawal') {
+      keys.set(entry, known[0]);
+    } else {
+      // With some missing or some there twice, a row is known only if it repeats what it said.
+      const theirs = new Set(known);
+      const said = statements.filter(({ key, intent }) => theirs.has(key) && intent !== 'pending');
+      const isFirstWord = said.length === 0 && row.status !== 'U' && !mayRestate;
+      const own = entryDigest(entry);
+      keys.set(entry, isFirstWord ? inTurn : said.find(({ digest }) => digest === own)?.key);
+    }
+  }
+  return keys;
+}
+
+/** Two ordered panels that share an analyte each report it. */
+const isSharedWith = (entry: Entry, other: Entry): boolean =>
+  other.spot.service !== entry.spot.service &&
+  other.spot.analyteId === entry.spot.analyteId &&
+  ([entry, other].some(({ row }) => intentOf(row) === 'pending') ||
+    entryDigest(other) === entryDigest(entry));
+
+function newKey({ analyteId, code }: Spot, usedKeys: Set<string>): string {
+  let key = analyteId ?? `lab:${code}`;
+  for (let turn = 2; usedKeys.has(key); turn++) key = `lab:${code}:${turn}`;
+  return key;
 }
 
 /**
@@ -48,69 +61,31 @@ function entriesOf({ request, named, test, rows }: MatchedRequest): Entry[] {
  */
 export function placeRows(
   requests: MatchedRequest[],
-  { places: earlier, statements }: Memory,
+  memory: Memory,
 ): { rows: PlacedRow[]; places: Place[] } {
   const entries = requests.flatMap(entriesOf);
-  const places = [...earlier];
-  const keys = new Map<Entry, string | undefined>();
-  const usedKeys = new Set(earlier.map(({ key }) => key));
-
-  for (const entry of entries) {
-    const known = earlier.filter((place) => isSameSpot(place, entry.spot)).map(({ key }) => key);
-    const twins = entries.filter(({ spot }) => isSameSpot(spot, entry.spot));
-    const inTurn = known[twins.indexOf(entry)];
-    if (inTurn === undefined) continue;
-    keys.set(entry, inTurn);
-    if (twins.length >= known.length) continue;
-    // Only their order told these rows apart, and now some are missing.
-    const theirs = new Set(known);
-    const said = statements.filter(({ key, intent }) => theirs.has(key) && intent !== 'pending');
-    if (said.length === 0 && entry.row.status !== 'U') continue;
-    const own = entryDigest(entry);
-    keys.set(entry, said.find(({ digest }) => digest === own)?.key);
-  }
+  const keys = keysAtKnownPlaces(entries, memory);
   const claimed = new Set(keys.values());
+  const places = [...memory.places];
+  const usedKeys = new Set(places.map(({ key }) => key));
 
-  function newKey({ analyteId, code }: Spot): string {
-    let key = analyteId ?? `lab:${code}`;
-    for (let turn = 2; usedKeys.has(key); turn++) key = `lab:${code}:${turn}`;
-    return key;
-  }
-
-  /** For a row that stands where none stood before. */
-  function keyFor(entry: Entry): string | undefined {
-    const { spot, row, analyte } = entry;
-    const isRelated = (other: Spot): boolean =>
-      other.reflex || spot.reflex
-        ? other.filler === spot.filler && other.service === spot.service
-        : other.service === spot.service || !!analyte?.ordered;
-    const free = earlier.filter((place) => isSameCode(place, spot) && !claimed.has(place.key));
-    const related = free.filter(isRelated);
-    const fitting = new Set(related.filter((at) => subIdsAgree(at, spot)).map(({ key }) => key));
+  function keyAtNewPlace(entry: Entry): PlacedRow['key'] {
+    const { spot, row } = entry;
+    const free = memory.places.filter((at) => isSameCode(at, spot) && !claimed.has(at.key));
+    const fitting = new Set(free.filter((at) => mayBeAbout(entry, at)).map(({ key }) => key));
     if (fitting.size > 0) return fitting.size === 1 ? [...fitting][0] : undefined;
 
-    // As a new row, it would leave standing a value that it may be meant to replace.
-    if (['C', 'A', 'W', 'D'].includes(row.status) && free.length > 0) return undefined;
+    // As a new row, it would stand beside a value that it may replace, or that may replace it.
+    if (replacesValue(row) && free.length > 0) return undefined;
+    const related = entries.filter((other) => mayBeAbout(entry, other.spot));
+    if (related.some((other) => oneReplacesOther(other.row, row))) return undefined;
 
-    // Two ordered panels that share an analyte each report it.
-    const shared = entries.find(
-      (other) =>
-        analyte?.ordered &&
-        other.request !== entry.request &&
-        other.spot.analyteId === spot.analyteId &&
-        keys.get(other) &&
-        subIdsAgree(other.spot, spot) &&
-        isRelated(other.spot) &&
-        other.spot.service !== spot.service &&
-        (intentOf(other.row) === 'pending' ||
-          intentOf(row) === 'pending' ||
-          entryDigest(other) === entryDigest(entry)),
-    );
-    return shared ? keys.get(shared) : newKey(spot);
+    const shared = related.find((other) => keys.get(other) && isSharedWith(entry, other));
+    return shared ? keys.get(shared) : newKey(spot, usedKeys);
   }
 
   for (const entry of entries.filter((each) => !keys.has(each))) {
-    const key = keyFor(entry);
+    const key = keyAtNewPlace(entry);
     keys.set(entry, key);
     if (key === undefined) continue;
     claimed.add(key);
