@@ -90,8 +90,8 @@ test('two operators on one order overwrite nothing of each other', async () => {
   await see(other, 'The order or its ranges have changed');
   expect(await displays(order)).toEqual(['4.9']);
   await tap(other, 'Back to entry');
-  await see(other, /Theirs: 4\.9[^]*Yours: 4\.4/);
-  await tap(other, 'Take theirs');
+  await see(other, /Published: 4\.9[^]*Yours: 4\.4 ммоль\/л/);
+  await tap(other, 'Keep published');
   await publishOnScreen(other);
   expect(await displays(order)).toEqual(['5.5', '4.9']);
 });
@@ -111,10 +111,10 @@ test('values typed in rows that a colleague publishes outlast reloads, as questi
   await Promise.all([desk.waitForResponse('**/draft'), field(desk, 'Urea').fill('4.4')]);
 
   await desk.reload();
-  await see(desk, /Theirs: 4\.9[^\n]*\sYours: 5\.5/);
-  await see(desk, /Theirs: 4\.9[^\n]*\sYours: 4\.4/);
+  await see(desk, /Published: 4\.9[^\n]*\sYours: 5\.5/);
+  await see(desk, /Published: 4\.9[^\n]*\sYours: 4\.4/);
   await desk.getByRole('button', { name: 'Review, then publish', disabled: true }).waitFor();
-  await Promise.all([desk.waitForResponse('**/draft'), tap(desk, 'Take theirs')]);
+  await Promise.all([desk.waitForResponse('**/draft'), tap(desk, 'Keep published')]);
 
   await desk.reload();
   await shows(desk, 'Urea', '4.9');

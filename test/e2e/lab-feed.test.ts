@@ -40,6 +40,7 @@ test('an operator works through the inbox', async () => {
 
   await page.getByRole('button', { name: 'Assign to an order' }).first().click();
   await tap(page, new RegExp(lost.number));
+  await see(page, new RegExp(`Ordered on .*: ${panel.name}`));
   await tap(page, 'Assign and publish');
   await see(page, 'The patient now sees 6');
   await tap(page, 'Use the new value');
@@ -106,6 +107,28 @@ test("using an item's newer value leaves its older one waiting", async () => {
   await tap(page, 'Publish');
   await see(page, 'An older value came late');
   expect(await order.shown()).toEqual(['7', '6']);
+});
+
+test('a late withdrawal is offered as one, and a value that follows it says what the patient sees', async () => {
+  const panel = await lab.add.test(lab.city);
+  const order = await feed.order([panel]);
+  const send = (status, value, hour) =>
+    feed.send(
+      order.message([obx(panel.analytes[0], value, { 11: status })], { 22: `20200101${hour}00` }),
+    );
+  await send('C', '7', 12);
+  await send('W', '', 11);
+  const page = await browser.open('/desk/feed', { as: feed.operator });
+  await tap(page, 'Withdraw the value');
+  await see(page, `${order.patient.name}, order ${order.number}`);
+  await field(page, 'Reason for the withdrawal').fill("Petrov's tube");
+  await tap(page, 'Withdraw the value');
+  await see(page, 'Nothing is waiting');
+  expect(await order.shown()).toEqual([]);
+
+  await send('F', '5', 13);
+  await page.reload();
+  await see(page, 'The patient sees no value');
 });
 
 test('in Russian, the inbox says why a message is unreadable, and saves an attachment', async () => {

@@ -66,6 +66,7 @@ export function AssignSheet({
   onClose: () => void;
 }): ReactNode {
   const { t } = useTranslation('labFeed');
+  const format = useFormat();
   const { patient, numbers } = item;
   const [typed, setTyped] = useState(patient?.name ?? '');
   const q = useSettled(typed.trim(), TYPING_PAUSE_MS);
@@ -97,6 +98,13 @@ export function AssignSheet({
     <Sheet title={t('assign.check')} onClose={onClose} footer={footer}>
       {differs && <Banner message={t('errors.patient_differs')} />}
       <PatientComparison sent={patient} numbers={numbers} order={order} />
+      <Text variant="secondary">
+        {t('assign.tests', {
+          sent: item.tests.join(', '),
+          date: format.day(order.createdAt, order.timezone),
+          ordered: order.lines.map(format.name).join(', '),
+        })}
+      </Text>
       <Button variant="text" label={t('assign.back')} onPress={() => setOrder(undefined)} />
     </Sheet>
   );

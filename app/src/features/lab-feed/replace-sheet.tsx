@@ -6,9 +6,11 @@ import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../i18n/use-format';
 import { ErrorBanner } from '../../ui/banner';
 import { useAppForm } from '../../ui/form';
+import { Text } from '../../ui/text';
 import { EXPLANATION_FIELDS, ExplanationCard } from '../operator/explanation-card';
 import { explaining, NO_REASONS, revisionsIn, unanswered } from '../operator/revisions';
 import { useRelease } from './use-release';
+import { onlyWithdraws } from './waiting-state';
 import { WaitingValues } from './waiting-values';
 
 export function ReplaceSheet(props: { item: WaitingItem; onClose: () => void }): ReactNode {
@@ -38,11 +40,14 @@ export function ReplaceSheet(props: { item: WaitingItem; onClose: () => void }):
     <form.AppForm>
       <form.Sheet
         title={t('replace.title')}
-        action={t('release.action')}
+        action={t(onlyWithdraws(item) ? 'replace.withdraw' : 'release.action')}
         saving={release.isPending}
         failure={<ErrorBanner error={release.error} />}
         onClose={props.onClose}
       >
+        <Text strong>
+          {t('replace.whose', { name: item.order?.patient.name, number: item.order?.number })}
+        </Text>
         <WaitingValues whole item={{ ...item, rows: offered }} />
         <ExplanationCard form={form} fields={EXPLANATION_FIELDS} revised={revised} />
       </form.Sheet>

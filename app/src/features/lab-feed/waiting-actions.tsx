@@ -12,7 +12,7 @@ import { AssignSheet } from './assign-sheet';
 import { DismissSheet } from './dismiss-sheet';
 import { ReplaceSheet } from './replace-sheet';
 import { useRelease } from './use-release';
-import { patientDiffers, stateOf } from './waiting-state';
+import { onlyWithdraws, patientDiffers, stateOf } from './waiting-state';
 
 type SheetName = 'correct' | 'assign' | 'replace' | 'dismiss';
 
@@ -24,6 +24,7 @@ export function WaitingActions({ item }: { item: WaitingItem }): ReactNode {
   const close = (): void => setSheet(undefined);
   const { order } = item;
   const state = stateOf(item);
+  const offer = onlyWithdraws(item) ? 'withdraw' : state === 'older' ? 'older' : 'open';
   const ways = waysOut(item.reason);
 
   async function publish(): Promise<void> {
@@ -68,9 +69,7 @@ export function WaitingActions({ item }: { item: WaitingItem }): ReactNode {
           ))}
         {ways.includes('replace') &&
           state !== 'superseded' &&
-          (state === 'older'
-            ? opener('replace', 'outline', t('replace.older'))
-            : opener('replace', 'tinted'))}
+          opener('replace', offer === 'open' ? 'tinted' : 'outline', t(`replace.${offer}`))}
         {ways.includes('assign') && opener('assign', ways.length > 1 ? 'outline' : 'tinted')}
         {order && !ways.includes('assign') && (
           <Button

@@ -6,6 +6,9 @@ type State = WaitingReason | 'patient_corrected' | 'superseded' | 'older' | 'par
 export const patientDiffers = ({ patient, order }: WaitingItem): boolean =>
   !!patient && !!order && comparePatients(patient, order.patient) === 'different';
 
+export const onlyWithdraws = (item: WaitingItem): boolean =>
+  rowsOnOffer(item).every(({ intent }) => intent === 'withdrawal');
+
 /** Why an item waits now, which may not be why it began to. */
 export function stateOf(item: WaitingItem): State {
   const { reason, rows } = item;

@@ -13,14 +13,20 @@ import { SaveFileButton } from '../operator/save-file-button';
 
 const SHOWN_AT_FIRST = 4;
 
-function ValueRow({ id, row }: { id: string; row: WaitingItem['rows'][number] }): ReactNode {
+function ValueRow({
+  item,
+  row,
+}: {
+  item: WaitingItem;
+  row: WaitingItem['rows'][number];
+}): ReactNode {
   const { t } = useTranslation(['labFeed', 'results']);
   const format = useFormat();
   const reading = (display: string, unit: string): string =>
     `${format.decimal(display)} ${unit}`.trim();
   const { display, intent, published, superseded, attachment } = row;
   const lacksValue = !display && !attachment && ['final', 'correction'].includes(intent);
-  const params = { id, position: String(row.position) };
+  const params = { id: item.id, position: String(row.position) };
   const details = [
     row.range && t('results:range.plain', { range: row.range }),
     row.comment && t('results:report.comment', { comment: row.comment }),
@@ -65,13 +71,18 @@ function ValueRow({ id, row }: { id: string; row: WaitingItem['rows'][number] })
           {t('patientSees', { value: seen.filter(Boolean).join('\n') })}
         </Text>
       )}
+      {!seen && item.reason === 'conflict' && (
+        <Text variant="secondary" color="notice">
+          {t('patientSeesNone')}
+        </Text>
+      )}
     </Column>
   );
 }
 
 export function WaitingValues({ item, whole }: { item: WaitingItem; whole?: boolean }): ReactNode {
   const { t } = useTranslation('labFeed');
-  const { id, tests, rows } = item;
+  const { tests, rows } = item;
   const [showsAll, setShowsAll] = useState(whole);
   const shown = rows.map(({ critical }, place) => showsAll || critical || place < SHOWN_AT_FIRST);
   return (
@@ -79,7 +90,7 @@ export function WaitingValues({ item, whole }: { item: WaitingItem; whole?: bool
       <Text variant="label" color="muted">
         {tests.join(' · ')}
       </Text>
-      {rows.map((row, place) => shown[place] && <ValueRow key={place} id={id} row={row} />)}
+      {rows.map((row, place) => shown[place] && <ValueRow key={place} item={item} row={row} />)}
       {shown.includes(false) && (
         <Button
           compact

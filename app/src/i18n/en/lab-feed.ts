@@ -10,6 +10,7 @@ export const labFeed = {
   older: 'Older than the report',
   noValue: 'No value',
   patientSees: 'The patient now sees {{value}}',
+  patientSeesNone: 'The patient sees no value: it was withdrawn or not performed',
   showAll: 'Show all {{total}}',
   openOrder: 'Open order',
   reasons: {
@@ -116,10 +117,17 @@ export const labFeed = {
     none: 'No such order. Try the surname alone, or a phone number.',
     more: 'There are more. Type the full name or a phone number.',
     check: 'Is this the same patient?',
+    tests: 'Sent: {{sent}}\nOrdered on {{date}}: {{ordered}}',
     action: 'Assign and publish',
     back: 'Choose another order',
   },
-  replace: { open: 'Use the new value', older: 'Use the older value', title: 'Change the report' },
+  replace: {
+    open: 'Use the new value',
+    older: 'Use the older value',
+    withdraw: 'Withdraw the value',
+    title: 'Change the report',
+    whose: '{{name}}, order {{number}}',
+  },
   dismiss: { open: 'Dismiss', title: 'Dismiss without publishing', action: 'Take off the list' },
   errors: {
     patient_differs:

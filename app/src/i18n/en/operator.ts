@@ -157,12 +157,18 @@ export const operator = {
     confirm: 'Confirm {{value}}',
   },
   conflict: {
-    typed: 'Another operator changed this value',
-    published: 'Another value is already published',
-    sides: 'Theirs: {{theirs}}\nYours: {{mine}}',
+    typed: {
+      title: 'Another operator changed this value',
+      sides: 'Theirs: {{theirs}}\nYours: {{mine}}',
+      take: 'Take theirs',
+    },
+    published: {
+      title: 'Another value is already published',
+      sides: 'Published: {{theirs}}\nYours: {{mine}}',
+      take: 'Keep published',
+    },
     nothing: 'empty',
     keepMine: 'Keep mine',
-    takeTheirs: 'Take theirs',
   },
   details: {
     open: 'Range, comment and more: {{name}}',

@@ -13,6 +13,7 @@ export const labFeed: Translation<typeof english> = {
   older: 'Более раннее, чем в отчёте',
   noValue: 'Нет значения',
   patientSees: 'Сейчас пациент видит {{value}}',
+  patientSeesNone: 'Пациент не видит значения: оно отозвано или не выполнено',
   showAll: 'Показать все ({{total}})',
   openOrder: 'Открыть заказ',
   reasons: {
@@ -127,13 +128,16 @@ export const labFeed: Translation<typeof english> = {
     none: 'Такого заказа нет. Попробуйте одну фамилию или телефон.',
     more: 'Показаны не все. Введите полное имя или телефон.',
     check: 'Это тот же пациент?',
+    tests: 'Прислано: {{sent}}\nЗаказано {{date}}: {{ordered}}',
     action: 'Привязать и опубликовать',
     back: 'Выбрать другой заказ',
   },
   replace: {
     open: 'Принять новое значение',
     older: 'Принять старое значение',
+    withdraw: 'Отозвать значение',
     title: 'Изменить отчёт',
+    whose: '{{name}}, заказ {{number}}',
   },
   dismiss: { open: 'Отклонить', title: 'Отклонить без публикации', action: 'Убрать из списка' },
   errors: {

@@ -172,12 +172,18 @@ export const operator: Translation<typeof english> = {
     confirm: 'Подтвердить {{value}}',
   },
   conflict: {
-    typed: 'Другой оператор изменил это значение',
-    published: 'Уже опубликовано другое значение',
-    sides: 'У коллеги: {{theirs}}\nУ вас: {{mine}}',
+    typed: {
+      title: 'Другой оператор изменил это значение',
+      sides: 'У коллеги: {{theirs}}\nУ вас: {{mine}}',
+      take: 'Взять у коллеги',
+    },
+    published: {
+      title: 'Уже опубликовано другое значение',
+      sides: 'В отчёте: {{theirs}}\nУ вас: {{mine}}',
+      take: 'Взять из отчёта',
+    },
     nothing: 'пусто',
     keepMine: 'Оставить моё',
-    takeTheirs: 'Взять у коллеги',
   },
   details: {
     open: 'Норма, комментарий и другое: {{name}}',

@@ -78,27 +78,34 @@ interface ConflictProps {
   onSettle: (keep: 'mine' | 'theirs') => void;
 }
 
+function withDetails(words: string, ...details: (string | null)[]): string {
+  const given = details.filter(Boolean).join('; ');
+  return given ? `${words} (${given})` : words;
+}
+
 export function ConflictQuestion({ row, mine, theirs, onSettle }: ConflictProps): ReactNode {
   const { t } = useTranslation(['operator', 'results']);
+  const format = useFormat();
   const valueWords = useValueWords(row);
   const rangeWords = useRangeWords();
 
   function describe(entry: DraftEntry | undefined): string {
     const outcome = outcomeOf(row, entry);
     if (outcome.kind === 'not_performed')
-      return `${t('results:notPerformed')}: ${outcome.reason ?? ''}`;
+      return withDetails(t('results:notPerformed'), outcome.reason);
     if (outcome.kind === 'withdrawn') return t('entry.toWithdraw');
     if (outcome.kind !== 'value') return entry?.value || t('conflict.nothing');
     const { value, range, comment } = outcome;
-    const details = [range && rangeWords(range), comment].filter(Boolean).join('; ');
-    return valueWords(displayOf(value)) + (details && ` (${details})`);
+    // A value from the lab's system may have changed the row's unit since the operator typed.
+    const reading = `${valueWords(displayOf(value))} ${format.pick(row.unit, row.unitEn)}`;
+    return withDetails(reading.trim(), range && rangeWords(range), comment);
   }
 
-  const isPublished = !theirs && !!(row.current ?? row.notPerformed);
+  const side = !theirs && (row.current ?? row.notPerformed) ? 'published' : 'typed';
   return (
     <Question
-      title={t(isPublished ? 'conflict.published' : 'conflict.typed')}
-      message={t('conflict.sides', { theirs: describe(theirs), mine: describe(mine) })}
+      title={t(`conflict.${side}.title`)}
+      message={t(`conflict.${side}.sides`, { theirs: describe(theirs), mine: describe(mine) })}
     >
       <Button
         grow
@@ -111,7 +118,7 @@ export function ConflictQuestion({ row, mine, theirs, onSettle }: ConflictProps)
         grow
         compact
         variant="outline"
-        label={t('conflict.takeTheirs')}
+        label={t(`conflict.${side}.take`)}
         onPress={() => onSettle('theirs')}
       />
     </Question>
