@@ -122,7 +122,7 @@ test('a refused save does not bring back a value that a colleague has since clea
 
 test("a cleared field does not clear a colleague's value that it never showed", () => {
   const merged = mergeSheet(setEntry(typedHere, { key: 'a' }), sheet(1, { a: '6' }));
-  expect([merged.conflicts.size, toSave(merged)]).toEqual([0, [{ a: '6' }, {}]]);
+  expect([values(merged.conflicts), toSave(merged)]).toEqual([{ a: '6' }, [{}, { a: null }]]);
 });
 
 test('typing is at risk until its save is answered, a contested or cleared value too', () => {

@@ -108,7 +108,7 @@ function mergeUnsaved(
   const published = replaced || publication(row) !== publication(seenRow);
   const contested = retyped || replaced || draft.conflicts.has(row.key);
   const spent = published && isSpent(row, mine, seenRow?.current?.display);
-  return spent || (retyped && isBlank(mine))
+  return spent
     ? { entry: contested ? shared : undefined, contested: false }
     : { entry: mine, contested: contested && !isSameEntry(mine, shared) };
 }
