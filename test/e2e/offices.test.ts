@@ -143,8 +143,14 @@ test('the map fills the width, and a pin beneath its controls is no stop for the
   await tap(page, 'Map', 'radio');
   const map = page.getByRole('group', { name: 'Map' });
   const pin = map.getByLabel(MARKUP);
-  await pin.dragTo(page.getByRole('button', { name: 'Zoom in' }));
+  const { x, y, width, height } = await page.getByRole('button', { name: 'Zoom in' }).boundingBox();
+  await pin.hover();
+  await page.mouse.down();
+  // In one move, which gives the map no speed to glide on with.
+  await page.mouse.move(x + width / 2, y + height / 2);
+  await page.mouse.up();
   await pin.and(page.locator('[inert]')).waitFor();
+  expect(await pin.boundingBox()).toMatchObject({ x, y });
   expect((await map.boundingBox()).width).toBe(page.viewportSize().width);
 });
 
