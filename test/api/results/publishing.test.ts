@@ -56,6 +56,28 @@ describe('publishing', () => {
     ]);
   });
 
+  test('a comparator that the value has too counts once, and another is refused', async () => {
+    await send([[crp, { value: '>5', comparator: '<' }]]).expect(400);
+    await ok(
+      send([
+        [glucose, { textValue: '<1:64', comparator: '<' }],
+        [crp, { value: '≤0,50', comparator: '<=' }],
+      ]),
+    );
+    expect(await results()).toMatchObject([{ display: '<1:64' }, { display: '<=0.50' }]);
+  });
+
+  test('an extra field is no misspelling beside the one that it resembles', async () => {
+    await ok(send([[glucose, { value: 5, analyte: 'GLU', result: 'ok' }]]));
+    expect(await results()).toMatchObject([{ display: '5' }]);
+  });
+
+  test('results sent back whole change nothing', async () => {
+    await ok(send([[crp, '<0.5']]));
+    const echo = operator.post(`/orders/${order.id}/results`, { results: await results() });
+    expect(await ok(echo)).toMatchObject({ changed: 0 });
+  });
+
   test('a misspelt field is refused, and an unknown one is dropped', async () => {
     const { body } = await send([[glucose, { value: 5, range_low: 6 }]]).expect(400);
     expect(body.message).toBe('range_low: did you mean "rangeLow"?');

@@ -1,8 +1,8 @@
+import { nameOf, nearMissOf } from '../../infra/look-alikes';
 import { quoted } from './cells/cell';
 import { listColumns, type Column, type Columns } from './columns';
 import type { SheetLine } from './files/sheet';
 import { refusal, type Findings } from './findings';
-import { nameOf, nearMissOf } from './look-alikes';
 
 export const MAX_HEADER_LINE = 50;
 

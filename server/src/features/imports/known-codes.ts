@@ -1,5 +1,5 @@
 import type { Database } from '../../infra/database';
-import { withLatinLetters } from './look-alikes';
+import { withLatinLetters } from '../../infra/look-alikes';
 
 export type CodedTable = 'cities' | 'tests' | 'analytes' | 'promotions' | 'offices';
 
