@@ -77,13 +77,15 @@ test.each([
   ['ST', 'MSH', 'text', 'MSH'],
   ['ST', '> 2000,0', 'number', '>2000.0'],
   ['ST', '5,9,1', 'text', '5,9,1'],
+  ['ST', '>100,000', 'text', '>100,000'],
+  ['ST', '0,004', 'number', '0.004'],
 ])('%s %s is the %s %s', (type, sent, kind, display) => {
   const { value, showable } = rowIn(withRow(sent, { 2: type }));
   expect([value.kind, displayOf(value), showable]).toEqual([kind, display, true]);
 });
 
-test('a string of digits with no unit stays text', () => {
-  expect(rowIn(withRow('16,18', { 2: 'ST', 6: '' })).value.text).toBe('16,18');
+test.each(['', '-'])('a string of digits with the unit "%s" stays text', (unit) => {
+  expect(rowIn(withRow('16,18', { 2: 'ST', 6: unit })).value.text).toBe('16,18');
 });
 
 test.each([
@@ -112,6 +114,15 @@ test.each([
   ['9-3', null, null],
 ])('the range %s has the bounds %s and %s', (text, low, high) => {
   expect(rowIn(withRow('1', { 7: text })).range).toEqual({ text, low, high });
+});
+
+test.each([
+  ['7000', '4,500-11,000', null],
+  ['7000.0', '<11,000', null],
+  ['1,020', '1,010-1,025', '1.025'],
+  ['2', '0,400-4,000', '4.000'],
+])('beside %s, the range %s ends at %s', (value, text, high) => {
+  expect(rowIn(withRow(value, { 7: text })).range).toMatchObject({ text, high });
 });
 
 test.each([

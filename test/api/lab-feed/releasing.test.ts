@@ -139,6 +139,15 @@ test('the note of an OBR with a withdrawal goes to the operators, not to the pat
   expect(await feed.waiting()).toMatchObject([{ rows: [{ display: 'Проба Петрова' }] }]);
 });
 
+test("the note of an OBR with only a withdrawal is its reason in the lab's record", async () => {
+  const order = await feed.order([single]);
+  await feed.send(order.message([as('F', '30')]));
+  await feed.send(order.message(['NTE|1||Проба Петрова', as('W')]));
+  const withdrawals = lab.db('results').where({ orderId: order.id, state: 'withdrawn' });
+  expect(await withdrawals.pluck('reason')).toEqual(['Проба Петрова']);
+  expect(JSON.stringify(await reportOf(order.owner, order))).not.toContain('Проба');
+});
+
 test("a code that is ours by chance, or against its LOINC, keeps the lab's name", async () => {
   const other = await lab.add.test(lab.city, { analytes: [{ loinc: '2276-4' }] });
   const order = await feed.order([single, other]);
@@ -204,6 +213,13 @@ test.each([
   await feed.send(order.message([as('F', '5'), ...rows], { 4: 'THEIRS', 25: status }));
   await feed.send(resent(partial));
   expect((await order.read()).status).toBe('completed');
+});
+
+test("correcting the patient's name completes no order that the lab keeps open", async () => {
+  const order = await feed.order([single]);
+  await feed.send(order.message([as('F', '5'), isolate(1, '', 'I')]));
+  await ok(feed.operator.patch(`/orders/${order.id}/patient`, { name: 'Ли', reason: 'Опечатка' }));
+  expect((await order.read()).status).toBe('in_progress');
 });
 
 test('an analyte that two ordered tests report is one value', async () => {

@@ -115,7 +115,8 @@ export async function publish(
   );
   const isNewVersion = rows.length > 0 || options.patientChange !== undefined;
   const awaited = awaitedSlots(ledger.tests, [...ledger.rows, ...rows]);
-  const complete = !options.moreToCome && awaited.every(({ test }) => closing.includes(test));
+  const mayComplete = !options.moreToCome && !options.patientChange;
+  const complete = mayComplete && awaited.every(({ test }) => closing.includes(test));
   if (!isNewVersion && closing.length === 0 && (!complete || order.status === 'completed')) {
     return { version: ledger.heading.version, status: order.status, changed: 0 };
   }

@@ -1,6 +1,7 @@
 import { isSameUnit } from '@lab/core/rules/unit';
 import { joinLines } from '../hl7/join-lines';
 import { blankRow, type Coded, type Request, type Row } from '../hl7/message';
+import { intentOf } from '../hl7/row-status';
 import type { FedOrder, FedTest, KnownAnalyte } from './fed-order';
 
 export interface MatchedRow {
@@ -130,7 +131,9 @@ export function matchCatalogue(requests: Request[], order: FedOrder): MatchedReq
       const analyte = analyteOf(row, analytes, own);
       const under =
         testMeasuring(analyte, own, tests) ?? (sensitive.has(row) ? test : (named ?? test));
-      const takesNotes = !isMixUp && (!isTelling || !under || under.sensitive);
+      const mayGiveAway = isMixUp || (isTelling && under && !under.sensitive);
+      // The reason for a withdrawal stays in the lab's record.
+      const takesNotes = !mayGiveAway || intentOf(row) === 'withdrawal';
       return { row, analyte, testId: under?.id ?? null, takesNotes };
     });
     matched.push({ request, named, test, rows });
