@@ -52,6 +52,15 @@ test('it is filtered by status and office, also while searching', async () => {
   }
 });
 
+test("a patient's search reads nobody else's name", async () => {
+  const searches = ['сокол', 'Анна СОК', 'со', 'сокол петр'];
+  const answers = await lab.db.transaction(async (trx) => {
+    await trx.raw('lock table order_name_words');
+    return Promise.all(searches.map((q) => found({ q }, patients[0])));
+  });
+  expect(answers).toEqual([[0], [0], [], []]);
+});
+
 test('a search by two words is filtered too', async () => {
   expect(await found({ q: 'сокол анна', status: 'confirmed' })).toEqual([0]);
   expect(await found({ q: 'сокол анна', status: 'preliminary' })).toEqual([]);

@@ -30,7 +30,11 @@ export async function listOrders(
   if (officeId) orders.where('orders.officeId', officeId);
   const found = await searchOrders(deps.db, q, {
     orders,
-    limitedTo: { officeId: actor.officeId ?? officeId, status },
+    limitedTo: {
+      oneAccount: actor.role === 'patient',
+      officeId: actor.officeId ?? officeId,
+      status,
+    },
     after: cursor && readCursor(cursor, recordId),
     count: limit + 1,
   });

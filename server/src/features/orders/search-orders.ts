@@ -8,7 +8,7 @@ interface Search {
   /** The orders to look among. */
   orders: Knex.QueryBuilder;
   /** What `orders` is already limited to, which decides the index to read. */
-  limitedTo: { officeId?: string; status?: OrderStatus };
+  limitedTo: { oneAccount: boolean; officeId?: string; status?: OrderStatus };
   /** The id of the previous page's last order. */
   after: string | undefined;
   count: number;
@@ -62,29 +62,45 @@ function withNames(db: Database, { orders, limitedTo: { status } }: Search): Kne
   return db('orderNameWords as named').crossJoin(db.raw('lateral ? as orders', [order]));
 }
 
+interface TypedName {
+  /** The least and the greatest word that the first typed one may stand for. */
+  between: [string, string];
+  others: string[];
+}
+
+function withOtherWords(query: Knex.QueryBuilder, { others }: TypedName): void {
+  for (const other of others) query.whereRaw('strpos(other_words, ?) > 0', [` ${other}`]);
+}
+
+/** An account has few orders, and the network's index would lead through all of its namesakes. */
+function namedInAccount(db: Database, name: TypedName, search: Search) {
+  const words = db
+    .from(db.raw('name_pairs(patient_name)'))
+    .whereRaw('word collate "C" between ? and ?', name.between);
+  search.orders.whereExists(words.modify(withOtherWords, name));
+  return newest(search);
+}
+
 /**
  * Steps through the distinct words that begin as typed, and takes the newest orders of each. The
  * work depends on how many such words there are, not on how many orders bear them.
  */
-async function byName(db: Database, typed: string, search: Search) {
+async function namedInIndex(db: Database, name: TypedName, search: Search) {
   const { officeId } = search.limitedTo;
-  const [first, ...others] = await db
-    .from(db.raw('unnest(name_words(?)) as word', [typed]))
-    .pluck<string[]>('word');
-  if (!first) return [];
+  const [first, last] = name.between;
   const inOffice = officeId ? { 'named.officeId': officeId, 'named.beside': '' } : undefined;
   const nextWord = db('orderNameWords as named')
     .where(inOffice ?? {})
-    .where('named.word', '<=', first.length < SHORTEST_BEGINNING ? first : first + LAST_CHARACTER)
+    .where('named.word', '<=', last)
     .orderBy('named.word')
     .limit(1)
     .select('named.word');
 
-  const beside = BESIDE.exec(others.join(' '))?.[0] ?? '';
+  const beside = BESIDE.exec(name.others.join(' '))?.[0] ?? '';
   const orders = withNames(db, search)
     .whereRaw('named.word = words.word')
-    .where(inOffice ?? { 'named.beside': beside });
-  for (const other of others) orders.whereRaw('strpos(other_words, ?) > 0', [` ${other}`]);
+    .where(inOffice ?? { 'named.beside': beside })
+    .modify(withOtherWords, name);
   const { rows } = await db.raw<{ rows: { id: string }[] }>(
     `with recursive words (word) as (
        select ? union all select ? from words where words.word is not null)
@@ -98,6 +114,16 @@ async function byName(db: Database, typed: string, search: Search) {
     ],
   );
   return rows;
+}
+
+async function byName(db: Database, typed: string, search: Search) {
+  const [first, ...others] = await db
+    .from(db.raw('unnest(name_words(?)) as word', [typed]))
+    .pluck<string[]>('word');
+  if (!first) return [];
+  const last = first.length < SHORTEST_BEGINNING ? first : first + LAST_CHARACTER;
+  const find = search.limitedTo.oneAccount ? namedInAccount : namedInIndex;
+  return find(db, { between: [first, last], others }, search);
 }
 
 /** The ids of the newest orders that fit what was typed: a number, a phone, a name or nothing. */
