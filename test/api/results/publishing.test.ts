@@ -87,6 +87,28 @@ describe('publishing', () => {
     expect(await results()).toMatchObject([{ flag: 'high' }]);
   });
 
+  test('a refusal is audited, since it tells that another value is published', async () => {
+    await ok(send([[glucose, '5']]));
+    expect(await refusal(send([[glucose, '6']]))).toBe('409 reason_required');
+    const entries = lab.db('auditLog').whereRaw('? = any (order_ids)', [order.id]).orderBy('id');
+    expect((await entries.pluck('action')).slice(-2)).toEqual([
+      'publish results',
+      'try to publish results',
+    ]);
+  });
+
+  test('a late retry of a correction does not bring a withdrawn value back', async () => {
+    const correct = (reason) => send([[glucose, '6']], { reason });
+    await ok(send([[glucose, '5']]));
+    await ok(correct('Опечатка'));
+    await ok(send([[glucose, { withdraw: true }]], { reason: 'Чужая проба' }));
+    expect([await refusal(correct('Опечатка')), await results()]).toEqual([
+      '409 reason_required',
+      [],
+    ]);
+    expect(await ok(correct('Проба своя'))).toMatchObject({ changed: 1 });
+  });
+
   test('0 is a value and a titre is text', async () => {
     await ok(
       send([

@@ -5,7 +5,7 @@ import { ApiError } from '../../http/api-error';
 import type { Transaction } from '../../infra/database';
 import type { DbAndClock, InTransaction } from '../../infra/deps';
 import type { Actor } from '../access/actor';
-import { lockOrder } from '../access/order-access';
+import { audit, lockOrder } from '../access/order-access';
 import type { OrderRow } from '../orders/order-row';
 import { nameFor, type Observation } from './observation';
 import { notPublishable, publish, type Publication } from './publish';
@@ -56,7 +56,7 @@ export function enterResults(
   { results, reason, expectedSheet }: InputOf<typeof publishResults>['body'],
 ): Promise<Publication> {
   const { observations, unreadable } = readEntries(results, reason);
-  return db.transaction(async (trx) => {
+  const entering = db.transaction(async (trx) => {
     const deps = { db: trx, now };
     const order = await lockOrder(deps, actor, orderId, 'publish results');
     if (!order.takenAt) throw notPublishable(order);
@@ -64,5 +64,12 @@ export function enterResults(
     return expectedSheet === undefined
       ? publish(deps, order, observations)
       : publishAsReviewed(deps, order, observations, expectedSheet);
+  });
+  return entering.catch(async (error: unknown) => {
+    // A refusal undoes the audit entry, yet tells what the order holds.
+    if (error instanceof ApiError && error.status !== 404) {
+      await audit({ db, now }, actor, 'try to publish results', [orderId]);
+    }
+    throw error;
   });
 }

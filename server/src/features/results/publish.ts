@@ -45,6 +45,12 @@ export const notPublishable = ({ status }: Pick<OrderRow, 'status'>): ApiError =
     status === 'cancelled' ? 'This order is cancelled' : 'The sample is not yet taken',
   );
 
+/** The value was published before, and comes with no reason but the one that it had then. */
+const mayBeRetry = ({ key, value, reason }: ResultContent, { rows }: Ledger): boolean =>
+  rows
+    .filter((old) => old.key === key && old.value && isDeepStrictEqual(old.value, value))
+    .some((old) => !reason || reason === old.reason);
+
 async function findChanges(
   trx: Transaction,
   ledger: Ledger,
@@ -61,10 +67,6 @@ async function findChanges(
   const analyteIdOf = ({ key, analyteId }: Observation): string | null =>
     analyteId ?? (latest.get(key) ?? slots.get(key))?.analyteId ?? null;
   const analytes = await readAnalytes(trx, observations.map(analyteIdOf), ledger.heading);
-  const mayBeRepeat = ({ key, value }: ResultContent): boolean =>
-    !reviewed &&
-    !!value &&
-    ledger.rows.some((old) => old.key === key && isDeepStrictEqual(old.value, value));
 
   const changes: Changes = { rows: [], revises: false };
   const invalid: Fault[] = [];
@@ -83,8 +85,10 @@ async function findChanges(
     if (row.state === 'withdrawn' ? nothingStands : before && saysTheSame(before, row)) continue;
 
     const revises = before?.state === 'final' || row.state === 'withdrawn';
-    const revives = before?.state === 'withdrawn' && (guardWithdrawn || mayBeRepeat(row));
-    if (!row.reason && (revises || revives)) {
+    const mayRevive =
+      before?.state === 'withdrawn' &&
+      (guardWithdrawn ? !row.reason : !reviewed && mayBeRetry(row, ledger));
+    if (mayRevive || (revises && !row.reason)) {
       unexplained.push({ key, name: row.name, problem: 'Say why the published value changes' });
     }
     changes.revises ||= revises;
