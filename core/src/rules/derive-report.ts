@@ -164,3 +164,10 @@ export function deriveReport(source: ReportSource): Report {
 export function resultsOf({ groups }: Pick<Report, 'groups'>): Result[] {
   return groups.flatMap(({ results }) => results);
 }
+
+/** When the lab last corrected or withdrew anything, if it has. */
+export const lastRevisedAt = ({ correctedAt, withdrawnAt }: Dates): string | undefined =>
+  [correctedAt, withdrawnAt]
+    .filter((at) => at !== null)
+    .sort()
+    .at(-1);

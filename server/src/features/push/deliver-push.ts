@@ -1,9 +1,9 @@
+import type { Locale } from '@lab/core/api/fields';
 import { preparedQuery, type Transaction } from '../../infra/database';
 import { enqueue, type Job } from '../../infra/jobs';
 import { outcomeCounter } from '../../infra/outcome-counter';
 import type { Platform, PushOutcome } from '../../infra/senders';
 import { pushText, type PushKind } from './push-text';
-import type { Locale } from '@lab/core/api/fields';
 
 interface Notice {
   kind: PushKind;

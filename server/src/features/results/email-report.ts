@@ -1,5 +1,6 @@
 import type { Report } from '@lab/core/api/results';
-import { DAY_MS } from '@lab/core/rules/durations';
+import { lastRevisedAt } from '@lab/core/rules/derive-report';
+import { DAY_MS, secondsUntil, shifted } from '@lab/core/rules/durations';
 import { ApiError } from '../../http/api-error';
 import type { Deps } from '../../infra/deps';
 import type { Mail } from '../../infra/senders';
@@ -31,10 +32,10 @@ function logAttempt({ db }: Deps, attempt: Attempt): Promise<string> {
       .orderBy('at', 'desc')
       .offset(MAILS_A_DAY - 1)
       .first('at');
-    const waitMs = lastToLapse ? lastToLapse.at.getTime() + DAY_MS - at.getTime() : 0;
-    if (waitMs > 0) {
+    const retryAfterSeconds = lastToLapse ? secondsUntil(shifted(lastToLapse.at, DAY_MS), at) : 0;
+    if (retryAfterSeconds > 0) {
       throw new ApiError(429, 'too_many_mails', `At most ${MAILS_A_DAY} e-mails a day`, {
-        retryAfterSeconds: Math.ceil(waitMs / 1000),
+        retryAfterSeconds,
       });
     }
     const [{ id }] = (await trx('reportMails').insert(attempt).returning('id')) as [{ id: string }];
@@ -59,10 +60,10 @@ async function mailOf(deps: Deps, actor: Actor, report: Report, to: string): Pro
   const { SUPPORT_PHONE } = deps.settings;
   const lab = labName(deps.settings, actor.locale);
   const number = words.number(report.orderNumber);
-  const isCorrected = report.correctedAt ?? report.withdrawnAt;
+  const title = lastRevisedAt(report) ? words.correctedReport : words.title;
   return {
     to,
-    subject: `${isCorrected ? words.correctedReport : words.title}, ${words.order} ${number}`,
+    subject: `${title}, ${words.order} ${number}`,
     text: `${words.mail(report.patient.name, number)}\n\n${lab}\n${SUPPORT_PHONE}\n`,
     attachments: [{ ...(await printReport(deps, actor, report)), contentType: 'application/pdf' }],
   };

@@ -1,6 +1,7 @@
 import { createHash, randomUUID } from 'node:crypto';
 import type { Locale } from '@lab/core/api/fields';
 import type { NotPerformed, Range, Report, Result } from '@lab/core/api/results';
+import { lastRevisedAt } from '@lab/core/rules/derive-report';
 import { shownFlag } from '@lab/core/rules/flag';
 import { inLanguage } from '@lab/core/rules/language';
 import type { FileAnswer } from '../../http/route';
@@ -88,7 +89,7 @@ const absence = ({ reason }: NotPerformed): object => ({
 
 /** A report as a FHIR R4 Bundle of Patient, DiagnosticReport and Observations. */
 export function fhirBundle(report: Report, locale: Locale, labName: string): FileAnswer {
-  const { orderId, orderNumber, progress, publishedAt, correctedAt, withdrawnAt } = report;
+  const { orderId, orderNumber, progress, publishedAt } = report;
   const { name, sex, birthDate } = report.patient;
   const urlOf = ({ id }: { id: string }): string => `urn:uuid:${id}`;
   const patient = {
@@ -116,7 +117,8 @@ export function fhirBundle(report: Report, locale: Locale, labName: string): Fil
       ...shared,
       ...('display' in item ? measurement(locale, item) : absence(item)),
     }));
-  const whenComplete = (correctedAt ?? withdrawnAt) ? 'corrected' : 'final';
+  const revisedAt = lastRevisedAt(report);
+  const whenComplete = revisedAt ? 'corrected' : 'final';
   const diagnosticReport = {
     resourceType: 'DiagnosticReport',
     id: orderId,
@@ -125,7 +127,7 @@ export function fhirBundle(report: Report, locale: Locale, labName: string): Fil
     category: [coded(`${TERMINOLOGY}/v2-0074`, 'LAB')],
     code: { ...coded(LOINC, LABORATORY_REPORT), text: REPORT_WORDS[locale].title },
     ...shared,
-    issued: [publishedAt, correctedAt, withdrawnAt].filter(Boolean).sort().at(-1),
+    issued: [publishedAt, revisedAt].filter(Boolean).sort().at(-1),
     result: observations.map((observation) => ({ reference: urlOf(observation) })),
   };
   const entry = [patient, diagnosticReport, ...observations].map((resource) => ({

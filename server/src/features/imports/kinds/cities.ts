@@ -6,16 +6,7 @@ import { country, text, timeZone } from '../cells/texts';
 import { optional, required, type RowOf } from '../columns';
 import type { Findings } from '../findings';
 import type { Importing, Kind } from './kind';
-import { refuseMangledCodes } from './mangled-codes';
-import {
-  byCode,
-  describeCode,
-  countOutcomes,
-  distinctRows,
-  merge,
-  rowsToSave,
-  type Merged,
-} from './merge';
+import { byCode, countOutcomes, mergeByCode, rowsToSave, type Merged } from './merge';
 import { saveByCode } from './save-by-code';
 
 const columns = {
@@ -119,11 +110,9 @@ export const cities: Kind<City> = {
   stored,
   async plan(importing) {
     const before = byCode(await stored(importing.trx));
-    const rows = (await distinctRows(importing, describeCode)).map((given) => {
-      if (given.row.pricesFrom === given.row.code) given.row.pricesFrom = null;
-      return merge(importing, given, before.get(given.row.code));
+    const rows = await mergeByCode(importing, 'cities', before, (city) => {
+      if (city.pricesFrom === city.code) city.pricesFrom = null;
     });
-    refuseMangledCodes(importing, 'cities', rows);
     checkPriceLists(rows, before, importing.findings);
     await checkCurrencies(importing, rows);
     return { ...countOutcomes(rows), save: () => save(importing, rowsToSave(rows)) };

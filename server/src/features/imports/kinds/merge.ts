@@ -71,16 +71,20 @@ export function merge<Row>(merging: Merging<Row>, given: FileRow<Row>, before?: 
 export const byCode = <Row extends { code: string }>(rows: Row[]): Map<string, Row> =>
   new Map(rows.map((row) => [row.code, row]));
 
-export const describeCode = ({ code }: { code: string }): string => `code ${JSON.stringify(code)}`;
-
+/** `adjust` may change each of the file's rows first. */
 export async function mergeByCode<Row extends { code: string }>(
   importing: Importing<Row>,
   table: CodedTable,
   stored: ReadonlyMap<string, Row>,
+  adjust?: (row: Row, before?: Row) => void,
 ): Promise<Merged<Row>[]> {
-  const rows = await distinctRows(importing, describeCode);
+  const rows = await distinctRows(importing, ({ code }) => `code ${JSON.stringify(code)}`);
   refuseMangledCodes(importing, table, rows);
-  return rows.map((given) => merge(importing, given, stored.get(given.row.code)));
+  return rows.map((given) => {
+    const before = stored.get(given.row.code);
+    adjust?.(given.row, before);
+    return merge(importing, given, before);
+  });
 }
 
 export function countOutcomes(rows: Pick<Merged<unknown>, 'outcome'>[]): Counts {

@@ -6,8 +6,7 @@ import { text, yesOrNo } from '../cells/texts';
 import { optional, required, type RowOf } from '../columns';
 import { counted } from '../findings';
 import type { Kind } from './kind';
-import { refuseMangledCodes } from './mangled-codes';
-import { byCode, describeCode, countOutcomes, distinctRows, merge, rowsToSave } from './merge';
+import { byCode, countOutcomes, mergeByCode, rowsToSave } from './merge';
 import { saveByCode } from './save-by-code';
 import { soundsSensitive } from './sensitive-names';
 
@@ -45,18 +44,14 @@ export const tests: Kind<Test> = {
     const { trx, findings } = importing;
     const storedTests = byCode(await stored(trx));
     const marked: string[] = [];
-    const rows = (await distinctRows(importing, describeCode)).map((given) => {
-      const { row } = given;
-      const before = storedTests.get(row.code);
+    const rows = await mergeByCode(importing, 'tests', storedTests, (row, before) => {
       // Unlike other empty cells, this one must not undo the mark.
       row.sensitive ??= before?.sensitive ?? null;
       if (row.sensitive === null) {
         row.sensitive = soundsSensitive([row.name, row.nameEn, row.category].join('\n'));
         if (row.sensitive) marked.push(`  ${row.code} ${row.name}`);
       }
-      return merge(importing, given, before);
     });
-    refuseMangledCodes(importing, 'tests', rows);
     findings.stopIfWrong();
     if (marked.length > 0) {
       const title = `Marked ${counted(marked.length, 'new test')} as sensitive by name`;

@@ -1,6 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import type { MessageFault } from '@lab/core/api/lab-feed';
-import { readHeader } from './read-message';
+import { readHeader } from './read-segments';
 import { Unreadable } from './unreadable';
 
 const OUT_OF_SEQUENCE = [100, 'Segment sequence error'] as const;

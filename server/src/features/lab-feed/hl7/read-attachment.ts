@@ -1,6 +1,6 @@
 import { isUtf8 } from 'node:buffer';
 import type { Charset } from './charset';
-import { readSegments } from './read-message';
+import { readSegments } from './read-segments';
 
 export interface Attachment {
   content: Buffer;

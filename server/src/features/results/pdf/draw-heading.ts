@@ -1,7 +1,7 @@
 import type { Locale } from '@lab/core/api/fields';
 import { spokenAge } from '@lab/core/rules/age';
 import { dateIn } from '@lab/core/rules/calendar';
-import { resultsOf } from '@lab/core/rules/derive-report';
+import { lastRevisedAt, resultsOf } from '@lab/core/rules/derive-report';
 import { isOutOfRange } from '@lab/core/rules/flag';
 import { formatNumericDate } from '@lab/core/rules/format';
 import { inLanguage } from '@lab/core/rules/language';
@@ -43,7 +43,7 @@ function drawParticulars(sheet: Sheet, { report, locale }: PrintedReport): void 
   const words = REPORT_WORDS[locale];
   const { patient, publishedAt, takenAt, version } = report;
   const { ready, total } = report.progress;
-  const changedAt = [report.correctedAt, report.withdrawnAt].filter(Boolean).sort().at(-1);
+  const changedAt = lastRevisedAt(report);
   sheet.write(
     left([words.title, { size: 18, weight: 'bold' }]),
     right(
