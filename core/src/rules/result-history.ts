@@ -34,11 +34,16 @@ export function previousFinder(
   const earlier = oldestFirst(reports, report.dependantId)
     .filter(({ takenAt }) => takenAt < report.takenAt)
     .reverse();
+  const grouped = new Map<Report, Map<string, Result[]>>();
+  function lookUp(each: Report, series: string): Result[] {
+    if (!grouped.has(each)) grouped.set(each, groupBy(resultsOf(each), seriesOf));
+    return grouped.get(each)?.get(series) ?? [];
+  }
   return (measured) => {
     const series = seriesOf(measured);
-    if (resultsIn(report, series).length > 1) return null;
+    if (lookUp(report, series).length > 1) return null;
     for (const each of earlier) {
-      const [only, another] = resultsIn(each, series).filter(
+      const [only, another] = lookUp(each, series).filter(
         ({ sensitive, unit }) => !sensitive && isSameUnit(unit, measured.unit),
       );
       if (only) return another ? null : only;

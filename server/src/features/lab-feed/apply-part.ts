@@ -1,15 +1,16 @@
 import type { Replacement, WaitingReason } from '@lab/core/api/lab-feed';
+import { groupBy } from '@lab/core/group-by';
 import { comparePatients } from '@lab/core/rules/waiting-result';
 import { ApiError } from '../../http/api-error';
 import type { InTransaction } from '../../infra/deps';
 import type { Arrival } from './arrival';
-import type { Part } from './hl7/message';
+import type { Part, Row } from './hl7/message';
 import { intentOf } from './hl7/row-status';
 import { looseNotes } from './loose-notes';
 import { readFedOrder, type FedOrder } from './matching/fed-order';
 import { judgeRow, type Judged } from './matching/judge-row';
 import { matchCatalogue } from './matching/match-catalogue';
-import type { Statement } from './matching/memory';
+import { statementFinder, type Statement } from './matching/memory';
 import { placeRows, type PlacedRow } from './matching/place-rows';
 import { saveMemory } from './matching/save-memory';
 import { timesOf } from './matching/statement';
@@ -44,18 +45,20 @@ function despiteObstacle(each: Judged): Judged[] {
   return [{ ...each, statement: { ...each.statement, digest: '', preliminary: undefined } }];
 }
 
+const rowId = ({ position, code }: Row): string => `${position} ${code}`;
+
 function judgeRows(
   rows: PlacedRow[],
   statements: Statement[],
   { arrival, overrule }: Delivery,
 ): Judged[] {
-  if (!overrule) return rows.map((row) => judgeRow(row, statements, arrival, false));
+  const saidOf = statementFinder(statements);
+  if (!overrule) return rows.map((row) => judgeRow(row, saidOf(row.key), arrival, false));
+  const overruled = groupBy(overrule, ({ row }) => rowId(row));
   return rows.flatMap((placed) => {
-    const held = overrule.find(
-      ({ row }) => row.position === placed.row.position && row.code === placed.row.code,
-    );
+    const held = overruled.get(rowId(placed.row))?.[0];
     if (!held) return [];
-    const judged = judgeRow(placed, statements, arrival, true);
+    const judged = judgeRow(placed, saidOf(placed.key), arrival, true);
     if (judged.verdict !== 'publish') return judged;
     if (held.replacement) return { ...judged, replacement: held.replacement };
     if (held.replacement === null) return { ...placed, verdict: 'conflict' };

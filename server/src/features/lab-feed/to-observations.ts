@@ -28,6 +28,8 @@ export const carrierOf = (request: Request, judged: Judged[]): Judged | undefine
 
 /** What `publish` takes. */
 export function toObservations(releases: Release[], locale: Locale): Observation[] {
+  const requests = [...new Set(releases.map(({ request }) => request))];
+  const carriers = new Set(requests.map((request) => carrierOf(request, releases)));
   return releases.flatMap((release): Observation[] => {
     const { row, request, analyte, testId, statement, revises, takesNotes, replacement } = release;
     const [ofRow, ofTest] = [joinNotes(row.notes), takesNotes ? joinNotes(request.notes) : ''];
@@ -44,7 +46,7 @@ export function toObservations(releases: Release[], locale: Locale): Observation
     if (statement.intent === 'withdrawal') return [withdrawn];
 
     const value = statement.intent === 'not_performed' ? null : row.value;
-    const carriesNote = !value || release === carrierOf(request, releases);
+    const carriesNote = !value || carriers.has(release);
     const notes = new Set([takesNotes && request.parent.text, ofRow, carriesNote && ofTest]);
     const comment = [...notes].filter(Boolean).join('\n');
     const { unit, range } = row;

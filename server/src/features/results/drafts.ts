@@ -1,5 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 import type * as api from '@lab/core/api/results-entry';
+import { groupBy } from '@lab/core/group-by';
 import { isBlank, isSameEntry, isSpent, outcomeOf } from '@lab/core/rules/draft-entry';
 import { latestByKey, type ResultRow } from '@lab/core/rules/result-row';
 import { displayOf } from '@lab/core/rules/value';
@@ -41,10 +42,13 @@ function wasPublished(row: api.SheetRow, entry: api.DraftEntry, newer: ResultRow
 }
 
 /** An entry goes once it is published, and is no longer shared once another value is. */
-function afterPublishing(typed: Typed, row: api.SheetRow | undefined, { rows }: Ledger): Typed[] {
+function afterPublishing(
+  typed: Typed,
+  row: api.SheetRow | undefined,
+  history: ResultRow[] = [],
+): Typed[] {
   if (!row) return [];
   const { entry, reportVersion } = typed;
-  const history = rows.filter(({ key }) => key === entry.key);
   const newer = history.filter(({ version }) => version > reportVersion);
   if (newer.length === 0) return [typed];
   const typedOver = history.findLast(({ version }) => version <= reportVersion)?.value;
@@ -65,8 +69,9 @@ export async function readDraft(
   if (!stored) return { version: 0, savedAt: null, entries: [], contested: [], changedIn: {} };
   const { version } = stored;
   const rows = latestByKey(sheetRows);
+  const histories = groupBy(ledger.rows, ({ key }) => key);
   const left = stored.entries.flatMap((typed) =>
-    afterPublishing(typed, rows.get(typed.entry.key), ledger),
+    afterPublishing(typed, rows.get(typed.entry.key), histories.get(typed.entry.key)),
   );
   // Left in store, a published range or comment would look unpublished after the next correction.
   if (!isDeepStrictEqual(left, stored.entries)) {

@@ -50,9 +50,8 @@ export async function earlierReports(
 
   const recent = history.clone().orderBy('takenAt', 'desc').limit(RECENT_ORDERS);
   const found = await lastSeen(recent, wanted);
-  const missing = wanted.filter(
-    (each) => !found.some(({ series, unit }) => series === seriesOf(each) && unit === each.unit),
-  );
+  const seen = new Set(found.map(({ series, unit }) => `${series} ${unit}`));
+  const missing = wanted.filter((each) => !seen.has(`${seriesOf(each)} ${each.unit}`));
   const ids = [...new Set([...found, ...(await lastSeen(history, missing))].map(({ id }) => id))];
   await audit(deps, actor, 'read previous values', ids);
   return toReports(db, await readLedgers(db, ids));

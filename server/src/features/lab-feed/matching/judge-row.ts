@@ -47,12 +47,12 @@ function madeFinal(row: Row, said: Statement[]): Row | undefined {
 }
 
 /**
- * What a row means, given all that the lab's system has said of its value before. `overruled`:
+ * What a row means, given `all` that the lab's system has said of its value before. `overruled`:
  * an operator has said that the row replaces what is published.
  */
 export function judgeRow(
   placed: PlacedRow,
-  statements: Statement[],
+  all: Statement[],
   arrival: Arrival,
   overruled: boolean,
 ): Judged {
@@ -61,7 +61,6 @@ export function judgeRow(
   if (intent === 'no_result' || (intent === 'pending' && !(key && placed.row.value))) {
     return { ...placed, verdict: 'nothing' };
   }
-  const all = statements.filter((each) => each.key === key);
   const row = placed.row.status === 'U' ? madeFinal(placed.row, all) : placed.row;
   if (!key || !row) return { ...placed, verdict: 'ambiguous' };
 

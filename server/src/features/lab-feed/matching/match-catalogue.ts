@@ -1,3 +1,4 @@
+import { addTo } from '@lab/core/group-by';
 import { isSameUnit } from '@lab/core/rules/unit';
 import { joinLines } from '../hl7/join-lines';
 import { blankRow, type Coded, type Request, type Row } from '../hl7/message';
@@ -36,6 +37,16 @@ const mayBeBlood = (specimen: string | null): boolean =>
 const fitsSpecimen = ({ specimens }: KnownAnalyte, under: FedTest | undefined): boolean =>
   !under || mayBeBlood(under.specimen) || !specimens.every(mayBeBlood);
 
+/** Finds the analytes that have one of a row's codes, as their own or as their LOINC. */
+function candidateFinder(analytes: KnownAnalyte[]): (coded: Coded) => KnownAnalyte[] {
+  const byCode = new Map<string, KnownAnalyte[]>();
+  for (const analyte of analytes) {
+    addTo(byCode, analyte.code, analyte);
+    if (analyte.loinc) addTo(byCode, analyte.loinc, analyte);
+  }
+  return ({ codes }) => [...new Set(codes.flatMap(({ code }) => byCode.get(code) ?? []))];
+}
+
 function analyteOf(
   coded: Coded & { unit?: string },
   analytes: KnownAnalyte[],
@@ -59,11 +70,10 @@ function analyteOf(
 }
 
 /** Even a code that is too doubtful to name the value is reason to veil it. */
-function mayBeSensitive(row: Row, { tests, analytes }: FedOrder): boolean {
+function mayBeSensitive(row: Row, analytes: KnownAnalyte[], veiled: Set<string>): boolean {
   const loinc = loincOf(row);
-  const veiled = tests.flatMap(({ sensitive, analyteIds }) => (sensitive ? analyteIds : []));
   return analytes
-    .filter(({ id, sensitive }) => sensitive || veiled.includes(id))
+    .filter(({ id, sensitive }) => sensitive || veiled.has(id))
     .some((analyte) => analyte.loinc === loinc || hasCode(row, analyte));
 }
 
@@ -101,6 +111,8 @@ function rowsOf(request: Request, test: FedTest | undefined, { analytes }: FedOr
 /** Finds the ordered test of each OBR and the analyte of each OBX, or leaves them unknown. */
 export function matchCatalogue(requests: Request[], order: FedOrder): MatchedRequest[] {
   const { tests, analytes, memory } = order;
+  const candidatesOf = candidateFinder(analytes);
+  const veiled = new Set(tests.flatMap((test) => (test.sensitive ? test.analyteIds : [])));
   const matched: MatchedRequest[] = [];
 
   function parentOf({ parent, reflex, filler, code }: Request): FedTest | undefined {
@@ -122,13 +134,15 @@ export function matchCatalogue(requests: Request[], order: FedOrder): MatchedReq
     const named = testNamed(request, order);
     const own = named ?? parentOf(request);
     const given = rowsOf(request, named, order);
-    const sensitive = new Set(given.filter((row) => mayBeSensitive(row, order)));
+    const sensitive = new Set(
+      given.filter((row) => mayBeSensitive(row, candidatesOf(row), veiled)),
+    );
     // What stands beside a sensitive value, or follows from it, may give it away.
     const isTelling = own?.sensitive || sensitive.size > 0;
     const test = isTelling && !own?.sensitive ? undefined : own;
     const isMixUp = given.some(({ status }) => status === 'W');
     const rows = given.map((row) => {
-      const analyte = analyteOf(row, analytes, own);
+      const analyte = analyteOf(row, candidatesOf(row), own);
       const under =
         testMeasuring(analyte, own, tests) ?? (sensitive.has(row) ? test : (named ?? test));
       const mayGiveAway = isMixUp || (isTelling && under && !under.sensitive);

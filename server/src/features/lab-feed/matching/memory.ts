@@ -1,5 +1,6 @@
 // What the lab's system has said of an order so far. The results themselves are in `results`.
 import type { Intent } from '@lab/core/api/lab-feed';
+import { groupBy } from '@lab/core/group-by';
 import type { Row } from '../hl7/message';
 
 /** Where a row stood in the lab's messages, and the key that its value has in the report. */
@@ -28,6 +29,12 @@ export interface Statement {
   lines?: number;
   /** Of a preliminary row: what a later status U makes final. */
   preliminary?: Row;
+}
+
+/** Finds the statements about one value, in their order. */
+export function statementFinder(statements: Statement[]): (key?: string) => Statement[] {
+  const byKey = groupBy(statements, ({ key }) => key);
+  return (key = '') => byKey.get(key) ?? [];
 }
 
 export interface Memory {

@@ -2,8 +2,8 @@ import type { Request } from '../hl7/message';
 import { intentOf, oneReplacesOther, replacesValue } from '../hl7/row-status';
 import type { MatchedRequest, MatchedRow } from './match-catalogue';
 import type { Memory, Place } from './memory';
-import { entriesOf, isSameCode, isSameSpot, mayBeAbout, type Entry, type Spot } from './spots';
-import { statementDigest } from './statement';
+import { entriesOf, isSameCode, type Entry, type Spot } from './spots';
+import { surroundingsFinder, type Surroundings } from './surroundings';
 
 export interface PlacedRow extends MatchedRow {
   request: Request;
@@ -13,30 +13,24 @@ export interface PlacedRow extends MatchedRow {
 
 type Keys = Map<Entry, PlacedRow['key']>;
 
-const entryDigest = ({ row, request }: Entry): string => statementDigest(row, request);
-
 /** Of the rows that stand where others stood before. Only their order tells twins apart. */
-function keysAtKnownPlaces(entries: Entry[], { places, statements }: Memory): Keys {
+function keysAtKnownPlaces(entries: Entry[], around: (entry: Entry) => Surroundings): Keys {
   const keys: Keys = new Map();
   for (const entry of entries) {
-    const { row, spot } = entry;
-    const known = places.filter((place) => isSameSpot(place, spot)).map(({ key }) => key);
+    const { row, digest } = entry;
+    const { known, said, twins, twinStatuses } = around(entry);
     if (known.length === 0) continue;
-    const twins = entries.filter((other) => isSameSpot(other.spot, spot));
     const inTurn = known[twins.indexOf(entry)];
     const mayRestate =
-      twins.length > known.length && twins.some((twin) => oneReplacesOther(twin.row, row));
+      twins.length > known.length && twinStatuses.some((twin) => oneReplacesOther(twin, row));
     if (twins.length >= known.length && !mayRestate) {
       if (inTurn) keys.set(entry, inTurn);
     } else if (known.length === 1 && intentOf(row) === 'withdrawal') {
       keys.set(entry, known[0]);
     } else {
       // With some missing or some there twice, a row is known only if it repeats what it said.
-      const theirs = new Set(known);
-      const said = statements.filter(({ key, intent }) => theirs.has(key) && intent !== 'pending');
-      const isFirstWord = said.length === 0 && row.status !== 'U' && !mayRestate;
-      const own = entryDigest(entry);
-      keys.set(entry, isFirstWord ? inTurn : said.find(({ digest }) => digest === own)?.key);
+      const isFirstWord = said.size === 0 && row.status !== 'U' && !mayRestate;
+      keys.set(entry, isFirstWord ? inTurn : said.get(digest)?.[0]?.key);
     }
   }
   return keys;
@@ -44,15 +38,20 @@ function keysAtKnownPlaces(entries: Entry[], { places, statements }: Memory): Ke
 
 /** Two ordered panels that share an analyte each report it. */
 const isSharedWith = (entry: Entry, other: Entry): boolean =>
-  other.spot.service !== entry.spot.service &&
   other.spot.analyteId === entry.spot.analyteId &&
-  ([entry, other].some(({ row }) => intentOf(row) === 'pending') ||
-    entryDigest(other) === entryDigest(entry));
+  (other.digest === entry.digest || [entry, other].some(({ row }) => intentOf(row) === 'pending'));
 
-function newKey({ analyteId, code }: Spot, usedKeys: Set<string>): string {
-  let key = analyteId ?? `lab:${code}`;
-  for (let turn = 2; usedKeys.has(key); turn++) key = `lab:${code}:${turn}`;
-  return key;
+function keyMaker(places: Place[]): (spot: Spot) => string {
+  const used = new Set(places.map(({ key }) => key));
+  const turns = new Map<string, number>();
+  return ({ analyteId, code }) => {
+    const name = `lab:${code}`;
+    let [key, turn] = [analyteId ?? name, turns.get(name) ?? 1];
+    while (used.has(key)) key = `${name}:${++turn}`;
+    turns.set(name, turn);
+    used.add(key);
+    return key;
+  };
 }
 
 /**
@@ -64,24 +63,26 @@ export function placeRows(
   memory: Memory,
 ): { rows: PlacedRow[]; places: Place[] } {
   const entries = requests.flatMap(entriesOf);
-  const keys = keysAtKnownPlaces(entries, memory);
+  const around = surroundingsFinder(entries, memory);
+  const keys = keysAtKnownPlaces(entries, around);
   const claimed = new Set(keys.values());
+  const isFree = ({ key }: Place): boolean => !claimed.has(key);
   const places = [...memory.places];
-  const usedKeys = new Set(places.map(({ key }) => key));
+  const newKey = keyMaker(places);
 
   function keyAtNewPlace(entry: Entry): PlacedRow['key'] {
     const { spot, row } = entry;
-    const free = memory.places.filter((at) => isSameCode(at, spot) && !claimed.has(at.key));
-    const fitting = new Set(free.filter((at) => mayBeAbout(entry, at)).map(({ key }) => key));
-    if (fitting.size > 0) return fitting.size === 1 ? [...fitting][0] : undefined;
+    const { relatedPlaces, relatedStatuses, inOtherTests } = around(entry);
+    const key = relatedPlaces.find(isFree)?.key;
+    if (key) return relatedPlaces.some((at) => isFree(at) && at.key !== key) ? undefined : key;
 
     // As a new row, it would stand beside a value that it may replace, or that may replace it.
-    if (replacesValue(row) && free.length > 0) return undefined;
-    const related = entries.filter((other) => mayBeAbout(entry, other.spot));
-    if (related.some((other) => oneReplacesOther(other.row, row))) return undefined;
+    const mayReplace =
+      replacesValue(row) && memory.places.some((at) => isSameCode(at, spot) && isFree(at));
+    if (mayReplace || relatedStatuses.some((other) => oneReplacesOther(other, row))) return;
 
-    const shared = related.find((other) => keys.get(other) && isSharedWith(entry, other));
-    return shared ? keys.get(shared) : newKey(spot, usedKeys);
+    const shared = inOtherTests.find((other) => keys.get(other) && isSharedWith(entry, other));
+    return shared ? keys.get(shared) : newKey(spot);
   }
 
   for (const entry of entries.filter((each) => !keys.has(each))) {
@@ -89,7 +90,6 @@ export function placeRows(
     keys.set(entry, key);
     if (key === undefined) continue;
     claimed.add(key);
-    usedKeys.add(key);
     places.push({ key, ...entry.spot });
   }
   return { rows: entries.map((entry) => ({ ...entry, key: keys.get(entry) })), places };

@@ -2,10 +2,11 @@ import type { Request } from '../hl7/message';
 import { isAttachment } from '../hl7/row-status';
 import type { MatchedRequest, MatchedRow } from './match-catalogue';
 import type { Place } from './memory';
+import { statementDigest } from './statement';
 
 /** Where a row stands in a message. It becomes a place once it has a key. */
 export type Spot = Omit<Place, 'key'>;
-export type Entry = MatchedRow & { request: Request; spot: Spot };
+export type Entry = MatchedRow & { request: Request; spot: Spot; digest: string };
 
 export function isSameCode(a: Spot, b: Spot): boolean {
   if (a.analyteId && b.analyteId) return a.analyteId === b.analyteId;
@@ -37,6 +38,6 @@ export function entriesOf({ request, named, test, rows }: MatchedRequest): Entry
       ? { code: `attachment ${row.code}`, analyteId: null }
       : { code: row.code, analyteId: analyte?.id ?? null };
     const spot = { ...what, subId, service, filler, reflex, testId: test?.id ?? null };
-    return { ...matched, request, spot };
+    return { ...matched, request, spot, digest: statementDigest(row, request) };
   });
 }

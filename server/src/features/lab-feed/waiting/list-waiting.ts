@@ -10,7 +10,7 @@ import { patientOf, type OrderRow } from '../../orders/order-row';
 import { readLedgers } from '../../results/read-ledger';
 import { marksOf } from '../hl7/marks';
 import { intentOf } from '../hl7/row-status';
-import type { Statement } from '../matching/memory';
+import { statementFinder, type Statement } from '../matching/memory';
 import { isOlderThanApplied, isOvertaken, isRevisedAfter } from '../matching/statement';
 import { joinNotes } from '../to-observations';
 import type { HeldRow } from './add-waiting';
@@ -23,8 +23,11 @@ const LISTED = `(select received_at from lab_messages where id = message_id),
    where order_id = lab_waiting.order_id and held_rows is not null) as statements`;
 
 /** A value that came late is the operator's to accept or dismiss. A file that did is out of date. */
-function ageOf(row: HeldRow, item: Listed): { superseded: boolean; older: boolean } {
-  const statements = item.statements ?? [];
+function ageOf(
+  row: HeldRow,
+  item: Listed,
+  statements: Statement[],
+): { superseded: boolean; older: boolean } {
   const said = { ...row, intent: intentOf(row), messageId: Number(item.messageId) };
   const isFile = item.reason === 'unshowable' && !!row.fileDigest;
   const superseded = isRevisedAfter(statements, said) || (isFile && isOvertaken(statements, said));
@@ -36,6 +39,7 @@ function toItem(item: Listed, order?: OrderRow, results: readonly ResultRow[] = 
   const requests = item.part?.requests ?? [];
   const numbers = requests.flatMap(({ placers, filler }) => [...placers, filler]);
   const published = latestByKey(results);
+  const saidOf = statementFinder(item.statements ?? []);
   return {
     id: item.id,
     messageId: item.messageId,
@@ -65,7 +69,7 @@ function toItem(item: Listed, order?: OrderRow, results: readonly ResultRow[] = 
         intent: intentOf(row),
         attachment: !!row.fileDigest,
         critical: marksOf(row).includes('critical'),
-        ...ageOf(row, item),
+        ...ageOf(row, item, saidOf(row.key)),
         published: standing?.value
           ? { display: displayOf(standing.value), unit: standing.unit, range: standing.range }
           : null,
