@@ -125,6 +125,11 @@ test.each([
   expect(rowIn(withRow(value, { 7: text })).range).toMatchObject({ text, high });
 });
 
+test('a string that may be in thousands tells nothing of its range', () => {
+  const { range } = rowIn(withRow('250,000', { 2: 'ST', 6: '/uL', 7: '150,000-400,000' }));
+  expect(range).toMatchObject({ low: null, high: null });
+});
+
 test.each([
   ['10^9/л', '10^9/л'],
   ['10^3/mm^3', '10^3/mm^3'],

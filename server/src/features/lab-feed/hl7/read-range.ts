@@ -1,6 +1,6 @@
 import { isInverted, type Bounds } from '@lab/core/rules/flag';
 import { isSameUnit } from '@lab/core/rules/unit';
-import { parseBound } from '@lab/core/rules/value';
+import { parseBound, type Value } from '@lab/core/rules/value';
 import type { Row } from './message';
 import { mayBeThousands } from './read-value';
 import type { Segment } from './segment';
@@ -32,8 +32,9 @@ function boundsOf(text: string, value: string, units: string[]): Bounds {
   return isInverted(bounds) || mayBeInThousands([low, high], value) ? NO_BOUNDS : bounds;
 }
 
-/** OBX-7, for a value in `unit`. */
-export function readRange(obx: Segment, unit: string): Row['range'] {
+/** OBX-7, for `value` in `unit`. */
+export function readRange(obx: Segment, value: Value | null, unit: string): Row['range'] {
   const [text, units] = [obx.text(7), [unit, obx.get(6, 2), obx.get(6, 4)]];
-  return text ? { text, ...boundsOf(text, obx.text(5), units) } : null;
+  const number = value?.kind === 'number' ? obx.text(5) : '';
+  return text ? { text, ...boundsOf(text, number, units) } : null;
 }

@@ -25,14 +25,15 @@ export const joinSubId = (parts: string[] = []): string => parts.filter(Boolean)
 export function readRow(obx: Segment, position: number): Row & Reading {
   const type = obx.get(2).toUpperCase();
   const unit = readUnit(obx);
+  const reading = readValue(obx, type);
   return {
     ...readCoded(obx, 3),
-    ...readValue(obx, type),
+    ...reading,
     position,
     type,
     subId: joinSubId(obx.repetitions(4)[0]),
     unit,
-    range: readRange(obx, unit),
+    range: readRange(obx, reading.value, unit),
     flags: obx.repetitions(8).flatMap(([flag]) => (flag ? flag.toUpperCase() : [])),
     status: obx.get(11).toUpperCase(),
     observedAt: obx.get(14),
