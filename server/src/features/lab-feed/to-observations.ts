@@ -2,8 +2,8 @@ import type { Locale } from '@lab/core/api/fields';
 import type { Observation } from '../results/observation';
 import { marksOf } from './hl7/marks';
 import type { Request } from './hl7/message';
+import { loincOf } from './matching/find-analyte';
 import type { Judged, Release } from './matching/judge-row';
-import { loincOf } from './matching/match-catalogue';
 
 const NO_REASON_GIVEN: Record<Locale, string> = {
   ru: 'Изменено лабораторией',

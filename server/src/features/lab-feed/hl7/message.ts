@@ -46,6 +46,8 @@ export interface Request extends Coded {
   filler: string;
   status: string;
   sampledAt: string;
+  /** The codes and names in OBR-15 and in each SPM-4. */
+  specimenText: string;
   reportedAt: string;
   reportedMs: number | null;
   /** The lab added this test because of another's result. */

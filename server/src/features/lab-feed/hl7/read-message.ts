@@ -38,6 +38,7 @@ function readRequest(obr: Segment, orc: Segment | undefined, line: number): Requ
     filler: obr.get(3) || (orc?.get(3) ?? ''),
     status: obr.get(25).toUpperCase(),
     sampledAt,
+    specimenText: obr.get(15),
     reportedAt: obr.get(22),
     reportedMs: stampMs(obr.get(22)),
     reflex: obr.get(11) === 'G' || !!parent.code,
@@ -98,6 +99,8 @@ export function readMessage(bytes: Buffer, fallback: Charset): Part[] {
       const row = readCheckedRow(segment, ++count.rows, line);
       request.rows.push(row);
       notes = row.notes;
+    } else if (segment.name === 'SPM' && request) {
+      request.specimenText += `\n${segment.text(4)}`;
     } else if (segment.name === 'NTE') {
       notes.push(segment.text(3));
       checkSegmentLength(notes.reduce((length, note) => length + note.length, 0));

@@ -1,13 +1,14 @@
-import { addTo } from '@lab/core/group-by';
-import { isSameUnit } from '@lab/core/rules/unit';
 import { joinLines } from '../hl7/join-lines';
-import { blankRow, type Coded, type Request, type Row } from '../hl7/message';
+import { blankRow, type Request, type Row } from '../hl7/message';
 import { intentOf } from '../hl7/row-status';
+import { specimenIn, type Specimen } from '../hl7/specimen';
 import type { FedOrder, FedTest, KnownAnalyte } from './fed-order';
+import { analyteOf, candidateFinder, hasCode, loincOf } from './find-analyte';
 
 export interface MatchedRow {
   row: Row;
   analyte: KnownAnalyte | undefined;
+  specimen: Specimen | undefined;
   /** The ordered test that the report shows it under. With none, it is veiled. */
   testId: string | null;
   /** False where its OBR's notes may give away a sensitive value, or another patient's. */
@@ -23,52 +24,6 @@ export interface MatchedRequest {
   rows: MatchedRow[];
 }
 
-export const loincOf = ({ codes }: Coded): string | undefined =>
-  codes.find(({ code, system }) => /^(LN|LOINC|)$/i.test(system) && /^\d{1,7}-\d$/.test(code))
-    ?.code;
-
-const hasCode = ({ codes }: Coded, ours: { code: string }): boolean =>
-  codes.some(({ code }) => code === ours.code);
-
-const mayBeBlood = (specimen: string | null): boolean =>
-  !specimen || /кров|сыворот|плазм|blood|serum|plasma/i.test(specimen);
-
-/** Analysers of urine and other fluids use the codes of blood: GLU, WBC, RBC. */
-const fitsSpecimen = ({ specimens }: KnownAnalyte, under: FedTest | undefined): boolean =>
-  !under || mayBeBlood(under.specimen) || !specimens.every(mayBeBlood);
-
-/** Finds the analytes that have one of a row's codes, as their own or as their LOINC. */
-function candidateFinder(analytes: KnownAnalyte[]): (coded: Coded) => KnownAnalyte[] {
-  const byCode = new Map<string, KnownAnalyte[]>();
-  for (const analyte of analytes) {
-    addTo(byCode, analyte.code, analyte);
-    if (analyte.loinc) addTo(byCode, analyte.loinc, analyte);
-  }
-  return ({ codes }) => [...new Set(codes.flatMap(({ code }) => byCode.get(code) ?? []))];
-}
-
-function analyteOf(
-  coded: Coded & { unit?: string },
-  analytes: KnownAnalyte[],
-  under?: FedTest,
-): KnownAnalyte | undefined {
-  const { name, unit = '' } = coded;
-  const loinc = loincOf(coded);
-  const byLoinc = analytes.filter((analyte) => analyte.loinc === loinc);
-  const byCode = analytes.filter((each) => hasCode(coded, each) && fitsSpecimen(each, under));
-  const agreeing = byCode.filter((analyte) => !loinc || !analyte.loinc || analyte.loinc === loinc);
-  // Its code names one of ours and its LOINC another.
-  if (byLoinc.length > 0 && byCode.length > 0 && agreeing.length === 0) return undefined;
-  const choices = [
-    byCode.filter(({ ordered }) => ordered),
-    byLoinc.filter(({ ordered }) => ordered),
-    // A code of the lab's may be one of ours by chance, so the unit has to bear it out.
-    agreeing.filter(({ units }) => (unit || !name) && units.some((own) => isSameUnit(own, unit))),
-    byLoinc,
-  ];
-  return choices.find(({ length }) => length === 1)?.[0];
-}
-
 /** Even a code that is too doubtful to name the value is reason to veil it. */
 function mayBeSensitive(row: Row, analytes: KnownAnalyte[], veiled: Set<string>): boolean {
   const loinc = loincOf(row);
@@ -78,7 +33,7 @@ function mayBeSensitive(row: Row, analytes: KnownAnalyte[], veiled: Set<string>)
 }
 
 function testNamed(request: Request, { tests, analytes }: FedOrder): FedTest | undefined {
-  const analyte = analyteOf(request, analytes);
+  const analyte = analyteOf(request, analytes, { specimen: specimenIn(request.specimenText) });
   return (
     tests.find((test) => hasCode(request, test)) ??
     tests.find(({ analyteIds }) => analyteIds.length === 1 && analyteIds[0] === analyte?.id)
@@ -106,6 +61,20 @@ function rowsOf(request: Request, test: FedTest | undefined, { analytes }: FedOr
     ...blankRow(of, 'X'),
     notes,
   }));
+}
+
+/** A correction need not name the specimen again, if its code has come with only one. */
+function specimenFinder(
+  request: Request,
+  { memory }: FedOrder,
+): (row: Row) => Specimen | undefined {
+  const named = specimenIn(request.specimenText);
+  const earlier = new Map<string, Specimen | undefined>();
+  for (const { filler, service, code, specimen } of memory.places) {
+    if (filler !== request.filler || service !== request.code) continue;
+    earlier.set(code, earlier.has(code) && earlier.get(code) !== specimen ? undefined : specimen);
+  }
+  return ({ code }) => named ?? earlier.get(code);
 }
 
 /** Finds the ordered test of each OBR and the analyte of each OBX, or leaves them unknown. */
@@ -141,14 +110,16 @@ export function matchCatalogue(requests: Request[], order: FedOrder): MatchedReq
     const isTelling = own?.sensitive || sensitive.size > 0;
     const test = isTelling && !own?.sensitive ? undefined : own;
     const isMixUp = given.some(({ status }) => status === 'W');
+    const specimenOf = specimenFinder(request, order);
     const rows = given.map((row) => {
-      const analyte = analyteOf(row, candidatesOf(row), own);
+      const specimen = specimenOf(row);
+      const analyte = analyteOf(row, candidatesOf(row), { specimen, test: own });
       const under =
         testMeasuring(analyte, own, tests) ?? (sensitive.has(row) ? test : (named ?? test));
       const mayGiveAway = isMixUp || (isTelling && under && !under.sensitive);
       // The reason for a withdrawal stays in the lab's record.
       const takesNotes = !mayGiveAway || intentOf(row) === 'withdrawal';
-      return { row, analyte, testId: under?.id ?? null, takesNotes };
+      return { row, analyte, specimen, testId: under?.id ?? null, takesNotes };
     });
     matched.push({ request, named, test, rows });
   }

@@ -2,6 +2,7 @@
 import type { Intent } from '@lab/core/api/lab-feed';
 import { groupBy } from '@lab/core/group-by';
 import type { Row } from '../hl7/message';
+import type { Specimen } from '../hl7/specimen';
 
 /** Where a row stood in the lab's messages, and the key that its value has in the report. */
 export interface Place {
@@ -14,6 +15,8 @@ export interface Place {
   service: string;
   filler: string;
   reflex: boolean;
+  /** If the message named it. */
+  specimen?: Specimen;
   /** Its OBR's ordered test. */
   testId: string | null;
 }

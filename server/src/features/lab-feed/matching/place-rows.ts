@@ -1,3 +1,4 @@
+import { digestOf } from '../digest';
 import type { Request } from '../hl7/message';
 import { intentOf, oneReplacesOther, replacesValue } from '../hl7/row-status';
 import type { MatchedRequest, MatchedRow } from './match-catalogue';
@@ -41,11 +42,12 @@ const isSharedWith = (entry: Entry, other: Entry): boolean =>
   other.spot.analyteId === entry.spot.analyteId &&
   (other.digest === entry.digest || [entry, other].some(({ row }) => intentOf(row) === 'pending'));
 
+/** An unknown value's key also names its trend, which urine and blood protein must not share. */
 function keyMaker(places: Place[]): (spot: Spot) => string {
   const used = new Set(places.map(({ key }) => key));
   const turns = new Map<string, number>();
-  return ({ analyteId, code }) => {
-    const name = `lab:${code}`;
+  return ({ analyteId, code, testId, service, specimen }) => {
+    const name = `lab:${digestOf([code, testId, service, specimen])}`;
     let [key, turn] = [analyteId ?? name, turns.get(name) ?? 1];
     while (used.has(key)) key = `${name}:${++turn}`;
     turns.set(name, turn);

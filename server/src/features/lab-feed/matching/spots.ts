@@ -15,13 +15,20 @@ export function isSameCode(a: Spot, b: Spot): boolean {
   return a.code === b.code && !isNamesake;
 }
 
+const specimensAgree = (a: Spot, b: Spot): boolean =>
+  !a.specimen || !b.specimen || a.specimen === b.specimen;
+
 export const isSameSpot = (a: Spot, b: Spot): boolean =>
-  isSameCode(a, b) && a.subId === b.subId && a.filler === b.filler && a.service === b.service;
+  isSameCode(a, b) &&
+  specimensAgree(a, b) &&
+  a.subId === b.subId &&
+  a.filler === b.filler &&
+  a.service === b.service;
 
 /** Whether a row may speak of the value at another spot, such as under a new filler number. */
 export function mayBeAbout({ spot, analyte }: Entry, other: Spot): boolean {
   const subIdsAgree = !spot.subId || !other.subId || spot.subId === other.subId;
-  if (!subIdsAgree || !isSameCode(other, spot)) return false;
+  if (!subIdsAgree || !specimensAgree(other, spot) || !isSameCode(other, spot)) return false;
   return other.reflex || spot.reflex
     ? other.filler === spot.filler && other.service === spot.service
     : other.service === spot.service || !!analyte?.ordered;
@@ -31,13 +38,13 @@ export function entriesOf({ request, named, test, rows }: MatchedRequest): Entry
   const { code: service, filler, parent } = request;
   const reflex = request.reflex && !named;
   return rows.map((matched) => {
-    const { row, analyte } = matched;
+    const { row, analyte, specimen } = matched;
     const subId = parent.subId ? `${parent.subId}/${row.subId}` : row.subId;
     // An attachment often has the code of the value that it illustrates.
     const what = isAttachment(row)
       ? { code: `attachment ${row.code}`, analyteId: null }
       : { code: row.code, analyteId: analyte?.id ?? null };
-    const spot = { ...what, subId, service, filler, reflex, testId: test?.id ?? null };
+    const spot = { ...what, subId, service, filler, reflex, specimen, testId: test?.id ?? null };
     return { ...matched, request, spot, digest: statementDigest(row, request) };
   });
 }
