@@ -162,3 +162,16 @@ test('a critical value is named in words, and never folded away', async () => {
   await see(page, 'Show all 6');
   expect(await page.locator('body').innerText()).toMatch(/Potassium\s+7\.9\s+Critical value/);
 });
+
+test('a report that the lab keeps open for a value of its own does not look complete', async () => {
+  const panel = await lab.add.test(lab.city);
+  const order = await feed.order([panel]);
+  await feed.send(
+    order.message([obx(panel.analytes[0], '5'), obx({ code: 'X' }, '', { 11: 'I' })]),
+  );
+  const page = await browser.open('/results', { as: order.owner });
+  await see(page, 'In progress');
+  await tap(page, new RegExp(order.number));
+  await see(page, 'More values are still to come');
+  expect(await accessProblems(page)).toEqual([]);
+});

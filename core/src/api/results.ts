@@ -99,6 +99,7 @@ export const report = z.object({
   correctedAt: optionalText,
   withdrawnAt: optionalText.describe('When the lab last took a value back.'),
   groups: z.array(reportGroup).describe('By test. A value shared by two tests is under one.'),
+  isPartial: z.boolean().describe('More values will come, be they awaited or added by the lab.'),
   progress: z.object({ ready: z.int(), total: z.int() }),
   outOfRange: z.int().describe('Veiled values are not counted.'),
   sensitive: z.boolean().describe('Whether any group is.'),

@@ -19,6 +19,8 @@ type Heading = Pick<
 export interface ReportSource {
   heading: Heading;
   seenVersion: number;
+  /** An order may be open with nothing awaited, and a completed one may await a withdrawn value. */
+  completed: boolean;
   /** When an operator last changed who the patient is. */
   patientCorrectedAt: string | null;
   tests: readonly OrderedTest[];
@@ -146,12 +148,14 @@ export function deriveReport(source: ReportSource): Report {
     dates.correctedAt = patientCorrectedAt;
   }
   const groups = groupByTest(source, standing).filter((group) => sizeOf(group) > 0);
+  const [ready, total] = [standing.length, groups.reduce((sum, group) => sum + sizeOf(group), 0)];
   return {
     ...heading,
     ...dates,
     isNew: heading.version > source.seenVersion,
     groups,
-    progress: { ready: standing.length, total: groups.reduce((sum, g) => sum + sizeOf(g), 0) },
+    isPartial: !source.completed || ready < total,
+    progress: { ready, total },
     outOfRange: resultsOf({ groups }).filter((each) => !each.sensitive && isOutOfRange(each))
       .length,
     sensitive: groups.some(({ sensitive }) => sensitive),

@@ -3,7 +3,8 @@ import { ok } from '../../support/client';
 import { obr, obx, oru, resent } from '../../support/hl7';
 import { useLab } from '../../support/lab';
 import { useLabFeed } from '../../support/lab-feed';
-import { reportOf } from '../../support/results';
+import { pdfText } from '../../support/pdf-text';
+import { reportOf, startPdfWorker } from '../../support/results';
 import { addFedTests } from './fed-tests';
 
 const lab = useLab();
@@ -215,10 +216,49 @@ test.each([
   expect((await order.read()).status).toBe('completed');
 });
 
+test('the report, its PDF and its export are partial while the lab keeps the order open', async () => {
+  const order = await feed.order([single], { locale: 'en' });
+  async function partialIn() {
+    const file = (kind) => order.owner.get(`/results/${order.id}/${kind}`).responseType('blob');
+    return [
+      (await reportOf(order.owner, order)).isPartial,
+      (await pdfText(await ok(file('pdf')))).includes('Partial report'),
+      JSON.parse(await ok(file('fhir'))).entry[1].resource.status,
+    ];
+  }
+  await feed.send(order.message([as('F', '5'), isolate(1, '', 'I')]));
+  expect(await partialIn()).toEqual([true, true, 'partial']);
+  await feed.send(order.message([as('F', '5')]));
+  expect(await partialIn()).toEqual([false, false, 'final']);
+});
+
+test.each([
+  ['an ordered value', () => [panel], () => obx(urea, '', { 11: 'I' })],
+  ['a value that it had added', () => [single], () => isolate(1, '', 'I')],
+])('a mailed report is out of date once the lab gives up %s', async (_, tests, pending) => {
+  const order = await feed.order(tests());
+  await feed.send(order.message([as('F', '5'), pending()]));
+  await startPdfWorker(order.owner, order);
+  await ok(order.owner.post(`/results/${order.id}/email`, { email: 'doctor@example.com' }));
+  await feed.send(order.message([as('F', '5')]));
+  expect((await reportOf(order.owner, order)).mails).toMatchObject([{ changedSince: true }]);
+});
+
 test("correcting the patient's name completes no order that the lab keeps open", async () => {
   const order = await feed.order([single]);
   await feed.send(order.message([as('F', '5'), isolate(1, '', 'I')]));
   await ok(feed.operator.patch(`/orders/${order.id}/patient`, { name: 'Ли', reason: 'Опечатка' }));
+  expect((await order.read()).status).toBe('in_progress');
+});
+
+test('the same values again from the desk complete no order that the lab keeps open', async () => {
+  const order = await feed.order([single]);
+  await feed.send(order.message([as('F', '5'), isolate(1, '', 'I')]));
+  await ok(
+    feed.operator.post(`/orders/${order.id}/results`, {
+      results: [{ analyteId: glucose.id, value: '5' }],
+    }),
+  );
   expect((await order.read()).status).toBe('in_progress');
 });
 

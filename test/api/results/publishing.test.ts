@@ -109,6 +109,21 @@ describe('publishing', () => {
     expect(await ok(correct('Проба своя'))).toMatchObject({ changed: 1 });
   });
 
+  test('nor does a retry that had sent the value unchanged, beside a correction', async () => {
+    const both = (value, more) =>
+      send(
+        [
+          [glucose, '5'],
+          [crp, value],
+        ],
+        more,
+      );
+    await ok(both('1'));
+    await ok(both('2', { reason: 'Опечатка' }));
+    await ok(send([[glucose, { withdraw: true }]], { reason: 'Чужая проба' }));
+    expect(await refusal(both('2', { reason: 'Опечатка' }))).toBe('409 reason_required');
+  });
+
   test('0 is a value and a titre is text', async () => {
     await ok(
       send([

@@ -19,6 +19,7 @@ export const results = {
   allResults: 'All results',
   ready: '{{ready}} of {{total}} ready',
   inProgress: 'In progress',
+  moreToCome: 'More values are still to come',
   outOfRange: '{{number}} out of range',
   expected: 'Expected {{date}}',
   overdue: 'Was due {{date}}',

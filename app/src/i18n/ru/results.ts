@@ -22,6 +22,7 @@ export const results: Translation<typeof english> = {
   allResults: 'Все результаты',
   ready: 'Готово {{ready}} из {{total}}',
   inProgress: 'В работе',
+  moreToCome: 'Часть показателей ещё в работе',
   outOfRange: '{{number}} вне нормы',
   expected: 'Ожидаем {{date}}',
   overdue: 'Ожидался {{date}}',

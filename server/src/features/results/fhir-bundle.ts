@@ -89,7 +89,7 @@ const absence = ({ reason }: NotPerformed): object => ({
 
 /** A report as a FHIR R4 Bundle of Patient, DiagnosticReport and Observations. */
 export function fhirBundle(report: Report, locale: Locale, labName: string): FileAnswer {
-  const { orderId, orderNumber, progress, publishedAt } = report;
+  const { orderId, orderNumber, isPartial, publishedAt } = report;
   const { name, sex, birthDate } = report.patient;
   const urlOf = ({ id }: { id: string }): string => `urn:uuid:${id}`;
   const patient = {
@@ -123,7 +123,7 @@ export function fhirBundle(report: Report, locale: Locale, labName: string): Fil
     resourceType: 'DiagnosticReport',
     id: orderId,
     identifier: [{ value: orderNumber }],
-    status: progress.ready < progress.total ? 'partial' : whenComplete,
+    status: isPartial ? 'partial' : whenComplete,
     category: [coded(`${TERMINOLOGY}/v2-0074`, 'LAB')],
     code: { ...coded(LOINC, LABORATORY_REPORT), text: REPORT_WORDS[locale].title },
     ...shared,

@@ -15,7 +15,10 @@ import { refuseResults, type Fault } from './refuse-results';
 interface PublishOptions {
   /** Ordered tests for which no more values will come. */
   closeTestIds?: readonly string[];
-  /** Whether values that the order doesn't call for are still to come. They keep it open. */
+  /**
+   * Whether values that the order doesn't call for are still to come. They keep it open. Left out,
+   * an order that is open only for such values stays so.
+   */
   moreToCome?: boolean;
   /** A withdrawn value too is replaced only with a reason, so a late repeat can't revive it. */
   guardWithdrawn?: boolean;
@@ -45,11 +48,17 @@ export const notPublishable = ({ status }: Pick<OrderRow, 'status'>): ApiError =
     status === 'cancelled' ? 'This order is cancelled' : 'The sample is not yet taken',
   );
 
-/** The value was published before, and comes with no reason but the one that it had then. */
-const mayBeRetry = ({ key, value, reason }: ResultContent, { rows }: Ledger): boolean =>
-  rows
-    .filter((old) => old.key === key && old.value && isDeepStrictEqual(old.value, value))
-    .some((old) => !reason || reason === old.reason);
+/** The withdrawn value comes again, with no reason but one that was given before its withdrawal. */
+function mayBeRetry({ key, value, reason }: ResultContent, { rows }: Ledger): boolean {
+  const earlier = rows.slice(
+    0,
+    rows.findLastIndex((row) => row.key === key),
+  );
+  return (
+    earlier.some((old) => old.key === key && old.value && isDeepStrictEqual(old.value, value)) &&
+    (!reason || earlier.some((old) => old.reason === reason))
+  );
+}
 
 async function findChanges(
   trx: Transaction,
@@ -117,11 +126,14 @@ export async function publish(
   const closing = ledger.tests.filter(
     ({ testId, closed }) => !closed && options.closeTestIds?.includes(testId),
   );
-  const isNewVersion = rows.length > 0 || options.patientChange !== undefined;
   const awaited = awaitedSlots(ledger.tests, [...ledger.rows, ...rows]);
-  const mayComplete = !options.moreToCome && !options.patientChange;
-  const complete = mayComplete && awaited.every(({ test }) => closing.includes(test));
-  if (!isNewVersion && closing.length === 0 && (!complete || order.status === 'completed')) {
+  const givenUp = awaited.filter(({ test }) => closing.includes(test));
+  const { moreToCome = awaitedSlots(ledger.tests, ledger.rows).length === 0 } = options;
+  const complete = !moreToCome && givenUp.length === awaited.length;
+  const isNews = rows.length > 0 || options.patientChange !== undefined;
+  // A copy that was saved or mailed is also out of date once it awaits what will not come.
+  const isNewVersion = isNews || givenUp.length > 0 || (complete && order.status !== 'completed');
+  if (!isNewVersion && closing.length === 0) {
     return { version: ledger.heading.version, status: order.status, changed: 0 };
   }
 
@@ -134,7 +146,7 @@ export async function publish(
     complete,
     at: now(),
   });
-  if (isNewVersion) {
+  if (isNews) {
     const onlyAdds = !revises && rows.some(({ state }) => state === 'final');
     await queuePush(trx, order.id, onlyAdds ? 'results_ready' : 'results_changed');
   }

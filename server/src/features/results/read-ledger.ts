@@ -26,7 +26,7 @@ const MAILS = `
 
 // One statement, so that a report's patient and version always agree with its values.
 const LEDGER = `
-    seen_report_version as seen_version,
+    seen_report_version as seen_version, status = 'completed' as completed,
     (select ${isoInstant('max(at)')} from patient_corrections where order_id = orders.id)
       as patient_corrected_at,
     json_build_object(

@@ -19,6 +19,7 @@ const en = {
   correctedReport: 'Corrected report',
   partialReport: (ready: number, total: number): string =>
     `Partial report: ${ready} of ${total} ready`,
+  moreToCome: 'Partial report: more values to come',
   outOfRange: (count: number, total: number): string => `Out of range: ${count} of ${total}`,
   andMore: (count: number): string => `and ${count} more`,
   critical: 'The lab has marked a value as critical. Contact a doctor now.',
@@ -78,6 +79,7 @@ const ru: typeof en = {
   version: 'версия',
   correctedReport: 'Исправленный отчёт',
   partialReport: (ready, total) => `Неполный отчёт: готово ${ready} из ${total}`,
+  moreToCome: 'Неполный отчёт: будет дополнен',
   outOfRange: (count, total) => `Вне нормы: ${count} из ${total}`,
   andMore: (count) => `и ещё ${count}`,
   critical: 'Лаборатория отметила критическое значение. Срочно обратитесь к врачу.',

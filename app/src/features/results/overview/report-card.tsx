@@ -96,7 +96,7 @@ export const ReportCard = memo(function ReportCard({ report }: { report: Report 
   const lifted = useIsLifted(veil);
   const summary = summariseReport(report, lifted);
   const { ready, total } = summary;
-  const isPartial = ready < total;
+  const { isPartial } = report;
   const isAllVeiled =
     !lifted && report.sensitive && report.groups.every(({ sensitive }) => sensitive);
   return (
@@ -110,7 +110,9 @@ export const ReportCard = memo(function ReportCard({ report }: { report: Report 
                 {isPartial ? (
                   <Badge
                     icon={Hourglass}
-                    label={ready > 0 ? t('ready', { ready, total }) : t('inProgress')}
+                    label={
+                      ready > 0 && ready < total ? t('ready', { ready, total }) : t('inProgress')
+                    }
                   />
                 ) : isAllVeiled ? (
                   <Badge tone="neutral" icon={EyeOff} label={t('veil.hidden')} />
@@ -127,7 +129,7 @@ export const ReportCard = memo(function ReportCard({ report }: { report: Report 
               {report.isNew && <Badge tone="solid" label={t('new')} />}
             </Row>
           </Column>
-          {isPartial ? <ProgressBar ready={ready} total={total} /> : <Divider />}
+          {ready < total ? <ProgressBar ready={ready} total={total} /> : <Divider />}
           {isPartial && <OutOfRangeBadge count={summary.outOfRange.length} />}
           <Highlights report={report} summary={summary} />
         </Column>

@@ -49,6 +49,7 @@ export function ReportNotices({
   const { t } = useTranslation('results');
   const format = useFormat();
   const { ready, total } = summary;
+  const progress = ready > 0 ? t('ready', { ready, total }) : t('inProgress');
   return (
     <>
       {/* For a veiled value too: the warning names nothing, and can't wait for a tap. */}
@@ -72,12 +73,12 @@ export function ReportNotices({
       {report.mails.map((mail) => (
         <SentMail key={mail.to} report={report} mail={mail} />
       ))}
-      {ready < total && (
+      {report.isPartial && (
         <Card>
           <Text variant="secondary" strong>
-            {ready > 0 ? t('ready', { ready, total }) : t('inProgress')}
+            {ready < total ? progress : t('moreToCome')}
           </Text>
-          <ProgressBar ready={ready} total={total} />
+          {ready < total && <ProgressBar ready={ready} total={total} />}
         </Card>
       )}
     </>

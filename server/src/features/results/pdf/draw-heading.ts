@@ -43,12 +43,13 @@ function drawParticulars(sheet: Sheet, { report, locale }: PrintedReport): void 
   const words = REPORT_WORDS[locale];
   const { patient, publishedAt, takenAt, version } = report;
   const { ready, total } = report.progress;
+  const partial = ready < total ? words.partialReport(ready, total) : words.moreToCome;
   const changedAt = lastRevisedAt(report);
   sheet.write(
     left([words.title, { size: 18, weight: 'bold' }]),
     right(
       [changedAt && `${words.correctedReport}, ${words.version} ${version}`, STRONG],
-      [ready < total && words.partialReport(ready, total), STRONG],
+      [report.isPartial && partial, STRONG],
     ),
   );
   sheet.y += 10;
