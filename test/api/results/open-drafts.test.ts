@@ -7,6 +7,7 @@ import {
   setEntry,
   settleConflict,
 } from '@lab/core/rules/working-draft';
+import { saveDraft } from '@lab/server/features/results/drafts';
 import { ok } from '../../support/client';
 import { obx } from '../../support/hl7';
 import { useLab } from '../../support/lab';
@@ -140,4 +141,19 @@ test("an operator's two windows keep each other's questions, and follow each oth
   await save(settleConflict(await refreshed(first), urea.id, 'theirs'));
   await save(type(await refreshed(asking), glucose, '5.3'));
   expect((await sheetOf()).draft.contested).toEqual([{ key: glucose.id, value: '5.3' }]);
+});
+
+test('a slow reading of the sheet drops nothing typed in a row that came after it began', async () => {
+  let slow;
+  await lab.db.transaction(async (trx) => {
+    await trx.raw('lock table result_drafts');
+    slow = sheetOf();
+    await lab.blockedAt('result_drafts');
+    await feed.send(order.message([obx({ code: 'EXTRA', unit: 'g/l' }, '7')]));
+    const entries = (await order.results()).map(({ key }) => ({ key, value: '8' }));
+    const deps = { db: trx, now: () => new Date() };
+    await saveDraft(deps, feed.operator.user, order.id, { version: 0, entries, contested: [] });
+  });
+  await slow;
+  expect((await sheetOf()).draft.entries).toMatchObject([{ value: '8' }]);
 });

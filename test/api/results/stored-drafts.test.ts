@@ -108,3 +108,13 @@ test('a published comment does not come back as a question when its value is cor
     expect((await sheetOf(order)).draft).toMatchObject({ entries: [], contested: [] });
   }
 });
+
+test("an empty save from an outdated window does not turn the draft's version back", async () => {
+  const order = await newOrder();
+  const save = (version, entries) =>
+    operator.put(`/orders/${order.id}/draft`, { version, entries });
+  for (const version of [0, 1]) await ok(save(version, [{ key: glucose.id, value: '5' }]));
+  await ok(publishValues(operator, order, [[glucose, 5]]));
+  expect((await sheetOf(order)).draft).toMatchObject({ version: 2, entries: [] });
+  expect(await refusal(save(0, []))).toBe('409 draft_changed');
+});

@@ -57,17 +57,19 @@ function afterPublishing(
   return isOver ? [] : [{ ...typed, shared: typed.shared && row.replacedIn <= reportVersion }];
 }
 
-/** The draft as one operator sees it, brought up to date with what has been published. */
-export async function readDraft(
+export const findDraft = (db: Database, orderId: string): Promise<DraftRow | undefined> =>
+  db<DraftRow>('resultDrafts').where({ orderId }).first();
+
+/** Brings a draft up to date with a ledger read after it, and gives it as one operator sees it. */
+export async function refreshDraft(
   db: Database,
   actor: Actor,
+  stored: DraftRow | undefined,
   ledger: Ledger,
   sheetRows: api.SheetRow[],
 ): Promise<api.Draft> {
-  const { orderId } = ledger.heading;
-  const stored = await db<DraftRow>('resultDrafts').where({ orderId }).first();
   if (!stored) return { version: 0, savedAt: null, entries: [], contested: [], changedIn: {} };
-  const { version } = stored;
+  const { orderId, version } = stored;
   const rows = latestByKey(sheetRows);
   const histories = groupBy(ledger.rows, ({ key }) => key);
   const left = stored.entries.flatMap((typed) =>
@@ -108,7 +110,7 @@ export function saveDraft(
   return db.transaction(async (trx) => {
     const order = await lockOrder({ db: trx, now }, actor, orderId, 'save draft');
     if (!order.takenAt) throw notPublishable(order);
-    const stored = await trx<DraftRow>('resultDrafts').where({ orderId }).first();
+    const stored = await findDraft(trx, orderId);
     const [version, savedAt] = [changes.version + 1, now()];
     const reportVersion = Math.min(changes.reportVersion ?? Infinity, order.reportVersion);
     const stamp = { operatorId: actor.id, savedIn: version, reportVersion };
@@ -118,8 +120,9 @@ export function saveDraft(
     const [before, latest] = [stored?.entries ?? [], [...added.values()]];
 
     // A repeat of a save whose answer was lost overwrites nothing.
-    const lastSaved = before.filter(({ savedIn }) => savedIn === stored?.version);
-    if (stored && stored.version !== changes.version && !isDeepStrictEqual(lastSaved, latest)) {
+    const lastSaved = before.filter(({ savedIn }) => savedIn === version);
+    const isRepeat = stored?.version === version && isDeepStrictEqual(lastSaved, latest);
+    if (stored && stored.version !== changes.version && !isRepeat) {
       throw new ApiError(409, 'draft_changed', 'Someone else has changed this draft');
     }
     const left = before.flatMap((typed) => afterTyping(typed, added.get(typed.entry.key)));

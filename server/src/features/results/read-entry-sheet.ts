@@ -8,7 +8,7 @@ import type { DbAndClock } from '../../infra/deps';
 import type { Actor } from '../access/actor';
 import { openOrder } from '../access/order-access';
 import { readOrder } from '../orders/read-orders';
-import { readDraft } from './drafts';
+import { findDraft, refreshDraft } from './drafts';
 import { earlierReports } from './earlier-reports';
 import { readLedger, type Ledger } from './read-ledger';
 import { toReports } from './read-report';
@@ -58,6 +58,8 @@ export async function readEntrySheet(
 ): Promise<EntrySheet> {
   const { db } = deps;
   await openOrder(deps, actor, orderId, 'read entry sheet');
+  // Before the ledger, or it could hold entries of newer rows, which would be dropped as strays.
+  const stored = await findDraft(db, orderId);
   const ledger = await readLedger(db, orderId);
   const [report] = (await toReports(db, [ledger])) as [Report];
   const items = itemsOf(report, ledger);
@@ -102,6 +104,6 @@ export async function readEntrySheet(
     version: report.version,
     fingerprint: sheetFingerprint(ledger, analytes),
     rows: sheetRows,
-    draft: await readDraft(db, actor, ledger, sheetRows),
+    draft: await refreshDraft(db, actor, stored, ledger, sheetRows),
   };
 }
