@@ -2,7 +2,7 @@ import { see, tap } from '../support/browser';
 import { ok } from '../support/client';
 import { field, publishOnScreen, shows, WIDE_WINDOW } from '../support/desk';
 import { labSystem, obr, obx, oru } from '../support/hl7';
-import { publishValues } from '../support/results';
+import { currentResults, publishValues } from '../support/results';
 import { cutOff, useDeskScene } from './desk-scene';
 
 const { lab, scene, newOrder, openSheet, displays, draftHolds } = useDeskScene();
@@ -163,4 +163,48 @@ test('a typed value can still be published when the lab closes its test without 
   await publishOnScreen(desk);
   await see(desk, 'Results published');
   expect(await displays(order)).toEqual(['140', '4.5']);
+});
+
+test("a colleague's value in a row that the lab omitted can be cleared and typed again", async () => {
+  const order = await newOrder();
+  const [glucose, urea] = scene.panel.analytes;
+  const message = oru(order.patient, [obr(order, scene.panel), obx(glucose, '5')]);
+  await (await labSystem(lab)).send(message).expect(200);
+  const desk = await openSheet(order);
+  await shows(desk, 'Glucose', '5');
+  const typed = { version: 0, entries: [{ key: urea.id, value: '4.4' }] };
+  await ok((await lab.operator()).put(`/orders/${order.id}/draft`, typed));
+
+  // The refusal of this save brings the colleague's draft.
+  await field(desk, 'Glucose').fill('5.1');
+  await shows(desk, 'Urea', '4.4');
+  await field(desk, 'Urea').fill('');
+  await field(desk, 'Urea').fill('4.5');
+  await draftHolds(order, ['4.5', '5.1']);
+});
+
+test('a number is never published in another unit than it was typed in', async () => {
+  const order = await newOrder();
+  const desk = await openSheet(order);
+  await field(desk, 'Glucose').fill('5.2');
+  await see(desk, 'Draft saved');
+  const inMilligrams = obx({ ...scene.panel.analytes[0], unit: 'mg/dL' }, '90');
+  const message = oru(order.patient, [obr(order, scene.panel), inMilligrams]);
+  await (await labSystem(lab)).send(message).expect(200);
+
+  await desk.reload();
+  await see(desk, /Published: 90 mg\/dL\sYours: 5\.2 ммоль\/л/);
+  await tap(desk, 'Keep mine');
+  await see(desk, 'The unit has changed');
+  await desk.getByRole('button', { name: 'Review, then publish', disabled: true }).waitFor();
+
+  // Without the lab's value, the row returns to the catalogue's unit.
+  await field(desk, 'Glucose').fill('94');
+  await publishOnScreen(desk, { kind: 'Withdrawal', reason: "Petrov's tube" });
+  await see(desk, 'The unit has changed');
+  await field(desk, 'Glucose').fill('5.2');
+  await publishOnScreen(desk);
+  expect(await currentResults(scene.operator, order)).toMatchObject([
+    { display: '5.2', unit: 'ммоль/л' },
+  ]);
 });

@@ -63,6 +63,7 @@ export const publishResults = endpoint({
 const draftEntry = z.object({
   key,
   value: text(MAX_VALUE_LENGTH).optional(),
+  unit: text(MAX_TEXT_LENGTH).optional().describe("The row's, when `value` was typed."),
   textValue: text(MAX_TEXT_LENGTH).optional(),
   notPerformed: text(MAX_REASON_LENGTH).optional(),
   rangeLow: text(MAX_VALUE_LENGTH).optional(),

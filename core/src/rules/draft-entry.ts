@@ -8,6 +8,7 @@ import {
 import { flagOf, type Flag } from './flag';
 import { doubtAbout, type Doubt } from './plausibility';
 import { rangeInForce, readRange } from './range-in-force';
+import { isSameUnit } from './unit';
 import { displayOf, parseValue, type Value } from './value';
 
 interface Measured {
@@ -52,6 +53,13 @@ export function rangeProblem({ rangeLow, rangeHigh }: RangeFields): string | und
   return 'problem' in chosen ? chosen.problem : undefined;
 }
 
+/** A row's unit follows its published value, which the lab's system or a withdrawal may change. */
+const unitProblem = (
+  row: SheetRow,
+  { unit = row.unit }: Partial<DraftEntry>,
+): string | undefined =>
+  isSameUnit(unit, row.unit) ? undefined : 'The unit has changed. Type the value again';
+
 /** After a change of patient, the condition that the draft accepts may be gone. */
 const conditionOf = (row: SheetRow, { acceptCondition }: RangeFields): string | undefined =>
   row.conditionalRanges.find(({ condition }) => condition === acceptCondition) && acceptCondition;
@@ -82,12 +90,12 @@ export function typedValue(
   row: SheetRow,
   typed: string,
   before?: DraftEntry,
-): Pick<DraftEntry, 'value' | 'textValue'> {
+): Pick<DraftEntry, 'value' | 'unit' | 'textValue'> {
   const meansNumber = /^[\s\d.,<>=≤≥]*$/.test(typed) || parseValue(typed).kind === 'number';
   const isText = row.answers.includes(typed.trim()) || typed.length > MAX_VALUE_LENGTH;
   return isText || (takesText(row, before) && !meansNumber)
     ? { textValue: typed }
-    : { value: typed };
+    : { value: typed, unit: row.unit };
 }
 
 /** The one usual answer that begins with these letters, in either language. */
@@ -116,7 +124,7 @@ export function outcomeOf(row: SheetRow, entry: Partial<DraftEntry> = {}): Outco
   const isText = typed === undefined ? current?.value === null : entry.textValue !== undefined;
   const value = isText ? ({ kind: 'text', text: given } as const) : parseValue(given);
   if (value.kind === 'refused') return { ...value, changed: true };
-  const message = rangeProblem(entry);
+  const message = unitProblem(row, entry) ?? rangeProblem(entry);
   if (message) return { kind: 'refused', message, changed: true };
 
   const range = rangeOf(row, entry);

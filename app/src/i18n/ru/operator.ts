@@ -251,6 +251,8 @@ export const operator: Translation<typeof english> = {
     'This number has too many digits': 'В числе слишком много цифр',
     'Enter the range as plain numbers': 'Укажите границы нормы числами',
     'The range starts above its end': 'Нижняя граница больше верхней',
+    'The unit has changed. Type the value again':
+      'Единица измерения изменилась. Введите значение заново',
     'Choose an answer': 'Выберите ответ',
   },
 };

@@ -26,7 +26,7 @@ interface DraftServer {
   reload: () => Promise<EntrySheet>;
 }
 
-type Reading = Pick<DraftEntry, 'value' | 'textValue' | 'notPerformed' | 'confirmed'>;
+type Reading = Pick<DraftEntry, 'value' | 'unit' | 'textValue' | 'notPerformed' | 'confirmed'>;
 
 /** One order's typed values, which save themselves. */
 export interface DraftStore {
@@ -103,8 +103,8 @@ export function createDraftStore(sheet: EntrySheet, server: DraftServer): DraftS
     setReasons(typed) {
       review = { reasons: typed, about: new Set(revisedBy(state.draft)) };
     },
-    setReading: (key, { value, textValue, notPerformed, confirmed }) =>
-      amend(key, { value, textValue, notPerformed, confirmed }),
+    setReading: (key, { value, unit, textValue, notPerformed, confirmed }) =>
+      amend(key, { value, unit, textValue, notPerformed, confirmed }),
     settle: (key, keep) => update(settleConflict(state.draft, key, keep)),
     isAtRisk: () => !isSaved(state.draft) || Object.values(reasons()).some(Boolean),
   };

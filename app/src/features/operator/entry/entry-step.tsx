@@ -1,7 +1,7 @@
 import type { EntrySheet } from '@lab/core/api/results-entry';
 import { blocksReview, changesIn, isAwaited, outcomeOf } from '@lab/core/rules/draft-entry';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
-import { useRef, useState, type ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { View } from 'react-native';
 import { useFormat } from '../../../i18n/use-format';
@@ -19,6 +19,7 @@ import { EntryRow, TYPING_PAUSE_MS } from './entry-row';
 import { PanelHeading, SheetCard } from './sheet-layout';
 import { StepHeading } from './step-heading';
 import { useEntryKeys } from './use-entry-keys';
+import { useShownRows } from './use-shown-rows';
 
 type Props = DraftStore['state'] & {
   sheet: EntrySheet;
@@ -34,14 +35,7 @@ export function EntryStep(props: Props): ReactNode {
   const format = useFormat();
   const { wide, table } = useDeskWidth();
   const { order } = sheet;
-  // A row that the lab omits is left out, but never taken from under the operator's hands.
-  const needless = sheet.rows.flatMap(({ key, omitted }) =>
-    omitted && !draft.entries.has(key) ? key : [],
-  );
-  const [needlessAtFirst] = useState(needless);
-  const rows = sheet.rows.filter(
-    ({ key }) => !(needless.includes(key) && needlessAtFirst.includes(key)),
-  );
+  const rows = useShownRows(sheet.rows, draft);
   const { timezone } = order;
   const changes = changesIn(rows, draft.entries);
   const contested = rows.find(({ key }) => draft.conflicts.has(key));

@@ -54,6 +54,7 @@ export function amendments(before: RowDetails, after: RowDetails): Partial<Draft
   return {
     ...((differs('kind') || (kind !== 'number' && differs(kind))) && {
       value: undefined,
+      unit: undefined,
       confirmed: undefined,
       textValue: kind === 'text' ? after.text : undefined,
       notPerformed: kind === 'notPerformed' ? after.notPerformed : undefined,

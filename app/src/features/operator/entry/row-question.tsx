@@ -94,9 +94,9 @@ export function ConflictQuestion({ row, mine, theirs, onSettle }: ConflictProps)
     if (outcome.kind === 'not_performed')
       return withDetails(t('results:notPerformed'), outcome.reason);
     if (outcome.kind === 'withdrawn') return t('entry.toWithdraw');
-    if (outcome.kind !== 'value') return entry?.value || t('conflict.nothing');
+    if (outcome.kind !== 'value')
+      return entry?.value ? `${entry.value} ${entry.unit ?? ''}` : t('conflict.nothing');
     const { value, range, comment } = outcome;
-    // A value from the lab's system may have changed the row's unit since the operator typed.
     const reading = `${valueWords(displayOf(value))} ${format.pick(row.unit, row.unitEn)}`;
     return withDetails(reading.trim(), range && rangeWords(range), comment);
   }
