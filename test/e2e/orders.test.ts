@@ -264,3 +264,18 @@ test('a test that staff added stays veiled until tapped, and the order becomes a
   await see(page, 'Show this code to the nurse');
   expect(await placed()).toMatchObject([{ mode: 'home', slotWindow: '09:00-10:00' }]);
 });
+
+test('a repeated order names no veiled panel as holding another test', async () => {
+  const panel = await lab.add.test(lab.city, {
+    name: 'Hepatitis panel',
+    sensitive: true,
+    analytes: [...ferritin.analytes, {}],
+  });
+  const { id } = await place([ferritin, panel]);
+  const page = await browser.open(`/orders/${id}`, { as: patient });
+  await tap(page, 'Repeat order');
+  await page.getByRole('button', { name: 'Remove Ferritin' }).waitFor();
+  expect(await page.getByText(panel.name).count()).toBe(0);
+  await tap(page, /^Confidential test/);
+  await see(page, 'Already part of “Hepatitis panel”');
+});

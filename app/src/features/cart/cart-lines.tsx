@@ -30,7 +30,8 @@ function Line({ item, test, sold, priced, city }: CartLine & Props): ReactNode {
   const { remove } = useCart();
   const reveal = test?.sensitive ? priced.reveal : undefined;
   const name = reveal ? t('orders:reveal') : test ? format.name(test) : t('unknownTest');
-  const panel = sold && panelHolding(sold, priced.sold);
+  const unveiled = priced.sold.filter(({ sensitive }) => !(sensitive && priced.reveal));
+  const panel = sold && !reveal && panelHolding(sold, unveiled);
   const repriced = sold && item.cityId === city.id && !sameAmount(item.amount, sold.amount);
   const notes = [
     test && !sold && t('unavailable'),
