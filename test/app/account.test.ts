@@ -64,6 +64,21 @@ if (process.env.EXPO_OS === 'android') {
   });
 }
 
+test('the right code is taken even if the field has yet to drop the wrong one', async () => {
+  const number = lab.newPhone();
+  phone.launch();
+  await phone.type('Phone number', number);
+  await phone.tap('Get code');
+  await phone.see('Enter the code');
+  const code = lab.lastCode(number);
+  const wrong = code === '000000' ? '111111' : '000000';
+  await phone.type('Code', wrong);
+  await phone.see('Code incorrect');
+  for (let digits = 1; digits <= code.length; digits++)
+    await phone.type('Code', wrong + code.slice(0, digits));
+  await phone.see('About you');
+});
+
 test('a link to a report is followed after signing in', async () => {
   const [patient, operator] = [await lab.patient(), await lab.operator()];
   const ferritin = await lab.add.test(lab.city);

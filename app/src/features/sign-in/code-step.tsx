@@ -27,6 +27,7 @@ export function CodeStep({ phone, onBack }: { phone: string; onBack: () => void 
   const api = useApi();
   const locale = useLocale();
   const [code, setCode] = useState('');
+  const [wrongCode, setWrongCode] = useState<string>();
   const [needsProof, setNeedsProof] = useState(false);
   const [lockedFor, lock] = useCountdown();
   const [resendIn, holdResend] = useCountdown(RESEND_AFTER_SECONDS);
@@ -35,8 +36,9 @@ export function CodeStep({ phone, onBack }: { phone: string; onBack: () => void 
     mutationFn: (answers: { code: string } & Proof) =>
       api.call(verifyCode, { body: { phone, locale, ...answers } }),
     onSuccess: beginSession,
-    onError(error) {
+    onError(error, answers) {
       lock(lockSeconds(error));
+      if (errorCode(error) === 'code_incorrect') setWrongCode(answers.code);
       if (errorCode(error) === 'birth_date_required') setNeedsProof(true);
       // A lock voids the code, and a code may expire while the birth date is being typed.
       if (lockSeconds(error) > 0 || errorCode(error) === 'code_incorrect') setNeedsProof(false);
@@ -46,8 +48,9 @@ export function CodeStep({ phone, onBack }: { phone: string; onBack: () => void 
 
   function type(typed: string): void {
     const all = typed.replace(/\D/g, '');
-    // Digits typed or pasted after a wrong code begin the next try.
-    const next = refusal && all.startsWith(code) ? all.slice(CODE_LENGTH) : '';
+    // Digits typed or pasted after a wrong code begin the next try. A phone's field may
+    // report several of them before it has dropped that code.
+    const next = wrongCode && all.startsWith(wrongCode) ? all.slice(CODE_LENGTH) : '';
     const digits = (next || all).slice(0, CODE_LENGTH);
     if (digits === code || verify.isPending) return;
     setCode(digits);
