@@ -1,4 +1,4 @@
-import { see, tap, useBrowser, webApp } from '../support/browser';
+import { refreshed, see, tap, useBrowser, webApp } from '../support/browser';
 import { ok } from '../support/client';
 import { useLab } from '../support/lab';
 import { atOffice } from '../support/orders';
@@ -73,4 +73,54 @@ test('a question goes with the screen that asked it', async () => {
   await page.goBack();
   await question.waitFor({ state: 'hidden' });
   await see(page, 'Preliminary');
+});
+
+/** Holds these requests until the function that it gives is called, which waits out their effects. */
+async function holdBack(page, addresses) {
+  let release;
+  const released = new Promise((resolve) => (release = resolve));
+  await page.route(addresses, (route) => released.then(() => route.fallback()));
+  return async () => {
+    await Promise.all([page.waitForResponse(addresses), release()]);
+    await refreshed(page);
+  };
+}
+
+test('a slow answer brings no question about sending one report over another', async () => {
+  const patient = await lab.patient({ doctorEmail: 'doc@example.com' });
+  const operator = await lab.operator();
+  const hiv = await lab.add.test(lab.city, { sensitive: true });
+  async function published() {
+    const order = await orderInProgress(lab, { patient, operator, tests: [hiv] });
+    await ok(publishValues(operator, order, [[hiv.analytes[0], '1']]));
+    return order;
+  }
+  const [first, second] = [await published(), await published()];
+  const page = await browser.open('/results', { as: patient });
+  await tap(page, new RegExp(first.number));
+  const answer = await holdBack(page, `${lab.url}/results/${first.id}`);
+  await tap(page, 'Send to doctor');
+  await tap(page, 'Back');
+  await page.waitForURL('**/results');
+  await tap(page, new RegExp(second.number));
+  await page.waitForURL(`**/report/${second.id}`);
+  await answer();
+  expect(await page.getByText('All of it will go to').count()).toBe(0);
+  expect(lab.inbox.mails).toEqual([]);
+});
+
+test('a new total is not offered once its cart has been left', async () => {
+  const patient = await lab.patient();
+  const test = await lab.add.test(lab.city);
+  const page = await browser.open(`/test/${test.id}`, { as: patient });
+  await tap(page, /^Add to order/);
+  await tap(page, 'Cart');
+  await see(page, 'Total for tests');
+  const answer = await holdBack(page, `${lab.url}/orders`);
+  await tap(page, 'Place order');
+  await tap(page, 'Back');
+  await page.waitForURL('**/test/*');
+  await lab.db('prices').where({ testId: test.id }).update({ amount: '9999' });
+  await answer();
+  expect(await page.getByText('The total has changed').count()).toBe(0);
 });

@@ -1,3 +1,4 @@
+import { useNavigation } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, ScrollView, View } from 'react-native';
@@ -38,6 +39,12 @@ export function confirm(question: Question): Promise<boolean> {
   dismissQuestion();
   Keyboard.dismiss();
   return new Promise((resolve) => (dialog.open = { ...question, resolve }));
+}
+
+/** For a question that follows the server's answer: if its screen was left meanwhile, it is a no. */
+export function useConfirmIfShown(): typeof confirm {
+  const navigation = useNavigation();
+  return async (question) => navigation.isFocused() && confirm(question);
 }
 
 export function ConfirmDialog(): ReactNode {

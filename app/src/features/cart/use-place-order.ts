@@ -6,7 +6,7 @@ import { useFormat } from '../../i18n/use-format';
 import { ApiError } from '../../infra/api-error';
 import { offerPush } from '../../infra/push';
 import { useApi } from '../../infra/services';
-import { confirm } from '../../ui/confirm';
+import { confirm, useConfirmIfShown } from '../../ui/confirm';
 import { useOrderChange } from '../orders/use-order-change';
 import { useShowOrder } from '../orders/use-show-order';
 import { forgetIdempotencyKey, idempotencyKey, refillCart } from './cart-state';
@@ -21,6 +21,7 @@ export function usePlaceOrder(): OrderPlacing {
   const api = useApi();
   const format = useFormat();
   const navigation = useNavigation();
+  const confirmIfShown = useConfirmIfShown();
   const showOrder = useShowOrder();
   const placing = useOrderChange((body: NewOrder) =>
     api.call(placeOrder, { body, headers: { 'idempotency-key': idempotencyKey() } }),
@@ -39,7 +40,7 @@ export function usePlaceOrder(): OrderPlacing {
       message: t('newTotalHint', { total }),
       action: t('placeFor', { total }),
     };
-    if (await confirm(question)) await place({ ...order, expectedTotal });
+    if (await confirmIfShown(question)) await place({ ...order, expectedTotal });
   }
 
   /** An earlier try was placed though its answer was lost, and the cart has changed since. */

@@ -3,7 +3,7 @@ import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { ApiError } from '../../../infra/api-error';
 import { useApi } from '../../../infra/services';
-import { confirm } from '../../../ui/confirm';
+import { useConfirmIfShown } from '../../../ui/confirm';
 import { toast } from '../../../ui/toast';
 import { useRefreshRecords } from '../../records/use-records';
 
@@ -17,6 +17,7 @@ function asMailFailure(error: unknown): never {
 export function useSendReport(orderId: string): UseMutationResult<boolean, Error, string> {
   const { t } = useTranslation('results');
   const api = useApi();
+  const confirm = useConfirmIfShown();
   const refresh = useRefreshRecords();
 
   async function send(email: string): Promise<boolean> {
