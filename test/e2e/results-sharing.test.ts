@@ -108,6 +108,15 @@ test('sending a sensitive report asks first, naming the address', async () => {
   expect(recipients()).toEqual([DOCTOR]);
 });
 
+test('"Sent" leaves the back button in view', async () => {
+  const { page } = await openReport([[{}, 5]], { profile: { doctorEmail: DOCTOR } });
+  await see(page, DOCTOR);
+  const back = await page.getByRole('button', { name: 'Back' }).boundingBox();
+  await tap(page, 'Send to doctor');
+  const toast = await page.getByRole('alert').boundingBox();
+  expect(toast.y).toBeGreaterThanOrEqual(back.y + back.height);
+});
+
 const AWKWARD = [
   // typed, shown, unit, low, high, the range in words, flag
   ['5,20', '5.20', 'mmol/l', '3.0', '5.0', '3.0–5.0', 'high'],

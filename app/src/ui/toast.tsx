@@ -7,6 +7,7 @@ import { makeStyles, radius, size, space } from './theme';
 import { useRoom } from './use-room';
 
 const SHOWN_MS = 4000;
+const BELOW_HEADER = size.touch + space.sm;
 
 const shown = proxy({ message: '' });
 let hiding: ReturnType<typeof setTimeout> | undefined;
@@ -19,7 +20,7 @@ export function toast(message: string): void {
   hiding = setTimeout(() => (shown.message = ''), SHOWN_MS);
 }
 
-/** At the top, where no keyboard, tab bar or pinned button is. */
+/** Near the top, where no keyboard, tab bar or pinned button is. */
 export function ToastView(): ReactNode {
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
@@ -27,7 +28,7 @@ export function ToastView(): ReactNode {
   const { wide } = useRoom();
   if (!message) return null;
   return (
-    <View style={[styles.place, { top: top + space.sm }]}>
+    <View style={[styles.place, { top: top + (wide ? space.sm : BELOW_HEADER) }]}>
       <View role="alert" style={[styles.toast, wide && styles.inCorner]}>
         <Text variant="secondary" strong color="canvas" align="center">
           {message}
