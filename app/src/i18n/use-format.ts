@@ -37,11 +37,16 @@ interface Format {
   day: (instant: Instant, timezone: string, style?: DateStyle) => string;
   time: (instant: Instant, timezone: string) => string;
   dateTime: (instant: Instant, timezone: string, style?: DateStyle) => string;
+  /** A home visit's window, as in 07:00–08:00. */
+  slot: (slotWindow: string) => string;
+  visit: (slotDate: string, slotWindow: string) => string;
   /** "today at 08:15", by the device's own clock. */
   recently: (instant: Instant) => string;
   age: (birthDate: string, onDate: string) => string;
   distance: (meters: number) => string;
 }
+
+const slot = (slotWindow: string): string => slotWindow.replace('-', '–');
 
 function createFormat(locale: Locale): Format {
   const t = getFixedT(locale);
@@ -76,6 +81,8 @@ function createFormat(locale: Locale): Format {
     time: (instant, timezone) => formatTime(timezone, instant),
     dateTime: (instant, timezone, style) =>
       `${date(dateIn(timezone, instant), style)}, ${formatTime(timezone, instant)}`,
+    slot,
+    visit: (slotDate, slotWindow) => `${date(slotDate)}, ${slot(slotWindow)}`,
     recently(instant) {
       const [then, today] = [dateIn('system', instant), dateIn('system', new Date())];
       const near = { [today]: t('today'), [addDays(today, -1)]: t('yesterday') };

@@ -14,7 +14,7 @@ import { Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { size, space } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
-import { PricedRow } from '../orders/bill';
+import { PricedRow } from '../orders/priced-row';
 import { useCart } from './use-cart';
 import type { CartLine, PricedCart } from './use-priced-cart';
 

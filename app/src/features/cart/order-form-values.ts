@@ -3,7 +3,7 @@ import type { Office } from '@lab/core/api/offices';
 import type { HomeVisit } from '@lab/core/api/orders';
 import { isVisitDate } from '@lab/core/rules/home-visits';
 import { z } from 'zod';
-import { visitSchema, visitTomorrow } from '../orders/visit-fields';
+import { visitSchema, visitTomorrow } from '../orders/visit-values';
 import { cart, rememberedPlace, type Place } from './cart-state';
 
 export type OrderFormValues = Place & HomeVisit;

@@ -2,7 +2,7 @@ import type { TestSummary } from '@lab/core/api/catalogue';
 import { sumOf } from '@lab/core/rules/money';
 import { useSnapshot } from 'valtio';
 import type { Catalogue, Price } from '../catalogue/use-catalogue';
-import { liftVeil, useIsLifted } from '../results/veil';
+import { useOrderReveal } from '../orders/use-order-reveal';
 import { cart, type CartItem } from './cart-state';
 
 type SoldTest = TestSummary & Price & { testId: string };
@@ -27,8 +27,7 @@ export interface PricedCart {
 /** The cart at a catalogue's prices of today. */
 export function usePricedCart(catalogue: Catalogue | undefined): PricedCart | undefined {
   const { items, repeats } = useSnapshot(cart);
-  const veil = `order ${repeats}` as const;
-  const reveal = useIsLifted(veil) || !repeats ? undefined : () => liftVeil(veil);
+  const reveal = useOrderReveal(repeats);
   if (!catalogue) return undefined;
   const lines = items.map((item): CartLine => {
     const { testId } = item;

@@ -10,7 +10,8 @@ import { useAppForm } from '../../ui/form';
 import { cart, rememberAddress } from '../cart/cart-state';
 import { Fees } from './bill';
 import { useOrderChange } from './use-order-change';
-import { VISIT_FIELDS, VisitFields, visitSchema, visitTomorrow } from './visit-fields';
+import { VISIT_FIELDS, VisitFields } from './visit-fields';
+import { visitSchema, visitTomorrow } from './visit-values';
 
 interface Props {
   order: { id: string; collectionFee: string | null };

@@ -17,7 +17,6 @@ import { Text } from '../../ui/text';
 import { space } from '../../ui/theme';
 import { useRoom } from '../../ui/use-room';
 import { RepeatOrderButton } from './repeat-order-button';
-import { slotText } from './slot-text';
 import { StatusBadge } from './status-badge';
 import { useTestNames } from './use-test-names';
 
@@ -60,7 +59,7 @@ export function OrderCard({ order }: { order: Order }): ReactNode {
           {slotDate && slotWindow ? (
             <Fact
               icon={House}
-              text={`${t('mode.home')}${tight ? '\n' : ' · '}${format.date(slotDate)}, ${slotText(slotWindow)}`}
+              text={`${t('mode.home')}${tight ? '\n' : ' · '}${format.visit(slotDate, slotWindow)}`}
             />
           ) : (
             <Fact icon={MapPin} text={format.address(office)} />

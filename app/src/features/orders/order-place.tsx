@@ -15,7 +15,6 @@ import { useStatusWords } from '../offices/opening-status';
 import { useMinute } from '../offices/use-minute';
 import { useOffice } from '../offices/use-offices';
 import { HomeVisitSheet } from './home-visit-sheet';
-import { slotText } from './slot-text';
 
 /** Where and when the sample is taken. */
 export function OrderPlace({ order }: { order: Order }): ReactNode {
@@ -37,7 +36,7 @@ export function OrderPlace({ order }: { order: Order }): ReactNode {
         {slotDate && slotWindow ? (
           <ListRow
             icon={House}
-            title={`${format.date(slotDate, 'weekday')}, ${format.date(slotDate)}, ${slotText(slotWindow)}`}
+            title={`${format.date(slotDate, 'weekday')}, ${format.visit(slotDate, slotWindow)}`}
             subtitle={order.homeAddress}
           />
         ) : (

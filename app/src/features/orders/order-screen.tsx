@@ -15,24 +15,23 @@ import { QueryState } from '../../ui/query-state';
 import { Screen } from '../../ui/screen';
 import { useOffice } from '../offices/use-offices';
 import { useRecords } from '../records/use-records';
-import { liftVeil, useIsLifted } from '../results/veil';
 import { ExpectedDate } from './expected-date';
 import { OrderActions } from './order-actions';
+import { OrderChanges } from './order-changes';
 import { OrderCode } from './order-code';
 import { OrderPlace } from './order-place';
-import { OrderChanges, OrderTests } from './order-tests';
+import { OrderTests } from './order-tests';
 import { Preparation } from './preparation';
 import { RepeatOrderButton } from './repeat-order-button';
 import { ReportProgress } from './report-progress';
 import { Timeline } from './timeline';
+import { useOrderReveal } from './use-order-reveal';
 
 function OrderDetail({ order, report }: OrderRecord): ReactNode {
   const { t } = useTranslation('orders');
   const router = useRouter();
   const office = useOffice(order.officeId);
-  const veil = `order ${order.id}` as const;
-  const veiled = !useIsLifted(veil);
-  const onReveal = veiled ? () => liftVeil(veil) : undefined;
+  const veiled = !!useOrderReveal(order.id);
   const today = dateIn(order.timezone, new Date());
   const beforeSample = BEFORE_SAMPLE.includes(order.status);
   return (
@@ -49,7 +48,7 @@ function OrderDetail({ order, report }: OrderRecord): ReactNode {
         />
       )}
       {!isUnderWay(order.status) && <RepeatOrderButton order={order} />}
-      <OrderChanges order={order} onReveal={onReveal} />
+      <OrderChanges order={order} />
       <Card gap="md">
         <Timeline order={order} />
         {beforeSample && (
@@ -66,7 +65,7 @@ function OrderDetail({ order, report }: OrderRecord): ReactNode {
         {report && <ReportProgress report={report} today={today} />}
       </Card>
       <OrderPlace order={order} />
-      <OrderTests order={order} onReveal={onReveal} />
+      <OrderTests order={order} />
       {beforeSample && <Preparation tests={order.lines} veiled={veiled} />}
       {isUnderWay(order.status) && <RepeatOrderButton order={order} />}
       <OrderActions order={order} />

@@ -1,28 +1,13 @@
 import type { City } from '@lab/core/api/cities';
 import { homeVisit, type HomeVisit } from '@lab/core/api/orders';
-import { addDays, dateIn } from '@lab/core/rules/calendar';
-import { isVisitDate, OUTSIDE_VISIT_DATES } from '@lab/core/rules/home-visits';
+import { dateIn } from '@lab/core/rules/calendar';
+import { isVisitDate } from '@lab/core/rules/home-visits';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../i18n/use-format';
 import { withFieldGroup } from '../../ui/form';
 import { VisitDateField } from './visit-date-field';
 import { VisitTimeField } from './visit-time-field';
-
-/** The contract's rules, and the 14-day window that the server applies after them. */
-export const visitSchema = (today: string): typeof homeVisit =>
-  homeVisit.extend({
-    slotDate: homeVisit.shape.slotDate.refine(
-      (date) => isVisitDate(date, today),
-      OUTSIDE_VISIT_DATES,
-    ),
-  });
-
-export const visitTomorrow = (today: string, homeAddress: string): HomeVisit => ({
-  homeAddress,
-  slotDate: addDays(today, 1),
-  slotWindow: '',
-});
 
 export const VISIT_FIELDS = homeVisit.keyof().enum;
 

@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useErrorText } from '../../i18n/use-error-text';
+import { useFormat } from '../../i18n/use-format';
 import { useApi } from '../../infra/services';
 import { Banner } from '../../ui/banner';
 import { Chip } from '../../ui/chip';
@@ -13,7 +14,6 @@ import { useBoundField } from '../../ui/form';
 import { Row } from '../../ui/layout';
 import { Skeleton } from '../../ui/skeleton';
 import { size } from '../../ui/theme';
-import { slotText } from './slot-text';
 
 /** With more left, their number is of no use to the patient. */
 const FEW_PLACES = 3;
@@ -21,6 +21,7 @@ const FEW_PLACES = 3;
 export function VisitTimeField({ cityId, date }: { cityId: string; date: string }): ReactNode {
   const { t } = useTranslation(['orders', 'common']);
   const api = useApi();
+  const format = useFormat();
   const errorText = useErrorText();
   const { value, onChange, error } = useBoundField<string>();
   const slots = useQuery({
@@ -47,10 +48,10 @@ export function VisitTimeField({ cityId, date }: { cityId: string; date: string 
           return (
             <View key={slotWindow} style={styles.slot}>
               <Chip
-                label={slotText(slotWindow)}
+                label={format.slot(slotWindow)}
                 grow
                 caption={available <= FEW_PLACES ? places : undefined}
-                aria-label={`${slotText(slotWindow)}, ${places}`}
+                aria-label={`${format.slot(slotWindow)}, ${places}`}
                 disabled={available === 0}
                 selected={slotWindow === value && available > 0}
                 onPress={() => onChange(slotWindow)}

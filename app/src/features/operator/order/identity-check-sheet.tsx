@@ -9,7 +9,7 @@ import { Sheet } from '../../../ui/sheet';
 import { Text } from '../../../ui/text';
 import { useShortcuts } from '../keyboard';
 import { useJustShown } from '../use-just-shown';
-import { Fact } from './order-frame';
+import { Fact } from './fact';
 import { PatientActions } from './patient-actions';
 import { useMoveOrder } from './use-move-order';
 import { usePatientAge } from './use-patient-age';

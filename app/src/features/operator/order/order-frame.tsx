@@ -4,37 +4,17 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { useFormat } from '../../../i18n/use-format';
-import { Column, Row } from '../../../ui/layout';
+import { Row } from '../../../ui/layout';
 import { Screen } from '../../../ui/screen';
 import { Text } from '../../../ui/text';
 import { makeStyles, space } from '../../../ui/theme';
 import { StatusBadge } from '../../orders/status-badge';
 import { useDeskWidth } from '../desk-width';
+import { Fact } from './fact';
 import { usePatientAge } from './use-patient-age';
 
 /** What never scrolls grows no further, so that large text leaves room for the values. */
 export const PINNED_TEXT_SCALE = 1.3;
-
-export function Fact({
-  label,
-  value,
-  large,
-}: {
-  label: string;
-  value: string;
-  large?: boolean;
-}): ReactNode {
-  return (
-    <Column accessible>
-      <Text variant="label" color="muted">
-        {label}
-      </Text>
-      <Text variant={large ? 'heading' : 'body'} strong>
-        {value}
-      </Text>
-    </Column>
-  );
-}
 
 interface Props {
   order: Order;

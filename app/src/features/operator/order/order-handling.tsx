@@ -14,7 +14,6 @@ import { Button } from '../../../ui/button';
 import { Card, RowsCard } from '../../../ui/card';
 import { Column } from '../../../ui/layout';
 import { ListRow } from '../../../ui/list-row';
-import { slotText } from '../../orders/slot-text';
 import { Timeline } from '../../orders/timeline';
 import { spacedPhone } from '../../sign-in/spaced-phone';
 import { useDeskWidth } from '../desk-width';
@@ -42,11 +41,7 @@ function Contacts({ order }: { order: Order }): ReactNode {
         <ListRow icon={Phone} title={t('errors.no_account')} />
       )}
       {!!slotDate && !!slotWindow && (
-        <ListRow
-          icon={House}
-          title={`${format.date(slotDate)}, ${slotText(slotWindow)}`}
-          subtitle={homeAddress}
-        />
+        <ListRow icon={House} title={format.visit(slotDate, slotWindow)} subtitle={homeAddress} />
       )}
       <ListRow icon={MapPin} title={format.name(office)} subtitle={format.address(office)} />
     </RowsCard>

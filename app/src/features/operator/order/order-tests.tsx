@@ -15,7 +15,8 @@ import { Column, Row } from '../../../ui/layout';
 import { Text } from '../../../ui/text';
 import { space } from '../../../ui/theme';
 import { useErrorToast } from '../../../ui/use-error-toast';
-import { Bill, PricedRow } from '../../orders/bill';
+import { Bill } from '../../orders/bill';
+import { PricedRow } from '../../orders/priced-row';
 import { useDeskChange } from '../desk-queries';
 import { AddTestSheet } from './add-test-sheet';
 

@@ -8,7 +8,6 @@ import { Row } from '../../../ui/layout';
 import { Text } from '../../../ui/text';
 import { makeStyles, radius, space } from '../../../ui/theme';
 import { Touchable } from '../../../ui/touchable';
-import { slotText } from '../../orders/slot-text';
 import { StatusBadge } from '../../orders/status-badge';
 import { givenName } from '../../people/given-name';
 
@@ -32,8 +31,7 @@ export function QueueRow({ order, selected, onPress }: Props): ReactNode {
   const { takenAt, timezone, slotDate, slotWindow } = order;
 
   function when(): string | null {
-    if (!takenAt)
-      return slotDate && slotWindow && `${format.date(slotDate)}, ${slotText(slotWindow)}`;
+    if (!takenAt) return slotDate && slotWindow && format.visit(slotDate, slotWindow);
     return dateIn(timezone, takenAt) === dateIn(timezone, new Date())
       ? t('queue.takenAt', { time: format.time(takenAt, timezone) })
       : t('queue.takenOn', { date: format.day(takenAt, timezone) });

@@ -15,7 +15,6 @@ import { OfflineBanner } from '../../../ui/offline-banner';
 import { Screen } from '../../../ui/screen';
 import { SectionHeader } from '../../../ui/section-header';
 import { useRoom } from '../../../ui/use-room';
-import { slotText } from '../../orders/slot-text';
 import { deskFilters } from '../desk-filters';
 import { useDeskPages } from '../desk-queries';
 import { OfficeFilter } from '../office-filter';
@@ -71,7 +70,7 @@ export function VisitsScreen(): ReactNode {
         renderItem={({ item, index }) => (
           <Column gap="sm">
             {item.slotWindow !== visits.data?.[index - 1]?.slotWindow && (
-              <SectionHeader title={slotText(item.slotWindow ?? '')} />
+              <SectionHeader title={format.slot(item.slotWindow ?? '')} />
             )}
             <VisitCard order={item} />
           </Column>
