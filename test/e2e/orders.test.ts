@@ -27,7 +27,7 @@ beforeEach(async () => {
   patient = await lab.patient({ chosenOfficeId: lab.office.id });
 });
 
-const inDays = (days) => addDays(dateIn(lab.city.timezone, new Date()), days);
+const inDays = (days) => addDays(dateIn(lab.city.timezone, lab.clock.now()), days);
 const placed = async () => (await ok(patient.get('/orders'))).items;
 const place = (tests, more) => ok(patient.post('/orders', atOffice(lab.office, tests, more)));
 const shown = (page, text) => page.getByText(text).filter({ visible: true }).count();
@@ -118,6 +118,29 @@ test('an order is repeated in three taps, at the price of today', async () => {
   await tap(page, 'Place order');
   await orderOpens(page);
   expect((await placed()).map(({ total }) => total)).toEqual(['400.00', '500.00']);
+});
+
+test('a home visit is repeated in three taps, for as long as its time is free tomorrow', async () => {
+  lab.clock.set(new Date());
+  const visit = { homeAddress: 'ул. Липовая, 8', slotDate: inDays(1), slotWindow: '11:00-12:00' };
+  const body = { mode: 'home', cityId: lab.city.id, testIds: [blood.id], ...visit };
+  const book = () => ok(patient.post('/orders', body));
+  const [, , last] = [await book(), await book(), await book()];
+  await ok(patient.post(`/orders/${last.id}/cancel`));
+  const page = await browser.open('/catalogue', { as: patient });
+  await page.clock.setFixedTime(lab.clock.now());
+  await tap(page, 'Orders', 'tab');
+  await tap(page, 'Repeat order');
+  await page.getByRole('radio', { name: /^11:00/, checked: true }).waitFor();
+  await see(page, /At home · .*, 11:00–12:00/);
+  await tap(page, 'Place order');
+  await orderOpens(page);
+  expect(await placed()).toMatchObject(Array(4).fill(visit));
+
+  await tap(page, 'Repeat order');
+  await page.getByRole('radio', { name: /^11:00/, disabled: true }).waitFor();
+  await tap(page, 'Place order');
+  await see(page, 'Choose a time');
 });
 
 test("the browser's Back leads from a new order to the orders, and from its office to the order", async () => {

@@ -20,6 +20,7 @@ import { OfflineBanner } from '../../ui/offline-banner';
 import { QueryState } from '../../ui/query-state';
 import { Screen } from '../../ui/screen';
 import { Segmented } from '../../ui/segmented';
+import { Text } from '../../ui/text';
 import { useCatalogue } from '../catalogue/use-catalogue';
 import { useCity } from '../cities/use-cities';
 import { Bill } from '../orders/bill';
@@ -63,8 +64,9 @@ export function OrderForm({ offices, homeCity }: { offices: Office[]; homeCity: 
     onSubmit: ({ value }): Promise<void> => submit(value),
     onSubmitInvalid: () => scroll.current?.scrollTo({ y: fieldsTop }),
   });
-  const { mode, officeId, slotDate } = useStore(form.store, ({ values }) => values);
+  const { mode, officeId, slotDate, slotWindow } = useStore(form.store, ({ values }) => values);
   const atHome = mode === 'home';
+  const visitDate = atHome && isVisitDate(slotDate, today) ? slotDate : null;
   const office = atHome ? undefined : offices.find(({ id }) => id === officeId);
   const city = useCity(office?.cityId) ?? homeCity;
   const catalogue = useCatalogue(city.id);
@@ -92,6 +94,12 @@ export function OrderForm({ offices, homeCity }: { offices: Office[]; homeCity: 
   const footer = (
     <form.AppForm>
       {billPinned && bill}
+      {/* A repeated order brings its time, whose field may be out of sight. */}
+      {!!visitDate && !!slotWindow && (
+        <Text variant="secondary" strong maxFontSizeMultiplier={1.3}>
+          {t('orders:mode.home')} · {format.visit(visitDate, slotWindow)}
+        </Text>
+      )}
       {allOnSale === false ? (
         <FieldError message={t('removeUnavailable')} />
       ) : (
@@ -146,12 +154,7 @@ export function OrderForm({ offices, homeCity }: { offices: Office[]; homeCity: 
         <>
           <Preparation tests={priced.sold} veiled={!!priced.reveal} />
           <Card gap="md">
-            <ExpectedDate
-              tests={priced.sold}
-              today={today}
-              visitDate={atHome && isVisitDate(slotDate, today) ? slotDate : null}
-              office={office}
-            />
+            <ExpectedDate tests={priced.sold} today={today} visitDate={visitDate} office={office} />
             <NoteRow icon={Wallet} title={t(`orders:bill.${mode}`)} />
           </Card>
           {!billPinned && <Card>{bill}</Card>}

@@ -10,7 +10,7 @@ import { confirm } from '../../ui/confirm';
 import { cart, refillCart, rememberAddress, rememberPlace } from '../cart/cart-state';
 import { choosePerson } from '../people/use-people';
 
-/** Refills the cart for the same person and, within the user's city, the same place. */
+/** Refills the cart for the same person and, within the user's city, the same place and time. */
 export function RepeatOrderButton({
   order,
   style,
@@ -21,7 +21,7 @@ export function RepeatOrderButton({
   const { t } = useTranslation('orders');
   const router = useRouter();
   const me = useMe();
-  const { cityId, mode, officeId, homeAddress, dependantId } = order;
+  const { cityId, mode, officeId, homeAddress, slotWindow, dependantId } = order;
   if (me.dependants.some(({ id, removed }) => id === dependantId && removed)) return null;
 
   async function repeat(): Promise<void> {
@@ -33,7 +33,7 @@ export function RepeatOrderButton({
     );
     choosePerson(dependantId);
     if (cityId === me.cityId) {
-      rememberPlace(me, mode === 'office' ? { mode, officeId } : { mode });
+      rememberPlace(me, slotWindow ? { mode, slotWindow } : { mode, officeId });
       if (homeAddress) rememberAddress(homeAddress);
     }
     router.navigate('/cart');

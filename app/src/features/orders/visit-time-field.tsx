@@ -1,7 +1,7 @@
 import { MAX_PAGE_SIZE } from '@lab/core/api/fields';
 import { listHomeSlots } from '@lab/core/api/orders';
 import { useQuery } from '@tanstack/react-query';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useErrorText } from '../../i18n/use-error-text';
@@ -29,6 +29,12 @@ export function VisitTimeField({ cityId, date }: { cityId: string; date: string 
     queryFn: () => api.call(listHomeSlots, { query: { cityId, date, limit: MAX_PAGE_SIZE } }),
     staleTime: 0,
   });
+  const isUnavailable =
+    value !== '' &&
+    slots.data?.items.every(({ slotWindow, available }) => slotWindow !== value || available === 0);
+  useEffect(() => {
+    if (isUnavailable) onChange('');
+  }, [isUnavailable, onChange]);
 
   if (!slots.data) {
     if (!slots.error) return <Skeleton height={size.touch} />;
@@ -53,7 +59,7 @@ export function VisitTimeField({ cityId, date }: { cityId: string; date: string 
                 caption={available <= FEW_PLACES ? places : undefined}
                 aria-label={`${format.slot(slotWindow)}, ${places}`}
                 disabled={available === 0}
-                selected={slotWindow === value && available > 0}
+                selected={slotWindow === value}
                 onPress={() => onChange(slotWindow)}
               />
             </View>
