@@ -74,6 +74,20 @@ function dijkstra(town, mode, from, to) {
   }
 }
 
+test('a route reaches the very end of a dead end, however many junctions deep', async () => {
+  const patient = await lab.patient();
+  const nodes = IDS.map((id) => ({ id, lat: (557_000 + id) / 1e4, lng: 37.6 }));
+  const ways = IDS.slice(1).map((id) => ({
+    id,
+    nodes: [id - 1, id],
+    tags: { highway: 'service' },
+  }));
+  await importMap(lab, { nodes, ways });
+  const line = nodes.map(({ lat, lng }) => ({ lat, lng }));
+  await askRoute(patient, line[0], line.at(-1), 'driving').expect(200, line);
+  await askRoute(patient, line.at(-1), line[0], 'walking').expect(200, line.toReversed());
+});
+
 test('a route is as long as plain Dijkstra finds, and absent only where that finds none', async () => {
   const patient = await lab.patient();
   await fc.assert(

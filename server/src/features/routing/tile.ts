@@ -14,7 +14,7 @@ export const isBackward = (leg: number): boolean => (leg & 1) === 1;
 /** The network of a road that belongs to none of any size, such as a fenced yard's. */
 export const ISLAND = 0;
 
-export const LANDMARKS = 4;
+export const LANDMARKS = 8;
 
 /** Stored in this order. A change here needs a migration that empties the road tables. */
 const COLUMNS = {
@@ -30,9 +30,14 @@ const COLUMNS = {
   arcLeg: Int32Array,
   arcHead: Int32Array,
   arcMeters: Float32Array,
+  /** No road beyond an arc is farther from its tail than this: Infinity, but for a dead end. */
+  arcDepth: Float32Array,
   /** Every edge that touches the cell, in rising order, each with its whole shape. */
   shapeEdge: Int32Array,
   shapeNetwork: Int32Array,
+  /** The band of latitudes that a shape lies in. */
+  shapeMiddleLat: Int32Array,
+  shapeHalfHeight: Int32Array,
   /** Shape `s` has the points from `firstPoint[s]` up to `firstPoint[s + 1]`. */
   firstPoint: Int32Array,
   lat: Int32Array,

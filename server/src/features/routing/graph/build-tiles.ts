@@ -4,6 +4,7 @@ import type { Roads } from '../osm/read-roads';
 import { edgeOf, emptyDraft, encodeTile, type TileDraft } from '../tile';
 import { buildGraph, type Graph } from './build-graph';
 import { findNetworks } from './find-networks';
+import { measureDeadEnds } from './measure-dead-ends';
 import { measureLandmarks } from './measure-landmarks';
 import { restrictTurns } from './restrict-turns';
 import { visitSegmentCells } from './segments';
@@ -43,10 +44,11 @@ interface Build extends Layout {
   graph: Graph;
   edgeNetwork: Uint32Array;
   landmarks: Float32Array[];
+  arcDepth: Float32Array;
 }
 
 function draftArcs(build: Build, cell: number, draft: TileDraft): void {
-  const { roads, graph, landmarks, cells, indexInTile } = build;
+  const { roads, graph, landmarks, arcDepth, cells, indexInTile } = build;
   const { vertices } = cells.get(cell)!;
   const addVertex = (vertex: number): number => {
     const node = graph.vertexNode[vertex]!;
@@ -70,6 +72,7 @@ function draftArcs(build: Build, cell: number, draft: TileDraft): void {
       draft.arcLeg.push(leg);
       draft.arcHead.push(headIndex(graph.arcHead[arc]!));
       draft.arcMeters.push(graph.edgeMeters[edgeOf(leg)]!);
+      draft.arcDepth.push(arcDepth[arc]!);
     }
     draft.firstArc.push(draft.arcLeg.length);
   }
@@ -79,12 +82,20 @@ function draftShapes(build: Build, cell: number, draft: TileDraft): void {
   const { roads, graph, edgeNetwork, cells } = build;
   draft.firstPoint.push(0);
   for (const edge of cells.get(cell)!.edges) {
+    let south = Infinity;
+    let north = -Infinity;
     for (let point = graph.edgeFirstPoint[edge]!; point <= graph.edgeLastPoint[edge]!; point++) {
-      draft.lat.push(roads.nodes.lat[roads.pointNode[point]!]!);
+      const lat = roads.nodes.lat[roads.pointNode[point]!]!;
+      south = Math.min(south, lat);
+      north = Math.max(north, lat);
+      draft.lat.push(lat);
       draft.lng.push(roads.nodes.lng[roads.pointNode[point]!]!);
     }
     draft.shapeEdge.push(edge);
     draft.shapeNetwork.push(edgeNetwork[edge]!);
+    const halfHeight = Math.ceil((north - south) / 2);
+    draft.shapeMiddleLat.push(south + halfHeight);
+    draft.shapeHalfHeight.push(halfHeight);
     draft.firstPoint.push(draft.lat.length);
   }
 }
@@ -98,7 +109,8 @@ export function* buildTiles(
   if (mode === 'driving') restrictTurns(roads, graph);
   const edgeNetwork = findNetworks(graph);
   const landmarks = measureLandmarks(graph);
-  const build = { roads, graph, edgeNetwork, landmarks, ...layOut(roads, graph) };
+  const arcDepth = measureDeadEnds(graph);
+  const build = { roads, graph, edgeNetwork, landmarks, arcDepth, ...layOut(roads, graph) };
 
   let count = 0;
   for (const cell of build.cells.keys()) {

@@ -12,23 +12,24 @@ export function measureLandmarks(graph: Graph): Float32Array[] {
     legTail.forEach((_, leg) => visit(leg)),
   );
   const queue = new FlatQueue<number>();
+  const reached = new Int32Array(vertexNode.length);
 
-  /** Dijkstra's search. Gives the vertices that it reached, nearest first. */
-  function measure(landmark: number, meters: Float32Array): number[] {
-    const reached = [];
+  /** Dijkstra's search. Gives the vertices that it reached, nearest first, until its next call. */
+  function measure(landmark: number, meters: Float32Array): Int32Array {
+    let count = 0;
     queue.push(landmark, (meters[landmark] = 0));
     while (queue.length > 0) {
       const distance = queue.peekValue()!;
       const vertex = queue.pop()!;
       if (distance > meters[vertex]!) continue;
-      reached.push(vertex);
+      reached[count++] = vertex;
       for (let arc = firstArc[vertex]!; arc < firstArc[vertex + 1]!; arc++) {
         const head = arcHead[arc]!;
         const onward = Math.fround(distance + edgeMeters[edgeOf(arcLeg[arc]!)]!);
         if (onward < meters[head]!) queue.push(head, (meters[head] = onward));
       }
     }
-    return reached;
+    return reached.subarray(0, count);
   }
 
   const unreached = (): Float32Array => new Float32Array(vertexNode.length).fill(Infinity);

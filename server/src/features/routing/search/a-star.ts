@@ -1,7 +1,7 @@
 import { metersAlong } from '@lab/core/rules/distance';
 import FlatQueue from 'flatqueue';
 import { reverseOf, type Tile } from '../tile';
-import { leastMetersTo, type Goal } from './estimate';
+import { leastMetersTo, straightMetersTo, type Goal } from './estimate';
 import type { CutLeg } from './shapes';
 
 // A state is one small integer: the number of its area, then its slot there.
@@ -28,18 +28,6 @@ interface Area {
   previous: Int32Array;
   /** The legs through the goal that start in this tile. */
   arrivals: CutLeg[];
-}
-
-/** A dead end that returns to the very same vertex, and so gets round no turn restriction either. */
-function leadsOnlyBack({ firstArc, arcLeg, arcHead }: Tile, arc: number, tail: number): boolean {
-  const head = arcHead[arc]!;
-  if (head >= firstArc.length - 1) return false;
-  const onward = firstArc[head]!;
-  return (
-    firstArc[head + 1] === onward + 1 &&
-    arcHead[onward] === tail &&
-    arcLeg[onward] === reverseOf(arcLeg[arc]!)
-  );
 }
 
 /** A* in slices. Between them its caller lets other work run, and brings the tiles that it asks for. */
@@ -119,15 +107,17 @@ export class AStar {
   }
 
   private leave(area: Area, vertex: number, legBack: number, meters: number, state: number): void {
-    const { firstArc, arcLeg, arcMeters } = area.tile;
+    const { firstArc, arcLeg, arcMeters, arcDepth } = area.tile;
     const first = firstArc[vertex]!;
     const end = firstArc[vertex + 1]!;
     const mayTurnBack = !this.slotPerArc || end - first === 1;
+    // A dead end that stops short of the goal is of use only for turning round.
+    const leastDepth = this.slotPerArc ? 0 : straightMetersTo(this.goal, area.tile, vertex);
     for (let arc = first; arc < end; arc++) {
       const leg = arcLeg[arc]!;
       if (leg === legBack && !mayTurnBack) continue;
       if (area.arrivals.length > 0) this.tryArriving(area, leg, meters, state);
-      if (!this.slotPerArc && leadsOnlyBack(area.tile, arc, vertex)) continue;
+      if (arcDepth[arc]! < leastDepth) continue;
       this.reach(area, arc, Math.fround(meters + arcMeters[arc]!), state);
     }
   }

@@ -13,6 +13,12 @@ export interface CutLeg {
   after: Position[];
 }
 
+/** With the first arc that takes it. */
+export interface LegalLeg extends CutLeg {
+  tile: Tile;
+  arc: number;
+}
+
 function pointsBetween(tile: Tile, first: number, end: number): Position[] {
   const points = [];
   for (let point = first; point < end; point++) points.push(positionAt(tile, point));

@@ -1,12 +1,11 @@
 import { setImmediate as letOthersRun } from 'node:timers/promises';
 import type { TravelMode } from '@lab/core/api/route';
 import { metersAlong, metersBetween, type Position } from '@lab/core/rules/distance';
-import { lowerBound } from '../lower-bound';
-import { reverseOf, type Tile } from '../tile';
+import { reverseOf } from '../tile';
 import type { StoredTile, TileSource } from '../tile-cache';
 import { AStar, MAX_AREAS, type UTurns } from './a-star';
-import { goalAt, type Goal } from './estimate';
-import { cutLegs, joinShapes, legShape, type CutLeg } from './shapes';
+import { goalOn, type Goal } from './estimate';
+import { cutLegs, joinShapes, legShape, type LegalLeg } from './shapes';
 import { snapEnds, type Snap } from './snap';
 
 const MAX_ROUTE_METERS = { walking: 100_000, driving: 300_000 };
@@ -17,12 +16,6 @@ export interface Trip {
   from: Position;
   to: Position;
   mode: TravelMode;
-}
-
-/** With the first arc that takes it. */
-interface LegalLeg extends CutLeg {
-  tile: Tile;
-  arc: number;
 }
 
 interface Plan {
@@ -58,10 +51,7 @@ async function planBetween(tiles: TileSource, starts: Snap[], ends: Snap[]): Pro
   };
   const departures = await legalLegs(tileAt, starts, 'after');
   const arrivals = await legalLegs(tileAt, ends, 'before');
-  const { tile, arc, before } = arrivals[0]!;
-  const vertex = lowerBound(tile.firstArc, arc + 1) - 1;
-  const goal = goalAt(ends[0]!.position, { tile, vertex, metersAway: metersAlong(before) });
-  return { tileAt, departures, arrivals, goal };
+  return { tileAt, departures, arrivals, goal: goalOn(arrivals[0]!) };
 }
 
 /** The way that passes no junction, if the goal lies ahead on a leg that one sets off on. */

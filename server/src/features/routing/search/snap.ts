@@ -24,15 +24,18 @@ const isSamePlace = (a: Snap, b: Snap): boolean =>
 
 /** The tile's nearest place on each network: once for each road, where it is a junction. */
 function snapInTile({ tile, build }: StoredTile, { lat, lng }: Position, radius: number): Snap[] {
-  const { firstPoint, shapeNetwork, lat: lats, lng: lngs } = tile;
+  const { firstPoint, shapeNetwork, shapeMiddleLat, shapeHalfHeight, lat: lats, lng: lngs } = tile;
   const latUnits = lat * UNITS_PER_DEGREE;
   const lngUnits = lng * UNITS_PER_DEGREE;
   const eastScale = METERS_PER_UNIT * Math.cos(lat * RADIANS_PER_DEGREE);
+  const radiusUnits = (radius + TIE_METERS) / METERS_PER_UNIT;
   const nearest = new Map<number, Snap[]>();
   let network = ISLAND;
   let reach = radius;
 
   for (let shape = 0; shape < shapeNetwork.length; shape++) {
+    const unitsAway = Math.abs(shapeMiddleLat[shape]! - latUnits) - shapeHalfHeight[shape]!;
+    if (unitsAway > radiusUnits) continue;
     if (shapeNetwork[shape] !== network) {
       network = shapeNetwork[shape]!;
       reach = nearest.get(network)?.[0]!.metersAway ?? radius;
