@@ -1,4 +1,4 @@
-import { digestOf } from './digest';
+import { digestOf } from '../../infra/digest';
 import { blankRow, type Row } from './hl7/message';
 import { intentOf } from './hl7/row-status';
 import type { Judged } from './matching/judge-row';

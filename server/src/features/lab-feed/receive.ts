@@ -1,7 +1,7 @@
 import { preparedQuery } from '../../infra/database';
 import type { Deps } from '../../infra/deps';
+import { digestOf } from '../../infra/digest';
 import { ARRIVAL, withCopies, type Arrival } from './arrival';
-import { digestOf } from './digest';
 import { acknowledge, asBatch } from './hl7/acknowledge';
 import type { Charset } from './hl7/charset';
 import { readMessage } from './hl7/read-message';

@@ -1,5 +1,5 @@
-import { createHash } from 'node:crypto';
 import type { Database } from '../../infra/database';
+import { digestOf } from '../../infra/digest';
 import { readAnalytes, type PatientAnalyte } from './read-analytes';
 import type { Ledger } from './read-ledger';
 
@@ -22,7 +22,5 @@ export function sheetFingerprint({ heading }: Ledger, analytes: Analytes): strin
       JSON.stringify([id, name, unit, expectedText, range]),
     ),
   );
-  return createHash('sha256')
-    .update(JSON.stringify([heading, listed.sort()]))
-    .digest('base64url');
+  return digestOf([heading, listed.sort()]);
 }

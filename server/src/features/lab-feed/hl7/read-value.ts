@@ -1,5 +1,5 @@
 import { parseValue } from '@lab/core/rules/value';
-import { digestOf } from '../digest';
+import { digestOf } from '../../../infra/digest';
 import type { Row } from './message';
 import type { Segment } from './segment';
 

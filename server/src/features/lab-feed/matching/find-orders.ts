@@ -2,7 +2,7 @@ import type { Sex } from '@lab/core/api/fields';
 import { readOrderNumber } from '@lab/core/rules/order-number';
 import { comparePatients } from '@lab/core/rules/waiting-result';
 import { preparedQuery, type Transaction } from '../../../infra/database';
-import { digestOf } from '../digest';
+import { digestOf } from '../../../infra/digest';
 import type { Part, Request } from '../hl7/message';
 import { withdrawalsOf } from '../hl7/row-status';
 

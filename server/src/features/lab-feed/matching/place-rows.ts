@@ -1,4 +1,4 @@
-import { digestOf } from '../digest';
+import { digestOf } from '../../../infra/digest';
 import type { Request } from '../hl7/message';
 import { intentOf, oneReplacesOther, replacesValue } from '../hl7/row-status';
 import type { MatchedRequest, MatchedRow } from './match-catalogue';

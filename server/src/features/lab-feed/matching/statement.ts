@@ -1,7 +1,7 @@
 import type { Intent } from '@lab/core/api/lab-feed';
 import { displayOf } from '@lab/core/rules/value';
+import { digestOf } from '../../../infra/digest';
 import type { Arrival } from '../arrival';
-import { digestOf } from '../digest';
 import type { Request, Row } from '../hl7/message';
 import { intentOf } from '../hl7/row-status';
 import type { Statement } from './memory';

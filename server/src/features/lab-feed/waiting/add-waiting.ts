@@ -1,7 +1,7 @@
 import type { WaitingItem, WaitingReason } from '@lab/core/api/lab-feed';
 import { preparedQuery, type Transaction } from '../../../infra/database';
+import { digestOf } from '../../../infra/digest';
 import type { Arrival } from '../arrival';
-import { digestOf } from '../digest';
 import type { Part, Row } from '../hl7/message';
 import type { Statement } from '../matching/memory';
 

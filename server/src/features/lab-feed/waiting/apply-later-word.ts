@@ -1,9 +1,9 @@
 import { preparedQuery } from '../../../infra/database';
 import type { InTransaction } from '../../../infra/deps';
+import { digestOf } from '../../../infra/digest';
 import type { Actor } from '../../access/actor';
 import { applyPart } from '../apply-part';
 import { ARRIVAL, withCopies, type Arrival } from '../arrival';
-import { digestOf } from '../digest';
 import type { Charset } from '../hl7/charset';
 import type { Part, Request } from '../hl7/message';
 import { readMessage } from '../hl7/read-message';
